@@ -1,0 +1,3 @@
+export interface CallEventsFromServer {}
+
+export interface CallEventsFromApp {}

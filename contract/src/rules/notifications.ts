@@ -1,0 +1,32 @@
+/** Each kind of notification, with what its `subjectId` identifies. */
+export const NOTIFICATION_SUBJECTS = {
+  request_received: 'request',
+  quote_received: 'request',
+  quote_reminder: 'request',
+  request_expired: 'request',
+  payment_succeeded: 'order',
+  payment_failed: 'order',
+  order_received: 'order',
+  order_ready: 'order',
+  order_on_the_way: 'order',
+  order_delivered: 'order',
+  order_cancelled: 'order',
+  nobody_home: 'order',
+  refund_settled: 'order',
+  delivery_offered: 'delivery',
+  delivery_withdrawn: 'delivery',
+  consultation_booked: 'consultation',
+  consultation_started: 'consultation',
+  consultation_cancelled: 'consultation',
+  patient_waiting: 'consultation',
+  prescription_issued: 'doctorPrescription',
+  prescription_revoked: 'doctorPrescription',
+  message_received: 'thread',
+  visit_requested: 'visit',
+  visit_confirmed: 'visit',
+  visit_cancelled: 'visit',
+  complaint_answered: 'complaint',
+  guardianship_ending: 'profile',
+} as const;
+
+export type NotificationKind = keyof typeof NOTIFICATION_SUBJECTS;

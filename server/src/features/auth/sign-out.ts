@@ -1,0 +1,13 @@
+import { endpoint } from '../../platform/http/endpoint';
+import type { Room } from '../../platform/realtime';
+
+export const signOut = endpoint('POST /auth/sign-out', async ({ db, realtime }, { caller, body }) => {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', caller.userId)
+    .$if(!body.everywhere, (query) => query.where('id', '=', caller.sessionId))
+    .execute();
+  const room: Room = body.everywhere ? `user:${caller.userId}` : `session:${caller.sessionId}`;
+  realtime.in(room).disconnectSockets(true);
+  return {};
+});

@@ -1,0 +1,47 @@
+import { useServer } from '@furasira/test/use-server';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+
+const server = useServer();
+const blank = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
+
+test('a turned photo with GPS tags is stored upright, without metadata', async () => {
+  const user = await server.addUser();
+  const photo = await blank(300, 200)
+    .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  const { data } = await user.upload('POST /media', photo);
+
+  const stored = await user.fetch('GET /media/:fileRef', { params: data });
+  const { width, height, exif } = await sharp(await stored.arrayBuffer()).metadata();
+  expect({ width, height, exif }).toEqual({ width: 200, height: 300, exif: undefined });
+});
+
+test('a stranger cannot read an upload', async () => {
+  const { data } = await (await server.addUser()).upload('POST /media', await blank(20, 20).png().toBuffer());
+  expect((await (await server.addUser()).fetch('GET /media/:fileRef', { params: data })).status).toBe(404);
+});
+
+test('a file is judged by its content, and refused past each limit', async () => {
+  const user = await server.addUser();
+  const upload = (bytes: Buffer) => user.upload('POST /media', bytes);
+  const cutShort = (await blank(500, 500).jpeg().toBuffer()).subarray(0, 100);
+
+  expect((await upload(Buffer.from('%PDF-1.4\n'))).data?.kind).toBe('pdf');
+  expect((await upload(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'))).error).toBe(
+    'file_unreadable',
+  );
+  expect((await upload(cutShort)).error).toBe('file_unreadable');
+  expect(await upload(Buffer.alloc(10_000_001))).toMatchObject({
+    error: 'file_too_large',
+    details: { limit: 10 },
+  });
+  expect(await upload(await blank(7100, 7100).jpeg().toBuffer())).toMatchObject({
+    error: 'photo_too_large',
+    details: { limit: 50 },
+  });
+  expect((await user.attempt('POST /media')).error).toBe('file_missing');
+});

@@ -1,0 +1,39 @@
+import { hash } from 'node:crypto';
+import { IDEMPOTENCY_HEADER } from '@furasira/contract/api';
+import { DAY, shift } from '@furasira/contract/rules/time';
+import type { FastifyReply } from 'fastify';
+import type { Services } from '../services';
+import type { Tx } from '../transaction';
+
+export async function onlyOnce(tx: Tx, reply: FastifyReply, act: () => Promise<unknown>): Promise<unknown> {
+  const { caller, headers, method, url, body } = reply.request;
+  const given = headers[IDEMPOTENCY_HEADER];
+  if (!caller || !given) return act();
+
+  const row = {
+    userId: caller.userId,
+    key: hash('sha256', JSON.stringify([given, method, url, body]), 'base64url'),
+  };
+  // A parallel twin waits on this insert until the first has committed or rolled back.
+  const { response: earlier } = await tx.db
+    .insertInto('idempotencyKeys')
+    .values({ ...row, createdAt: tx.now })
+    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet({ createdAt: tx.now }))
+    .returning('response')
+    .executeTakeFirstOrThrow();
+
+  const response = earlier ?? (reply.serialize(await act()) as string);
+  if (earlier === null) {
+    await tx.db
+      .updateTable('idempotencyKeys')
+      .set({ response })
+      .where((eb) => eb.and(row))
+      .execute();
+  }
+  reply.type('application/json');
+  return response;
+}
+
+export async function forgetOldIdempotencyKeys({ db, clock }: Services): Promise<void> {
+  await db.deleteFrom('idempotencyKeys').where('createdAt', '<', shift(clock.now(), -DAY)).execute();
+}

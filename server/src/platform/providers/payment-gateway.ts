@@ -1,0 +1,3 @@
+export interface PaymentGateway {
+  methods: ('mobile_money' | 'card')[];
+}

@@ -1,0 +1,44 @@
+import type { Topic } from '@furasira/contract/events';
+import { sql } from 'kysely';
+import type { Clock } from './clock';
+import type { Db } from './database/connect';
+import type { Realtime, Room } from './realtime';
+
+/** One action's unit of work. Its jobs commit with it, and its events go out only once it has. */
+export interface Tx {
+  db: Db;
+  now: Date;
+  /** Runs a job for one row. Enqueuing the same pair again replaces the waiting job, or frees a stuck one. */
+  enqueue: (job: { name: string }, id: string) => Promise<void>;
+  announce: (topic: Topic, ...rooms: Room[]) => void;
+  afterCommit: (effect: () => void) => void;
+}
+
+export type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+export function createTransact(database: Db, clock: Clock, realtime: Realtime): Transact {
+  return async (work) => {
+    const changes = new Map<Room, Set<Topic>>();
+    const effects: (() => void)[] = [];
+
+    const result = await database.transaction().execute((db) =>
+      work({
+        db,
+        now: clock.now(),
+        async enqueue({ name }, id) {
+          await sql`select 1 from graphile_worker.add_job(${name}, ${{ id }}, job_key => ${`${name}:${id}`})`.execute(
+            db,
+          );
+        },
+        announce(topic, ...rooms) {
+          for (const room of rooms) changes.set(room, (changes.get(room) ?? new Set<Topic>()).add(topic));
+        },
+        afterCommit: (effect) => void effects.push(effect),
+      }),
+    );
+
+    for (const [room, topics] of changes) realtime.to(room).emit('changed', [...topics]);
+    for (const effect of effects) effect();
+    return result;
+  };
+}
