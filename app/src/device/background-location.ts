@@ -1,0 +1,3 @@
+export interface BackgroundLocation {
+  stop: () => Promise<void>;
+}

@@ -1,0 +1,19 @@
+import { Image } from 'expo-image';
+import type { Device } from './index';
+import { SECRET_NAMES } from './secure-store';
+
+/** Phones are shared: each part is cleared even if another fails. */
+export async function forgetAccount({
+  secureStore,
+  files,
+  notifier,
+  backgroundLocation,
+}: Device): Promise<void> {
+  await Promise.allSettled([
+    ...SECRET_NAMES.map((name) => secureStore.remove(name)),
+    files.clear(),
+    notifier.clear(),
+    backgroundLocation.stop(),
+    Image.clearMemoryCache(),
+  ]);
+}

@@ -1,0 +1,3 @@
+import type { BackgroundLocation } from '../background-location';
+
+export const backgroundLocation: BackgroundLocation = { stop: () => Promise.resolve() };

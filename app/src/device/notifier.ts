@@ -1,0 +1,3 @@
+export interface Notifier {
+  clear: () => Promise<void>;
+}

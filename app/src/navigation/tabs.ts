@@ -1,0 +1,60 @@
+import type { Role } from '@furasira/contract/rules/accounts';
+import type { IconName } from '../components';
+import type { ScreenName } from '../hooks/navigation';
+import type { tabs } from '../i18n/messages/tabs';
+
+type FilledIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
+
+export interface Tab {
+  screen: ScreenName;
+  icon: FilledIcon;
+  label: keyof typeof tabs;
+}
+
+export interface RoleTabs {
+  tabs: Tab[];
+  /** The role's main act, on the raised button. */
+  raised?: Tab;
+}
+
+const account: Tab = { screen: 'Account', icon: 'person-circle', label: 'account' };
+const slots: Tab = { screen: 'SlotEditor', icon: 'time', label: 'slots' };
+
+export const ROLE_TABS: Record<Role, RoleTabs> = {
+  patient: {
+    tabs: [
+      { screen: 'Home', icon: 'home', label: 'home' },
+      { screen: 'Tracking', icon: 'pulse', label: 'tracking' },
+      { screen: 'Record', icon: 'folder', label: 'record' },
+      account,
+    ],
+    raised: { screen: 'Capture', icon: 'camera', label: 'photograph' },
+  },
+  pharmacy: {
+    tabs: [
+      { screen: 'QuoteInbox', icon: 'document-text', label: 'quotes' },
+      { screen: 'OrderQueue', icon: 'bag-handle', label: 'orders' },
+      { screen: 'MyPharmacy', icon: 'storefront', label: 'pharmacy' },
+      account,
+    ],
+    raised: { screen: 'Scan', icon: 'scan', label: 'scan' },
+  },
+  courier: {
+    tabs: [
+      { screen: 'Deliveries', icon: 'bicycle', label: 'deliveries' },
+      { screen: 'CourierDay', icon: 'stats-chart', label: 'day' },
+      account,
+    ],
+  },
+  doctor: {
+    tabs: [
+      { screen: 'Agenda', icon: 'calendar', label: 'agenda' },
+      slots,
+      { screen: 'Threads', icon: 'chatbubbles', label: 'messages' },
+      account,
+    ],
+  },
+  provider: { tabs: [{ screen: 'ProviderVisits', icon: 'calendar', label: 'bookings' }, slots, account] },
+  reviewer: { tabs: [{ screen: 'SheetQueue', icon: 'reader', label: 'sheets' }, account] },
+  support: { tabs: [{ screen: 'ComplaintDesk', icon: 'chatbox-ellipses', label: 'complaints' }, account] },
+};

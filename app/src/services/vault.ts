@@ -1,0 +1,49 @@
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { bytesToHex, bytesToUtf8, hexToBytes, managedNonce, utf8ToBytes } from '@noble/ciphers/utils.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import type { SecureStore } from '../device/secure-store';
+
+/** One account's encrypted corner of AsyncStorage. Its key stays in the secure store. */
+export interface Vault {
+  getItem: (name: string) => Promise<string | null>;
+  setItem: (name: string, value: string) => Promise<void>;
+  removeItem: (name: string) => Promise<void>;
+  destroy: () => Promise<void>;
+}
+
+const KEY_BYTES = 32;
+const randomBytes = (length: number = KEY_BYTES): Uint8Array<ArrayBuffer> =>
+  getRandomValues(new Uint8Array(length));
+
+async function readOrMakeSecret(secureStore: SecureStore): Promise<string> {
+  const stored = await secureStore.read('vaultKey');
+  if (stored) return stored;
+  const secret = `${randomUUID()} ${bytesToHex(randomBytes())}`;
+  await secureStore.write('vaultKey', secret);
+  return secret;
+}
+
+export async function openVault(secureStore: SecureStore): Promise<Vault> {
+  const [id = '', key = ''] = (await readOrMakeSecret(secureStore)).split(' ');
+  const cipher = managedNonce(xchacha20poly1305, randomBytes)(hexToBytes(key));
+  const prefix = `vault:${id}:`;
+  let destroyed = false;
+
+  return {
+    async getItem(name) {
+      const sealed = await AsyncStorage.getItem(prefix + name);
+      return sealed && bytesToUtf8(cipher.decrypt(hexToBytes(sealed)));
+    },
+    async setItem(name, value) {
+      if (!destroyed)
+        await AsyncStorage.setItem(prefix + name, bytesToHex(cipher.encrypt(utf8ToBytes(value))));
+    },
+    removeItem: (name) => AsyncStorage.removeItem(prefix + name),
+    async destroy() {
+      destroyed = true;
+      const names = await AsyncStorage.getAllKeys();
+      await AsyncStorage.multiRemove(names.filter((name) => name.startsWith(prefix)));
+    },
+  };
+}

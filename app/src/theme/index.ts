@@ -1,0 +1,4 @@
+export * from './accents';
+export * from './colors';
+export * from './measures';
+export * from './typography';
