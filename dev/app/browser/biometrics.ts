@@ -1,0 +1,3 @@
+import type { Biometrics } from '@furasira/app/src/device/biometrics';
+
+export const biometrics: Biometrics = {};

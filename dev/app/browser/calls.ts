@@ -1,0 +1,3 @@
+import type { Calls } from '@furasira/app/src/device/calls';
+
+export const calls: Calls = {};

@@ -1,0 +1,3 @@
+import type { Files } from '@furasira/app/src/device/files';
+
+export const files: Files = { clear: () => Promise.resolve() };

@@ -1,0 +1,3 @@
+import type { Maps } from '@furasira/app/src/device/maps';
+
+export const maps: Maps = {};

@@ -1,0 +1,1 @@
+export { speech } from '@furasira/app/src/device/native/speech';

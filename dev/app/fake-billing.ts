@@ -1,0 +1,3 @@
+import type { Billing } from '@furasira/app/src/device/billing';
+
+export const fakeBilling: Billing = {};

@@ -1,0 +1,3 @@
+import { buildTiles } from './build-tiles';
+
+await buildTiles();
