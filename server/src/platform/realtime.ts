@@ -20,7 +20,9 @@ export async function createRealtime(pool: pg.Pool, log: Logger): Promise<Realti
     maxHttpBufferSize: 100_000,
   });
   // Until its LISTEN is done, the adapter misses events and cannot give its connection back.
-  await new Promise<void>((listening) => pool.once('acquire', (client) => client.once('drain', listening)));
+  await new Promise<void>((listening) =>
+    pool.once('acquire', (client: pg.PoolClient) => client.once('drain', listening)),
+  );
   return realtime;
 }
 
