@@ -1,5 +1,24 @@
-import type { ErrorTable, RouteTable } from '../route';
+import { z } from 'zod';
+import type { ErrorTable, Received, RouteTable } from '../route';
+import { byId, maskedPharmacy, pageOf, pageQuery, pointQuery } from '../schemas';
 
-export const pharmaciesRoutes = {} as const satisfies RouteTable;
+const nearbyQuery = pointQuery.extend(pageQuery.shape);
+
+const offer = z.object({
+  pharmacy: maskedPharmacy,
+  priceXof: z.number().optional(),
+  open: z.boolean(),
+  onDuty: z.boolean(),
+});
+export type Offer = Received<typeof offer>;
+
+export const pharmaciesRoutes = {
+  'GET /medicines/:id/offers': {
+    access: 'signedIn',
+    params: byId,
+    query: nearbyQuery,
+    response: pageOf(offer),
+  },
+} as const satisfies RouteTable;
 
 export const pharmaciesErrors = {} as const satisfies ErrorTable;

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature';
+import { listOffers } from './list-offers';
 
-export const pharmacies: Feature = {};
+export const pharmacies: Feature = { endpoints: [listOffers] };
