@@ -1,5 +1,6 @@
 import type { Account } from '@furasira/contract/routes/me';
 import { useLayoutEffect, type ReactNode } from 'react';
+import { TrayNotifications } from '../components/notifications/TrayNotifications';
 import { PlaceSheet } from '../components/places/PlaceSheet';
 import { UpgradeSheet } from '../components/subscriptions/UpgradeSheet';
 import { usePreferences } from '../context/preferences';
@@ -20,6 +21,7 @@ function AccountScreens({
   return (
     <>
       <AudienceStack audience={audience} />
+      <TrayNotifications />
       {audience === 'patient' && (
         <>
           <PlaceSheet />

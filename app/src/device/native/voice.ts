@@ -1,0 +1,15 @@
+import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
+import type { Speech } from '../speech';
+
+let languages: string[] = [];
+// Some engines never answer, so speaking does not wait for this.
+getAvailableVoicesAsync().then(
+  (voices) => (languages = voices.map(({ language }) => language)),
+  () => undefined,
+);
+
+export const voice: Pick<Speech, 'voices' | 'say' | 'hush'> = {
+  voices: () => languages,
+  say: ({ text, voice: language }) => void stop().then(() => speak(text, { language, rate: 0.92 })),
+  hush: () => void stop(),
+};
