@@ -10,4 +10,9 @@ declare module '../../hooks/navigation' {
   }
 }
 
-export const prescriptionsScreens = {} satisfies ScreenTable;
+export const prescriptionsScreens = {
+  PhotoViewer: {
+    for: ['patient', 'pharmacy'],
+    load: () => require('../../screens/shared/photos/PhotoViewerScreen').PhotoViewerScreen,
+  },
+} satisfies ScreenTable;

@@ -1,0 +1,41 @@
+import { HOUR, MINUTE } from './time';
+
+export const REQUEST_STATUSES = ['draft', 'sent', 'quoted', 'chosen', 'expired', 'cancelled'] as const;
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+
+export const REQUEST_RULES = {
+  pages: 3,
+  radiusKm: 10,
+  openPerAccount: 5,
+  lifetimeMs: 24 * HOUR,
+  /** How long a patient waits for a first quote before the on-duty list is offered. */
+  patienceMs: 15 * MINUTE,
+} as const;
+
+export const AVAILABILITIES = ['available', 'equivalent', 'missing'] as const;
+export type Availability = (typeof AVAILABILITIES)[number];
+
+interface PricedLine {
+  availability: Availability;
+  qty: number;
+  priceXof: number;
+}
+
+export function countLines(
+  lines: readonly { availability: Availability }[],
+  availability: Availability,
+): number {
+  return lines.filter((line) => line.availability === availability).length;
+}
+
+export function suppliedLines<Line extends { availability: Availability }>(lines: readonly Line[]): Line[] {
+  return lines.filter(({ availability }) => availability !== 'missing');
+}
+
+export function quoteTotal(lines: readonly PricedLine[]): number {
+  return suppliedLines(lines).reduce((total, { qty, priceXof }) => total + qty * priceXof, 0);
+}
+
+export function totalWithDelivery(quote: { totalXof: number; deliveryFeeXof: number }): number {
+  return quote.totalXof + quote.deliveryFeeXof;
+}
