@@ -1,5 +1,11 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = { name: 'Furasira', slug: 'furasira', platforms: ['android', 'ios'] };
-
-export default config;
+/** Adds the build's settings to app.json. */
+export default function withBuildSettings({ config }: ConfigContext): Partial<ExpoConfig> {
+  const androidGoogleMapsApiKey = process.env.ANDROID_MAP_KEY;
+  return {
+    ...config,
+    extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+    plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
+  };
+}
