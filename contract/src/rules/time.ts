@@ -4,7 +4,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 const OLDEST_AGE = 120;
 
 export type Moment = Date | string;
