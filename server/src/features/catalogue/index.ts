@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature';
+import { searchMedicines } from './search';
 
-export const catalogue: Feature = {};
+export const catalogue: Feature = { endpoints: [searchMedicines] };

@@ -1,0 +1,83 @@
+import type { Medicine } from '@furasira/contract/routes/catalogue';
+import { FORMS, normaliseStrength, readStrength, type Form } from '@furasira/contract/rules/medicines';
+import { familyOf } from './families';
+import { figuresIn, nameKey, readLabel, wordsIn } from './read-label';
+import { formTerm, nameTerm, quoted } from './terms';
+
+/** A product in a file's own words: "Comprimé", "Médicaments > Dermatologie". */
+export interface MedicineRow {
+  name: string;
+  substance?: string | undefined;
+  strength?: string | undefined;
+  form?: string | undefined;
+  pack?: string | undefined;
+  family?: string | undefined;
+  prescriptionOnly?: boolean | undefined;
+}
+
+export interface DescribedProduct {
+  columns: Omit<Medicine, 'id' | 'prescriptionOnly'> &
+    Record<'productKey' | 'groupKey' | 'sortName' | 'terms', string>;
+  substance: Pick<Medicine, 'name' | 'family'> & Record<'key' | 'sortName', string>;
+  words: string[];
+  prescriptionOnly: boolean | undefined;
+}
+
+const tidy = (text = ''): string => text.replace(/\s+/g, ' ').trim();
+
+function formOf({ name, strength = '', form = '', pack = '' }: MedicineRow): Form {
+  const stated = FORMS.find((known) => known === form) ?? readLabel(form).form;
+  // A file's "Comprimé" covers slow-release and vaginal tablets too, which are no equivalents of plain ones.
+  if (stated && stated !== 'tablet' && stated !== 'capsule') return stated;
+  return readLabel([form, name, strength, pack].join(', ')).form ?? 'other';
+}
+
+/** Everything that the catalogue derives from a row, to tell it from others and to find it. */
+export function describeProduct(row: MedicineRow): DescribedProduct {
+  const name = tidy(row.name);
+  const substance = tidy(row.substance);
+  const strength = tidy(row.strength);
+  const pack = tidy(row.pack);
+  const form = formOf(row);
+  const family = familyOf(row.family ?? '', substance);
+
+  const spelling = wordsIn(name).join(' ');
+  const substanceWords = readLabel(substance).words;
+  const substanceKey = nameKey(substanceWords) || nameKey(readLabel(name).words) || spelling;
+  const strengthKey = normaliseStrength(strength);
+  const quantities = readStrength(strength);
+  const words = wordsIn(`${name} ${substance}`);
+  const terms = [
+    ...words,
+    ...quantities.flatMap(({ figure, amount }) => [figure, amount]),
+    ...[readLabel(name).words, substanceWords].filter(({ length }) => length > 0).map(nameTerm),
+    formTerm(form),
+  ];
+  const order = [FORMS.indexOf(form), quantities[0]?.amount ?? 0].map((rank) =>
+    rank.toFixed(3).padStart(12, '0'),
+  );
+
+  return {
+    columns: {
+      name,
+      substance,
+      strength,
+      form,
+      pack,
+      family,
+      productKey: [spelling, strengthKey, form, nameKey(readLabel(pack).words), figuresIn(pack)].join('|'),
+      // Two brands whose strengths are unknown may well differ.
+      groupKey: [strengthKey ? substanceKey : spelling, strengthKey, form].join('|'),
+      sortName: [spelling, ...order].join(' '),
+      terms: terms.map(quoted).join(' '),
+    },
+    substance: {
+      key: substanceKey,
+      name: substance || name,
+      sortName: wordsIn(substance || name).join(' '),
+      family,
+    },
+    words: words.filter((word) => /^\p{L}{3,60}$/u.test(word)),
+    prescriptionOnly: row.prescriptionOnly,
+  };
+}

@@ -1,0 +1,130 @@
+import type { Medicine } from '@furasira/contract/routes/catalogue';
+import { strengthFits, type Form, type Strength } from '@furasira/contract/rules/medicines';
+import type { Db } from '../../platform/database/connect';
+import { MEDICINE_COLUMNS } from './columns';
+import { LOOSELY_NAMED } from './forms';
+import { figuresIn, nameKey, readLabel, type Label } from './read-label';
+import { hasTerms, nameTerm, quoted } from './terms';
+
+/** A medicine as someone wrote it. `name` may hold the strength, form and pack too. */
+export interface WrittenMedicine {
+  name: string;
+  dose?: string | undefined;
+  form?: string | undefined;
+  pack?: string | undefined;
+}
+
+type Miss = 'unknown' | 'other_strength' | 'other_form' | 'ambiguous';
+export type Match = { outcome: 'matched'; medicine: Medicine } | { outcome: Miss; candidates: Medicine[] };
+
+interface Product {
+  medicine: Medicine;
+  key: string;
+  strength: Strength;
+}
+
+const MEANT_BY_DEFAULT: readonly Form[] = ['tablet', 'capsule'];
+
+function read({ name, dose = '', form = '', pack = '' }: WrittenMedicine): Label {
+  const inName = readLabel(name);
+  const inDose = readLabel(dose);
+  const contradicts =
+    inName.strength.some(({ unit }) => unit) && !strengthFits(inName.strength, inDose.strength);
+  return {
+    words: inName.words,
+    // Two strengths that disagree are both kept, so that they fit nothing.
+    strength:
+      contradicts || inDose.strength.length === 0
+        ? [...inName.strength, ...inDose.strength]
+        : inDose.strength,
+    form: readLabel(form).form ?? inName.form ?? inDose.form,
+    packFigures: pack ? figuresIn(pack) : inName.packFigures,
+  };
+}
+
+function toProduct(medicine: Medicine): Product {
+  const { words, strength } = read({ name: medicine.name, dose: medicine.strength });
+  return { medicine, key: nameKey(words), strength };
+}
+
+/** Those that pass the test, or all of them if none does. */
+function preferring(products: Product[], test: (product: Product) => boolean): Product[] {
+  const preferred = products.filter(test);
+  return preferred.length > 0 ? preferred : products;
+}
+
+function inForm(products: Product[], form: Form | undefined): Product[] {
+  if (!form) return products;
+  const meant = [form, 'other', ...(LOOSELY_NAMED[form] ?? [])];
+  const possible = products.filter(({ medicine }) => meant.includes(medicine.form));
+  return preferring(possible, ({ medicine }) => medicine.form === form);
+}
+
+/** Narrows the products of one name to those that a label means, or says at which step that failed. */
+function narrow(named: Product[], { strength, form }: Label): { products: Product[]; miss?: Miss } {
+  if (named.length === 0) return { products: [], miss: 'unknown' };
+  const dosed = named.filter((product) => strength.length === 0 || strengthFits(strength, product.strength));
+  if (dosed.length === 0) return { products: named, miss: 'other_strength' };
+  const formed = inForm(dosed, form);
+  if (formed.length === 0) return { products: dosed, miss: 'other_form' };
+
+  const products =
+    strength.length === 0
+      ? formed
+      : preferring(
+          preferring(formed, (product) => product.strength.length === strength.length),
+          ({ medicine }) => MEANT_BY_DEFAULT.includes(medicine.form),
+        );
+  const oneStrength = products.every((one) =>
+    products.every((other) => strengthFits(one.strength, other.strength)),
+  );
+  return oneStrength ? { products } : { products, miss: 'ambiguous' };
+}
+
+/**
+ * The products that a prescribed line names, never of another strength. A brand names itself; a generic name
+ * names the generic, then its brands. A line that leaves the strength open between several names nothing.
+ */
+export async function matchMedicines(db: Db, line: WrittenMedicine): Promise<Medicine[]> {
+  const label = read(line);
+  const key = nameKey(label.words);
+  const named = await db
+    .selectFrom('medicines')
+    .select(MEDICINE_COLUMNS)
+    .where(hasTerms(quoted(nameTerm(label.words))))
+    .orderBy('form')
+    .orderBy('sortName')
+    .execute();
+  const { products, miss } = narrow(named.map(toProduct), label);
+  if (miss) return [];
+  return products
+    .sort((one, other) => Number(other.key === key) - Number(one.key === key))
+    .map(({ medicine }) => medicine);
+}
+
+/** Reads the catalogue once, to find the one product that each row of a spreadsheet is, or why there is none. */
+export async function loadMatcher(db: Db): Promise<(row: WrittenMedicine) => Match> {
+  const byName = new Map<string, Product[]>();
+  for (const medicine of await db
+    .selectFrom('medicines')
+    .select(MEDICINE_COLUMNS)
+    .orderBy('sortName')
+    .execute()) {
+    const product = toProduct(medicine);
+    byName.set(product.key, [...(byName.get(product.key) ?? []), product]);
+  }
+
+  return (row) => {
+    const label = read(row);
+    const { products, miss } = narrow(byName.get(nameKey(label.words)) ?? [], label);
+    const pack = label.packFigures.join();
+    const packed = miss
+      ? products
+      : preferring(products, ({ medicine }) => figuresIn(medicine.pack).join() === pack);
+    const candidates = packed.map(({ medicine }) => medicine);
+    const [medicine] = candidates;
+    return medicine && !miss && candidates.length === 1
+      ? { outcome: 'matched', medicine }
+      : { outcome: miss ?? 'ambiguous', candidates };
+  };
+}
