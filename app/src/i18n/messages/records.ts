@@ -1,6 +1,239 @@
 import type { recordsErrors } from '@furasira/contract/routes/records';
 import type { Messages } from '../message';
 
-export const records = {} satisfies Messages;
+export const records = {
+  title: { fr: 'Carnet de santé', bm: 'Kɛnɛya sɛbɛn', en: 'Health record' },
+  tab_prescription: { fr: 'Ordonnances', bm: 'Furasansɛbɛn', en: 'Prescriptions' },
+  tab_report: { fr: 'Examens', bm: 'Sɛgɛsɛgɛli', en: 'Reports' },
+  tab_vaccine: { fr: 'Vaccins', bm: 'Boloci', en: 'Vaccines' },
+  one_prescription: { fr: 'Ordonnance', bm: 'Furasansɛbɛn', en: 'Prescription' },
+  one_report: { fr: 'Examen', bm: 'Sɛgɛsɛgɛli', en: 'Report' },
+  one_vaccine: { fr: 'Vaccin', bm: 'Boloci', en: 'Vaccine' },
+  add_prescription: { fr: 'Ajouter une ordonnance', bm: 'Furasansɛbɛn dɔ fara', en: 'Add a prescription' },
+  add_report: { fr: 'Ajouter un examen', bm: 'Sɛgɛsɛgɛli dɔ fara', en: 'Add a report' },
+  add_vaccine: { fr: 'Ajouter un vaccin', bm: 'Boloci dɔ fara', en: 'Add a vaccine' },
+  none_prescription: { fr: 'Aucune ordonnance', bm: 'Furasansɛbɛn si tɛ yan', en: 'No prescriptions yet' },
+  none_report: { fr: 'Aucun examen', bm: 'Sɛgɛsɛgɛli si tɛ yan', en: 'No reports yet' },
+  none_vaccine: { fr: 'Aucun vaccin noté', bm: 'Boloci si ma sɛbɛn', en: 'No vaccines yet' },
+  hint_prescription: {
+    fr: 'Celles de votre médecin et celles que vous faites lire se rangent ici.',
+    bm: 'I ka dɔgɔtɔrɔ taw, ani i bɛ sɔn minnu ka kalan, olu bɛ mara yan.',
+    en: 'Those from your doctor, and those you let us read, are filed here.',
+  },
+  hint_report: {
+    fr: 'Gardez ici vos analyses, radios et comptes rendus.',
+    bm: 'Joli sɛgɛsɛgɛli ni arajo jaabiw mara yan.',
+    en: 'Keep test results, X-rays and letters here.',
+  },
+  hint_vaccine: {
+    fr: 'Recopiez le carnet de vaccination, pour ne jamais le perdre.',
+    bm: 'Bolocisɛbɛn kɔnɔkow sɛbɛn yan, u kana tunun.',
+    en: 'Copy the vaccination card here, so it is never lost.',
+  },
+  count: {
+    fr: ['{{count}} document', '{{count}} documents'],
+    bm: 'Sɛbɛn {{count}}',
+    en: ['{{count}} item', '{{count}} items'],
+  },
+  spokenRecord: {
+    fr: 'Le carnet de {{name}}. Choisissez ordonnances, examens ou vaccins, puis touchez une ligne pour l’ouvrir.',
+    bm: '{{name}} ka kɛnɛya sɛbɛn. Furasansɛbɛn, sɛgɛsɛgɛli walima boloci sugandi, ka digi dɔ kan k’a dayɛlɛ.',
+    en: 'The record of {{name}}. Choose prescriptions, reports or vaccines, then touch a row to open it.',
+  },
+  closedTitle: { fr: 'Ce carnet est privé', bm: 'Nin sɛbɛn ye gundo ye', en: 'This record is private' },
+  closedText: {
+    fr: 'Le carnet d’un adulte ne s’ouvre que pour lui. Vous pouvez toujours commander pour {{name}}.',
+    bm: 'Baliku ka kɛnɛya sɛbɛn bɛ dayɛlɛ a yɛrɛ dɔrɔn de ye. I bɛ se ka fura ɲini {{name}} ye hali bi.',
+    en: 'An adult’s record opens only to them. You can still order for {{name}}.',
+  },
+  openMine: { fr: 'Ouvrir mon carnet', bm: 'N yɛrɛ ka sɛbɛn dayɛlɛ', en: 'Open my record' },
+  goneTitle: { fr: 'Ce document n’est plus là', bm: 'Nin sɛbɛn tɛ yan tugun', en: 'This item is gone' },
+  goneText: {
+    fr: 'Il a été supprimé, ou ce carnet vous est maintenant fermé.',
+    bm: 'A jɔsira, walima nin kɛnɛya sɛbɛn datugura i ɲɛ.',
+    en: 'It was deleted, or this record is now closed to you.',
+  },
 
-export const recordsErrorMessages = {} satisfies Messages<keyof typeof recordsErrors>;
+  fromDoctor: { fr: 'De votre médecin', bm: 'Ka bɔ i ka dɔgɔtɔrɔ yɔrɔ', en: 'From your doctor' },
+  showCode: {
+    fr: 'Montrer le code au pharmacien',
+    bm: 'Kɔdi jira furafeerela la',
+    en: 'Show the code to the pharmacist',
+  },
+  askQuotes: { fr: 'Demander des devis', bm: 'Sɔngɔw ɲini', en: 'Ask for quotes' },
+  medicines: { fr: 'Médicaments', bm: 'Furaw', en: 'Medicines' },
+  addMedicine: { fr: 'Ajouter un médicament', bm: 'Fura dɔ fara', en: 'Add a medicine' },
+  files: { fr: 'Photos et PDF', bm: 'Fotow ni PDF', en: 'Photos and PDFs' },
+  file_photo: { fr: 'Photo {{number}}', bm: 'Foto {{number}}', en: 'Photo {{number}}' },
+  file_pdf: { fr: 'Document PDF {{number}}', bm: 'PDF sɛbɛn {{number}}', en: 'PDF document {{number}}' },
+  removeNamed: { fr: 'Retirer : {{name}}', bm: 'A bɔ: {{name}}', en: 'Remove: {{name}}' },
+  camera: { fr: 'Photo', bm: 'Foto ta', en: 'Photo' },
+  gallery: { fr: 'Galerie', bm: 'Fotow', en: 'Gallery' },
+  pdf: { fr: 'Fichier PDF', bm: 'PDF sɛbɛn', en: 'PDF file' },
+  uploading: { fr: 'Envoi : {{percent}} %', bm: 'A bɛ ka ci: {{percent}} %', en: 'Sending: {{percent}}%' },
+  cameraDenied: {
+    fr: 'L’appareil photo n’est pas autorisé. Choisissez dans la galerie.',
+    bm: 'Yamaruya ma di ka foto ta. Dɔ sugandi i ka fotow la.',
+    en: 'The camera is not allowed. Choose from the gallery.',
+  },
+  spokenItem: { fr: '{{title}}, du {{date}}.', bm: '{{title}}, {{date}}.', en: '{{title}}, from {{date}}.' },
+  spokenAskQuotes: {
+    fr: 'Touchez le bouton bleu pour demander les prix aux pharmacies.',
+    bm: 'Digi butɔn bulaman kan ka sɔngɔw ɲini faramasiw fɛ.',
+    en: 'Touch the blue button to ask pharmacies for their prices.',
+  },
+  deleteTitle: { fr: 'Supprimer du carnet ?', bm: 'K’a jɔsi sɛbɛn kɔnɔ wa?', en: 'Delete from the record?' },
+  deleteText: {
+    fr: 'Ce document quittera le carnet pour toujours.',
+    bm: 'Nin bɛ bɔ kɛnɛya sɛbɛn kɔnɔ pewu.',
+    en: 'This item will leave the record for good.',
+  },
+
+  fieldTitle: { fr: 'Titre', bm: 'A tɔgɔ', en: 'Title' },
+  example_prescription: {
+    fr: 'Facultatif : angine, tension…',
+    bm: 'N’i b’a fɛ: mura, tansiyɔn…',
+    en: 'Optional: sore throat, asthma…',
+  },
+  example_report: { fr: 'Analyse de sang, radio…', bm: 'Joli sɛgɛsɛgɛli, arajo…', en: 'Blood test, X-ray…' },
+  titleMissing: { fr: 'Écrivez un titre.', bm: 'A tɔgɔ sɛbɛn.', en: 'Type a title.' },
+  vaccineName: { fr: 'Nom du vaccin', bm: 'Boloci tɔgɔ', en: 'Vaccine name' },
+  vaccineMissing: {
+    fr: 'Écrivez ou choisissez le vaccin.',
+    bm: 'Boloci tɔgɔ sɛbɛn walima k’a sugandi.',
+    en: 'Type or choose the vaccine.',
+  },
+  date: { fr: 'Date', bm: 'Don', en: 'Date' },
+  note: { fr: 'Note', bm: 'Kunnafoni wɛrɛ', en: 'Note' },
+  spokenEditor: {
+    fr: 'Remplissez ce que vous savez, ajoutez une photo du papier, puis touchez le bouton bleu.',
+    bm: 'I bɛ min dɔn, o sɛbɛn, ka papiye foto ta, ka digi butɔn bulaman kan.',
+    en: 'Fill in what you know, add a photo of the paper, then touch the blue button.',
+  },
+
+  vaccineCard: { fr: 'Calendrier vaccinal', bm: 'Bolocisɛbɛn', en: 'Vaccination card' },
+  dosesDone: {
+    fr: '{{done}} sur {{total}} doses',
+    bm: '{{done}} kɛra, {{total}} la',
+    en: '{{done}} of {{total}} doses',
+  },
+  nextVisit: {
+    fr: 'Prochaine étape : {{age}}, le {{date}}',
+    bm: 'Nata: {{age}}, {{date}}',
+    en: 'Next: {{age}}, on {{date}}',
+  },
+  dueVisit: {
+    fr: 'À faire ou à noter : {{age}}',
+    bm: 'A ka kan ka kɛ walima ka sɛbɛn: {{age}}',
+    en: 'To do or to note: {{age}}',
+  },
+  cardComplete: { fr: 'Tout est fait. Bravo !', bm: 'A bɛɛ kɛra. I ni ce!', en: 'All done. Well done!' },
+  cardAdvice: {
+    fr: 'Calendrier national du Mali. Votre centre de santé a le dernier mot.',
+    bm: 'Mali boloci waatiw. Kuma laban bɛ i ka kɛnɛya so bolo.',
+    en: 'Mali’s national schedule. Your health centre has the last word.',
+  },
+  showVisits: { fr: 'Voir tout le calendrier', bm: 'Waatiw bɛɛ lajɛ', en: 'Show the whole schedule' },
+  atBirth: { fr: 'Naissance', bm: 'Bangedon', en: 'Birth' },
+  weeks: { fr: '{{count}} semaines', bm: 'dɔgɔkun {{count}}', en: '{{count}} weeks' },
+  visit_done: { fr: 'Fait', bm: 'A kɛra', en: 'Done' },
+  visit_due: { fr: 'À faire', bm: 'A waati sera', en: 'Due' },
+  visit_ahead: { fr: 'À venir', bm: 'A bɛ na', en: 'Ahead' },
+  whichDoses: {
+    fr: 'Quels vaccins ont été faits ?',
+    bm: 'Boloci jumɛnw kɛra?',
+    en: 'Which vaccines were given?',
+  },
+  spokenWhichDoses: {
+    fr: 'Laissez allumés les vaccins qui ont été faits, vérifiez la date, puis touchez le bouton bleu.',
+    bm: 'Boloci minnu kɛra, olu to sugandilen, ka don sɛgɛsɛgɛ, ka digi butɔn bulaman kan.',
+    en: 'Leave on the vaccines that were given, check the date, then touch the blue button.',
+  },
+  against_BCG: { fr: 'Tuberculose', bm: 'Sɔgɔsɔgɔninjɛ', en: 'Tuberculosis' },
+  against_VPO: { fr: 'Polio, en gouttes', bm: 'Senfagabana, da la', en: 'Polio, by mouth' },
+  against_VPI: { fr: 'Polio, en piqûre', bm: 'Senfagabana, pikiri', en: 'Polio, by injection' },
+  against_Penta: {
+    fr: 'Diphtérie, tétanos, coqueluche, hépatite B, Hib',
+    bm: 'Nɛgɛtigɛbana, ketekete ani bana saba wɛrɛ',
+    en: 'Diphtheria, tetanus, whooping cough, hepatitis B, Hib',
+  },
+  against_Pneumo: { fr: 'Pneumonie', bm: 'Fogonfogonbana', en: 'Pneumonia' },
+  against_Rota: { fr: 'Diarrhée à rotavirus', bm: 'Kɔnɔboli', en: 'Rotavirus diarrhoea' },
+  against_VAR: { fr: 'Rougeole', bm: 'Misɛnmannin', en: 'Measles' },
+  against_VAA: { fr: 'Fièvre jaune', bm: 'Sayi', en: 'Yellow fever' },
+  against_MenA: { fr: 'Méningite A', bm: 'Kanjabana', en: 'Meningitis A' },
+  against_HPV: { fr: 'Cancer du col de l’utérus', bm: 'Denso kansɛri', en: 'Cervical cancer' },
+  against_Td: { fr: 'Tétanos, diphtérie', bm: 'Nɛgɛtigɛbana', en: 'Tetanus, diphtheria' },
+
+  choosePin: { fr: 'Choisissez un code secret', bm: 'Gundo kɔdi dɔ sugandi', en: 'Choose a PIN' },
+  choosePinText: {
+    fr: 'Quatre chiffres, pour que personne d’autre n’ouvre le carnet sur ce téléphone.',
+    bm: 'Jateden naani, walasa mɔgɔ wɛrɛ kana sɛbɛn dayɛlɛ nin telefɔni na.',
+    en: 'Four digits, so that nobody else opens the record on this phone.',
+  },
+  repeatPin: { fr: 'Écrivez-le encore une fois', bm: 'A sɛbɛn tugunni', en: 'Type it once more' },
+  pinsDiffer: {
+    fr: 'Les deux codes sont différents. Recommencez.',
+    bm: 'Kɔdi fila tɛ kelen ye. A daminɛ tugunni.',
+    en: 'The two PINs differ. Start again.',
+  },
+  pin: { fr: 'Code secret', bm: 'Gundo kɔdi', en: 'PIN' },
+  locked: { fr: 'Le carnet est verrouillé', bm: 'Sɛbɛn datugulen don', en: 'The record is locked' },
+  lockedText: {
+    fr: 'Écrivez votre code secret à quatre chiffres.',
+    bm: 'I ka gundo kɔdi sɛbɛn: jateden naani.',
+    en: 'Type your four-digit PIN.',
+  },
+  pinWrong: {
+    fr: [
+      'Ce n’est pas le bon code. Il reste {{count}} essai.',
+      'Ce n’est pas le bon code. Il reste {{count}} essais.',
+    ],
+    bm: 'Kɔdi ma bɛn. A tɔ ye siɲɛ {{count}} ye.',
+    en: ['That is not the PIN. {{count}} try left.', 'That is not the PIN. {{count}} tries left.'],
+  },
+  pinPaused: {
+    fr: 'Trop d’essais. Réessayez à {{time}}.',
+    bm: 'I filila siɲɛ caman. A kɛ tugunni {{time}} la.',
+    en: 'Too many tries. Try again at {{time}}.',
+  },
+  pinNotSaved: {
+    fr: 'Ce téléphone n’a pas pu garder le code. Réessayez.',
+    bm: 'Nin telefɔni ma se ka kɔdi mara. A kɛ tugunni.',
+    en: 'This phone could not keep the PIN. Try again.',
+  },
+  biometrics: { fr: 'Empreinte ou visage', bm: 'Bolonɔ walima ɲɛda', en: 'Fingerprint or face' },
+  biometricsHint: {
+    fr: 'Toute personne enregistrée sur ce téléphone pourra ouvrir.',
+    bm: 'Mɔgɔ o mɔgɔ bolonɔ bɛ nin telefɔni na, o bɛ se k’a dayɛlɛ.',
+    en: 'Anyone enrolled on this phone will be able to open it.',
+  },
+  usePin: { fr: 'Utiliser le code', bm: 'Kɔdi sɛbɛn', en: 'Use the PIN' },
+  forgotPin: { fr: 'Code oublié ?', bm: 'I ɲinɛna kɔdi kɔ wa?', en: 'Forgot the PIN?' },
+  lock: { fr: 'Verrou du carnet', bm: 'Sɛbɛn sɔgɔlan', en: 'Record lock' },
+  spokenLock: {
+    fr: 'Touchez le bouton bleu pour fermer le carnet tout de suite.',
+    bm: 'Digi butɔn bulaman kan ka sɛbɛn datugu sisan.',
+    en: 'Touch the blue button to lock the record now.',
+  },
+  lockNow: { fr: 'Verrouiller maintenant', bm: 'A datugu sisan', en: 'Lock now' },
+  changePin: { fr: 'Changer le code secret', bm: 'Gundo kɔdi yɛlɛma', en: 'Change the PIN' },
+} satisfies Messages;
+
+export const recordsErrorMessages = {
+  record_date_ahead: {
+    fr: 'Cette date n’est pas encore arrivée.',
+    bm: 'Nin don ma se fɔlɔ.',
+    en: 'That date has not come yet.',
+  },
+  record_prescription_empty: {
+    fr: 'Ajoutez un médicament ou une photo.',
+    bm: 'Fura walima foto dɔ fara a kan.',
+    en: 'Add a medicine or a photo.',
+  },
+  record_from_doctor: {
+    fr: 'L’ordonnance d’un médecin ne se modifie pas.',
+    bm: 'Dɔgɔtɔrɔ ka furasansɛbɛn tɛ se ka yɛlɛma.',
+    en: 'A doctor’s prescription cannot be edited.',
+  },
+} satisfies Messages<keyof typeof recordsErrors>;

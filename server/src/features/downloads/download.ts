@@ -2,6 +2,7 @@ import { endpoint } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
 import { thumbnailName } from '../media/file-names';
 import { maySeeRequestPhoto } from '../prescriptions/photo-access';
+import { maySeeRecordFile } from '../records/record-gate';
 
 export const download = endpoint(
   'GET /media/:fileRef',
@@ -11,8 +12,11 @@ export const download = endpoint(
       .select(['kind', 'uploaderId'])
       .where('id', '=', fileRef)
       .executeTakeFirstOrThrow(notFound);
-    if (uploaderId !== caller.userId && !(await maySeeRequestPhoto(services, caller, fileRef)))
-      throw notFound();
+    const allowed =
+      uploaderId === caller.userId ||
+      (await maySeeRecordFile({ db: services.db, now: services.clock.now() }, caller, fileRef)) ||
+      (await maySeeRequestPhoto(services, caller, fileRef));
+    if (!allowed) throw notFound();
 
     const bytes = await services.files.read(
       kind === 'photo' && query.size === 'thumbnail' ? thumbnailName(fileRef) : fileRef,

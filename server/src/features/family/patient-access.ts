@@ -1,6 +1,8 @@
 import type { Caller } from '../../platform/caller';
 import type { Db } from '../../platform/database/connect';
+import type { ProfileRelation } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
 
 export interface Patient {
   id: string;
@@ -15,5 +17,21 @@ export function requirePatient(db: Db, caller: Caller, profileId: string): Promi
     .select(['id', 'name', 'birthDate'])
     .where('id', '=', profileId)
     .where((eb) => eb.or({ ownerUserId: caller.userId, linkedUserId: caller.userId }))
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Locks a relative who has no sign-in, and whose profile the caller therefore manages. */
+export function requireDependant(
+  tx: Tx,
+  caller: Caller,
+  profileId: string,
+): Promise<{ relation: ProfileRelation }> {
+  return tx.db
+    .selectFrom('profiles')
+    .select('relation')
+    .where((eb) => eb.and({ id: profileId, ownerUserId: caller.userId }))
+    .where('relation', '<>', 'self')
+    .where('linkedUserId', 'is', null)
+    .forUpdate()
     .executeTakeFirstOrThrow(notFound);
 }

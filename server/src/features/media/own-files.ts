@@ -18,3 +18,12 @@ export async function requireOwnFiles(
   if (files.length !== new Set(fileRefs).size) throw notFound();
   return files;
 }
+
+/** From now on these files open through what they are attached to, and no longer to whoever uploaded them. */
+export async function disownFiles(db: Db, fileRefs: string[]): Promise<void> {
+  await db
+    .updateTable('media')
+    .set({ uploaderId: null })
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(fileRefs))))
+    .execute();
+}

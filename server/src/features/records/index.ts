@@ -1,3 +1,5 @@
 import type { Feature } from '../../platform/feature';
+import { getItem, listItems } from './read-record';
+import { addItem, deleteItem, editItem } from './write-record';
 
-export const records: Feature = {};
+export const records: Feature = { endpoints: [listItems, getItem, addItem, editItem, deleteItem] };
