@@ -1,0 +1,49 @@
+import type { Selectable } from 'kysely';
+import type { Caller } from '../../platform/caller';
+import type { ConsultationCancellation, Consultations } from '../../platform/database/tables';
+import { notFound } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/transaction';
+import { freeSlot } from '../slots/take-slot';
+import { consultationsOf } from './read-consultation';
+import { closeCall } from './signalling';
+import { tellParties, type News } from './tell-parties';
+
+type ConsultationRow = Selectable<Consultations>;
+export type Move =
+  { status: 'waiting' | 'live' | 'done' } | { status: 'cancelled'; cancellation: ConsultationCancellation };
+
+const NEWS: Record<Exclude<Move['status'], 'cancelled'> | ConsultationCancellation, News> = {
+  waiting: { doctor: 'patient_waiting' },
+  live: { patient: 'consultation_started' },
+  done: {},
+  by_patient: { doctor: 'consultation_cancelled' },
+  by_doctor: { patient: 'consultation_cancelled' },
+  missed: { patient: 'consultation_cancelled' },
+};
+
+export function lockConsultation(tx: Tx, caller: Caller, id: string): Promise<ConsultationRow> {
+  return consultationsOf(tx.db, caller)
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Changes a locked consultation's status, with all that follows from it. */
+export async function moveConsultation(
+  tx: Tx,
+  services: Services,
+  consultation: ConsultationRow,
+  move: Move,
+): Promise<void> {
+  const cancelled = move.status === 'cancelled';
+  await tx.db
+    .updateTable('consultations')
+    .set({ ...move, statusAt: tx.now, ...(cancelled && { slotId: null }) })
+    .where('id', '=', consultation.id)
+    .execute();
+  if (cancelled && consultation.slotId) await freeSlot(tx, consultation.slotId);
+  if (consultation.status === 'live') tx.afterCommit(() => closeCall(services.realtime, consultation.callId));
+  await tellParties(tx, services, consultation, NEWS[cancelled ? move.cancellation : move.status]);
+}

@@ -1,0 +1,39 @@
+import type { NotificationKind } from '@furasira/contract/rules/notifications';
+import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/transaction';
+
+interface Subject {
+  id: string;
+  doctorId: string | null;
+  profileId: string;
+  userId: string | null;
+}
+
+export interface News {
+  doctor?: NotificationKind;
+  patient?: NotificationKind;
+}
+
+/** Refreshes every party's screens, and notifies the sides that `news` names. */
+export async function tellParties(
+  tx: Tx,
+  { push }: Services,
+  subject: Subject,
+  news: News = {},
+): Promise<void> {
+  const patientSide = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.or([eb('id', '=', subject.userId), eb('profileId', '=', subject.profileId)]))
+    .execute();
+  const parties = [
+    ...patientSide.map(({ id }) => ({ userId: id, kind: news.patient })),
+    ...(subject.doctorId ? [{ userId: subject.doctorId, kind: news.doctor }] : []),
+  ];
+
+  for (const { userId } of parties) tx.announce('consultations', `user:${userId}`);
+  await push.schedule(
+    tx,
+    ...parties.flatMap(({ userId, kind }) => (kind ? { userId, kind, subjectId: subject.id } : [])),
+  );
+}
