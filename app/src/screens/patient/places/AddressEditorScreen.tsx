@@ -1,0 +1,114 @@
+import type { SavedAddress } from '@furasira/contract/routes/places';
+import type { Point } from '@furasira/contract/rules/geo';
+import { LANDMARK_LENGTH } from '@furasira/contract/rules/places';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, ConfirmSheet, Field, FieldError, Screen } from '../../../components';
+import { ensurePlace, justSavedAddress } from '../../../context/place';
+import type { ScreenProps } from '../../../hooks/navigation';
+import { formatPhone } from '../../../i18n/format';
+import { useAccount } from '../../../services/account';
+import { errorCodeOf, errorMessage } from '../../../services/api-error';
+import { useAddAddress, useDeleteAddress, useReplaceAddress } from '../../../services/places';
+import { PinCard } from './PinCard';
+
+export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressEditor'>): ReactNode {
+  const { address } = route.params;
+  const { t } = useTranslation();
+  const account = useAccount();
+  const [pin, setPin] = useState<Point | undefined>(address);
+  const [landmark, setLandmark] = useState(address?.landmark ?? '');
+  const [phone, setPhone] = useState(formatPhone(address?.phone ?? account.phone ?? ''));
+  const [submitted, setSubmitted] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const add = useAddAddress();
+  const replace = useReplaceAddress();
+  const remove = useDeleteAddress();
+
+  useEffect(() => {
+    if (!address) void ensurePlace().then((place) => setPin((dropped) => dropped ?? place));
+  }, [address]);
+
+  const { error, isPending } = address ? replace : add;
+  const phoneRefused = errorCodeOf(error) === 'phone_invalid';
+  const tooLong = landmark.trim().length > LANDMARK_LENGTH;
+
+  function onSuccess(saved: SavedAddress): void {
+    justSavedAddress.setState(saved, true);
+    navigation.goBack();
+  }
+
+  function save(): void {
+    setSubmitted(true);
+    if (!pin || !landmark.trim() || tooLong) return;
+    const body = { lat: pin.lat, lng: pin.lng, landmark, phone };
+    if (address) replace.mutate({ params: { id: address.id }, body }, { onSuccess });
+    else add.mutate({ body }, { onSuccess });
+  }
+
+  return (
+    <Screen
+      title={t('places.address')}
+      spoken={t('places.spokenEditor')}
+      dock={
+        <>
+          <FieldError
+            error={
+              submitted && !pin ? t('places.districtMissing') : error && !phoneRefused && errorMessage(error)
+            }
+          />
+          <Button icon="checkmark-circle" label={t('common.save')} busy={isPending} onPress={save} />
+        </>
+      }
+    >
+      <PinCard pin={pin} onChange={setPin} />
+      <Card>
+        <Field
+          label={t('places.landmark')}
+          icon="flag-outline"
+          hint={t('places.landmarkHint')}
+          value={landmark}
+          onChangeText={setLandmark}
+          error={
+            tooLong
+              ? t('errors.over_limit', { limit: LANDMARK_LENGTH })
+              : submitted && !landmark.trim() && t('places.landmarkMissing')
+          }
+        />
+        <Field
+          label={t('places.phone')}
+          icon="call-outline"
+          inputMode="tel"
+          autoComplete="tel"
+          value={phone}
+          onChangeText={setPhone}
+          error={phoneRefused && errorMessage(error)}
+        />
+      </Card>
+      {address && (
+        <>
+          <Button
+            look="dangerSoft"
+            icon="trash"
+            label={t('common.delete')}
+            onPress={() => setDeleting(true)}
+          />
+          <ConfirmSheet
+            open={deleting}
+            onClose={() => setDeleting(false)}
+            title={t('places.deleteQuestion')}
+            text={t('places.deleteText')}
+            confirm={{
+              look: 'danger',
+              icon: 'trash',
+              label: t('common.delete'),
+              busy: remove.isPending,
+              onPress: () =>
+                remove.mutate({ params: { id: address.id } }, { onSuccess: () => navigation.goBack() }),
+            }}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Point } from '@furasira/contract/rules/geo';
+import { isInMali } from '@furasira/contract/rules/places';
+import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+
+export type LocateFailure = 'denied' | 'notFound' | 'abroad';
+
+const PERMISSION_WAIT_MS = 15_000;
+const FIX_WAIT_MS = 8000;
+
+function within<Result>(milliseconds: number, work: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Too slow')), milliseconds);
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Where in Mali the phone is, or why that cannot be told. It never keeps anyone waiting for long. */
+export async function locate(): Promise<Point | LocateFailure> {
+  try {
+    const { granted } = await within(PERMISSION_WAIT_MS, requestForegroundPermissionsAsync());
+    if (!granted) return 'denied';
+    const { coords } = await within(FIX_WAIT_MS, getCurrentPositionAsync({ accuracy: Accuracy.High }));
+    const point = { lat: coords.latitude, lng: coords.longitude };
+    return isInMali(point) ? point : 'abroad';
+  } catch {
+    return 'notFound';
+  }
+}

@@ -1,3 +1,0 @@
-import type { Maps } from '@furasira/app/src/device/maps';
-
-export const maps: Maps = {};
