@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 await build({
-  entryPoints: ['src/main.ts', 'src/worker.ts'],
+  entryPoints: ['src/main.ts', 'src/worker.ts', 'src/features/extraction/reader-process.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -1,0 +1,44 @@
+import { boxAround, cornersOf, grow, isLong, type Box } from './box';
+import { findBoxes } from './find-boxes';
+import type { Models } from './models';
+import type { Picture } from './picture';
+import { recognise } from './recognise';
+
+const FIRST_LOOK_PIXELS = 500_000;
+const SAME_DIRECTION = Math.sin(0.2);
+const BOXES_READ_BOTH_WAYS = 3;
+const MARGIN_SHARE = 0.1;
+
+const totalWidth = (boxes: Box[]): number => boxes.reduce((sum, box) => sum + box.width, 0);
+
+/** The largest set of long boxes that run the same way, all pointing to the same end. */
+function parallelBoxes(boxes: Box[]): Box[] {
+  const long = boxes.filter(isLong);
+  const alongside = ({ angle }: Box): Box[] =>
+    long
+      .filter((box) => Math.abs(Math.sin(box.angle - angle)) < SAME_DIRECTION)
+      .map((box) => ({ ...box, angle: angle + Math.atan(Math.tan(box.angle - angle)) }));
+  return long.map(alongside).reduce((best, set) => (totalWidth(set) > totalWidth(best) ? set : best), []);
+}
+
+async function isUpsideDown(models: Models, picture: Picture, boxes: Box[]): Promise<boolean> {
+  let lead = 0;
+  for (const box of boxes.toSorted((a, b) => b.width - a.width).slice(0, BOXES_READ_BOTH_WAYS)) {
+    const asFound = await recognise(models, picture, box);
+    const turned = await recognise(models, picture, { ...box, angle: box.angle + Math.PI });
+    lead += turned.legibility - asFound.legibility;
+    if (Math.abs(lead) > 15) break;
+  }
+  return lead > 0;
+}
+
+/** The written part of the photo, turned the way it reads. Undefined when nothing is written. */
+export async function findPage(models: Models, picture: Picture): Promise<Box | undefined> {
+  const { width, height } = picture;
+  const whole = { x: width / 2, y: height / 2, width, height, angle: 0 };
+  const boxes = parallelBoxes(await findBoxes(models, picture, whole, FIRST_LOOK_PIXELS));
+  if (boxes.length === 0) return undefined;
+  const angle = boxes.reduce((sum, box) => sum + box.angle * box.width, 0) / totalWidth(boxes);
+  const halfTurn = (await isUpsideDown(models, picture, boxes)) ? Math.PI : 0;
+  return grow(boxAround(boxes.flatMap(cornersOf), angle + halfTurn), MARGIN_SHARE * Math.min(width, height));
+}
