@@ -1,0 +1,81 @@
+import { patientMayCancel } from '@furasira/contract/rules/orders';
+import { DAY, shift } from '@furasira/contract/rules/time';
+import { sql } from 'kysely';
+import type { OrderCanceller } from '../../platform/database/tables';
+import { action } from '../../platform/http/endpoint';
+import { Refusal } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/transaction';
+import { replaceIfUsedFor } from '../consultations/prescription-use';
+import { oweRefund } from '../payments/refunds';
+import { notices, staffOf } from './notices';
+import { changeOrder, lockOrder, type OrderRow } from './order-row';
+import { lockPharmacyOrder } from './prepare-order';
+
+interface Cancellation {
+  by: OrderCanceller;
+  reason?: string;
+}
+
+/** Cancels an order from `lockOrder` and owes back what was paid. A second time, it does nothing. */
+export async function cancelOrder(
+  tx: Tx,
+  services: Services,
+  order: OrderRow,
+  { by, reason }: Cancellation,
+): Promise<void> {
+  if (order.status === 'cancelled') return;
+  const { id, userId, pharmacyId, paymentId, paidAt } = order;
+  await changeOrder(tx, order, {
+    status: 'cancelled',
+    cancelledBy: by,
+    cancelReason: reason,
+    courierId: null,
+    freeDeliveryMonth: null,
+  });
+  if (paidAt && paymentId) await oweRefund(tx, { paymentId, amountXof: order.totalXof, reason: 'cancelled' });
+  if (order.doctorPrescriptionId) await replaceIfUsedFor(tx, services, id);
+
+  const staff = paidAt && by !== 'pharmacy' ? await staffOf(tx, pharmacyId) : [];
+  await services.push.schedule(
+    tx,
+    ...notices('order_cancelled', id, by === 'patient' ? null : userId, ...staff),
+    ...notices('delivery_withdrawn', id, order.courierId),
+  );
+  if (order.requestId && userId) tx.announce('requests', `user:${userId}`, 'role:pharmacy');
+}
+
+export const cancel = action(
+  'POST /orders/:id/cancel',
+  async (tx, { caller, params: { id }, body, services }) => {
+    if (caller.role === 'patient') {
+      const order = await lockOrder(tx, { id, userId: caller.userId });
+      if (order.status !== 'cancelled' && !patientMayCancel(order.status))
+        throw new Refusal('too_late_to_cancel');
+      await cancelOrder(tx, services, order, { by: 'patient' });
+      return {};
+    }
+
+    const by = caller.role === 'support' ? 'support' : 'pharmacy';
+    const order = await (by === 'support' ? lockOrder(tx, { id }) : lockPharmacyOrder(tx, caller, id));
+    if (!body.reason) throw new Refusal('cancel_reason_needed');
+    await cancelOrder(tx, services, order, { by, reason: body.reason });
+    return {};
+  },
+);
+
+export async function cancelUnpaidOrders(services: Services): Promise<void> {
+  const overdue = await services.db
+    .selectFrom('orders')
+    .select('id')
+    .where('status', '=', sql.lit('awaiting_payment'))
+    .where('paymentId', 'is', null)
+    .where('createdAt', '<=', shift(services.clock.now(), -DAY))
+    .execute();
+  for (const key of overdue) {
+    await services.transact(async (tx) => {
+      const order = await lockOrder(tx, key);
+      if (!order.paymentId) await cancelOrder(tx, services, order, { by: 'expiry' });
+    });
+  }
+}
