@@ -9,23 +9,28 @@ export const databaseSettings = z.object({
     .regex(/^postgres(ql)?:\/\//),
 });
 
-export const serverSettings = databaseSettings.extend({
-  SECRET: z.string({ error: 'set it to at least 32 random characters' }).min(32),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'set it to an smtp:// or smtps:// address' }),
-  MAIL_FROM: z.string({ error: 'set it to the sender of sign-in e-mails' }).min(3),
-  FILES_DIR: z.string({ error: 'set it to the folder that keeps photos and PDFs' }).min(1),
-  HOST: z.string().default('127.0.0.1'),
-  PORT: count.max(65_535).default(4000),
-  TRUSTED_PROXIES: z.string().default('loopback'),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  SMS_DAILY_TOTAL: count.default(2000),
-  DELIVERY_BASE_XOF: count.default(500),
-  DELIVERY_PER_KM_XOF: count.default(150),
-  AMBULANCE_NUMBER: phoneDigits.default('15'),
-  FIRE_BRIGADE_NUMBER: phoneDigits.default('18'),
-  TURN_URLS: z.string().optional(),
-  TURN_SECRET: z.string().optional(),
-});
+export const serverSettings = databaseSettings
+  .extend({
+    SECRET: z.string({ error: 'set it to at least 32 random characters' }).min(32),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'set it to an smtp:// or smtps:// address' }),
+    MAIL_FROM: z.string({ error: 'set it to the sender of sign-in e-mails' }).min(3),
+    FILES_DIR: z.string({ error: 'set it to the folder that keeps photos and PDFs' }).min(1),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: count.max(65_535).default(4000),
+    TRUSTED_PROXIES: z.string().default('loopback'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    SMS_DAILY_TOTAL: count.default(2000),
+    DELIVERY_BASE_XOF: count.default(500),
+    DELIVERY_PER_KM_XOF: count.default(150),
+    AMBULANCE_NUMBER: phoneDigits.default('15'),
+    FIRE_BRIGADE_NUMBER: phoneDigits.default('18'),
+    TURN_URLS: z.string().optional(),
+    TURN_SECRET: z.string().optional(),
+  })
+  .refine(({ TURN_URLS, TURN_SECRET }) => !TURN_URLS === !TURN_SECRET, {
+    path: ['TURN_URLS'],
+    error: 'set it together with TURN_SECRET, or set neither',
+  });
 export type Settings = z.output<typeof serverSettings>;
 
 export class SettingsError extends Error {}
