@@ -22,8 +22,6 @@ const job = offer.extend({
 });
 export type DeliveryJob = Received<typeof job>;
 
-const shift = z.object({ onShift: z.boolean(), job: job.nullable() });
-
 const run = z.object({
   id,
   number: z.number(),
@@ -35,12 +33,15 @@ const run = z.object({
 });
 export type DeliveryRun = Received<typeof run>;
 
-const courierStep = { access: ['courier'], params: byId, response: shift } as const;
+const courierStep = { access: ['courier'], params: byId, response: empty } as const;
 
 export const deliveriesRoutes = {
   'GET /couriers/on-shift': { access: 'signedIn', response: z.object({ count: z.number() }) },
-  'GET /courier/shift': { access: ['courier'], response: shift },
-  'PUT /courier/shift': { access: ['courier'], body: z.object({ onShift: z.boolean() }), response: shift },
+  'GET /courier/shift': {
+    access: ['courier'],
+    response: z.object({ onShift: z.boolean(), job: job.nullable() }),
+  },
+  'PUT /courier/shift': { access: ['courier'], body: z.object({ onShift: z.boolean() }), response: empty },
   'GET /courier/runs': { access: ['courier'], query: pageQuery.extend({ day }), response: pageOf(run) },
   'GET /courier/totals': {
     access: ['courier'],

@@ -10,14 +10,8 @@ export const deliveries = {
   arriving: { fr: 'Il arrive', bm: 'A surunyana', en: 'Almost there' },
   courierAwaited: { fr: 'Livreur attendu', bm: 'Ciden makɔnɔ', en: 'Waiting for courier' },
   number: { fr: 'n° {{number}}', bm: 'nimɔrɔ {{number}}', en: 'no. {{number}}' },
-  handoverCode: { fr: 'Code de remise', bm: 'Dili kɔdi', en: 'Handover code' },
-  tellCourier: { fr: 'À dire au livreur', bm: 'A fɔ ciden ye', en: 'Tell it to the courier' },
   yourCourier: { fr: 'Votre livreur', bm: 'I ka ciden', en: 'Your courier' },
-  paidFor: {
-    fr: ['{{count}} médicament · {{total}} payés', '{{count}} médicaments · {{total}} payés'],
-    bm: 'Fura {{count}} · {{total}} sarala',
-    en: ['{{count}} medicine · {{total}} paid', '{{count}} medicines · {{total}} paid'],
-  },
+  paid: { fr: '{{total}} payés', bm: '{{total}} sarala', en: '{{total}} paid' },
   spokenOnTheWay: {
     fr: 'Vos médicaments sont en route.',
     bm: 'I ka furaw bɛ sira la.',
@@ -78,7 +72,11 @@ export const deliveries = {
   stepDeliver: { fr: 'Livrer', bm: 'A lase', en: 'Deliver' },
   goToPharmacy: { fr: 'Allez à la pharmacie', bm: 'Taa faramasi la', en: 'Go to the pharmacy' },
   goToDoor: { fr: 'Livrez à {{district}}', bm: 'A lase {{district}}', en: 'Deliver to {{district}}' },
-  then: { fr: 'Ensuite', bm: 'O kɔ', en: 'Then' },
+  thenTo: {
+    fr: 'Puis {{district}}, à {{distance}}',
+    bm: 'O kɔ {{district}}, {{distance}}',
+    en: 'Then {{district}}, {{distance}} on',
+  },
   collect: { fr: 'J’ai le paquet', bm: 'Foroko bɛ n bolo', en: 'I have the parcel' },
   spokenCollect: {
     fr: 'Allez à {{pharmacy}} et demandez le paquet {{number}}. Quand vous l’avez, touchez le bouton bleu.',
@@ -96,6 +94,11 @@ export const deliveries = {
     fr: 'Elle sera proposée aux autres livreurs.',
     bm: 'A bɛna di ciden wɛrɛ ma.',
     en: 'It will be offered to the other couriers.',
+  },
+  giveBackCollectedText: {
+    fr: 'Rapportez d’abord le paquet à {{pharmacy}}. Un autre livreur viendra l’y prendre.',
+    bm: 'Segin ni foroko ye {{pharmacy}} la fɔlɔ. Ciden wɛrɛ bɛna a ta yen.',
+    en: 'First take the parcel back to {{pharmacy}}. Another courier will collect it there.',
   },
   nobodyHome: { fr: 'Personne sur place', bm: 'Mɔgɔ tɛ so', en: 'Nobody home' },
   nobodyHomeQuestion: { fr: 'Personne ne répond ?', bm: 'Mɔgɔ tɛ jaabi wa?', en: 'Is nobody answering?' },

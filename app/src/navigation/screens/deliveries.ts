@@ -7,4 +7,13 @@ declare module '../../hooks/navigation' {
   }
 }
 
-export const deliveriesScreens = {} satisfies ScreenTable;
+export const deliveriesScreens = {
+  Deliveries: {
+    for: ['courier'],
+    load: () => require('../../screens/courier/DeliveriesScreen').DeliveriesScreen,
+  },
+  CourierDay: {
+    for: ['courier'],
+    load: () => require('../../screens/courier/CourierDayScreen').CourierDayScreen,
+  },
+} satisfies ScreenTable;

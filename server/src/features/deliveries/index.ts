@@ -1,3 +1,26 @@
 import type { Feature } from '../../platform/feature';
+import { accept, collect, giveBack, handOver, nobodyHome } from './job-steps';
+import { offerScheduledOrders } from './offer-scheduled';
+import { listOffers } from './offers';
+import { eraseStrayPositions, getPosition, reportPositions } from './positions';
+import { getTotals, listRuns } from './runs';
+import { countOnShift, endAbandonedShifts, getShift, setShift } from './shift';
 
-export const deliveries: Feature = {};
+export const deliveries: Feature = {
+  endpoints: [
+    countOnShift,
+    getShift,
+    setShift,
+    listOffers,
+    accept,
+    collect,
+    giveBack,
+    nobodyHome,
+    handOver,
+    reportPositions,
+    getPosition,
+    listRuns,
+    getTotals,
+  ],
+  sweeps: [endAbandonedShifts, offerScheduledOrders, eraseStrayPositions],
+};

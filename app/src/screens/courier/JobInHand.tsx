@@ -1,0 +1,97 @@
+import type { DeliveryJob } from '@furasira/contract/routes/deliveries';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Headline, Notice, Screen, Steps } from '../../components';
+import { CityMap, useHasMap } from '../../components/map/CityMap';
+import { formatKm, spellOut } from '../../i18n/format';
+import { useJobStep } from '../../services/deliveries';
+import { radii } from '../../theme';
+import { EndJobEarly } from './EndJobEarly';
+import { HandoverSheet, type HandOver } from './HandoverSheet';
+import { NextStop } from './NextStop';
+import type { PositionSharing } from './usePositionSharing';
+
+interface Props {
+  job: DeliveryJob;
+  sharing: PositionSharing;
+  handOver: HandOver;
+}
+
+export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
+  const { id, number, collected, pharmacy, address, district } = job;
+  const { t } = useTranslation();
+  const collect = useJobStep('collect');
+  const [askingCode, setAskingCode] = useState(false);
+  const hasMap = useHasMap(pharmacy, address);
+
+  function askCode(): void {
+    handOver.reset();
+    setAskingCode(true);
+  }
+
+  return (
+    <Screen
+      title={t('deliveries.parcel', { number })}
+      spoken={
+        collected
+          ? t('deliveries.spokenDeliver', { district, landmark: address.landmark })
+          : t('deliveries.spokenCollect', { pharmacy: pharmacy.name, number: spellOut(String(number)) })
+      }
+      pinned={
+        <Headline
+          title={collected ? t('deliveries.goToDoor', { district }) : t('deliveries.goToPharmacy')}
+          subtitle={t(collected ? 'deliveries.rideOf' : 'deliveries.thenTo', {
+            district,
+            distance: formatKm(job.distanceKm),
+          })}
+        />
+      }
+      dock={
+        collected ? (
+          <Button icon="keypad" label={t('deliveries.handOver')} onPress={askCode} />
+        ) : (
+          <Button
+            icon="bag-check"
+            label={t('deliveries.collect')}
+            busy={collect.isPending}
+            onPress={() => collect.mutate({ params: { id } })}
+          />
+        )
+      }
+    >
+      <Steps steps={[t('deliveries.stepCollect'), t('deliveries.stepDeliver')]} reached={collected ? 2 : 1} />
+      <NextStop job={job} />
+      {sharing.refused && (
+        <Notice text={t('deliveries.notSharing')}>
+          <Button
+            compact
+            look="outline"
+            icon="locate"
+            label={t('deliveries.allowLocation')}
+            onPress={() => void sharing.askAgain()}
+          />
+        </Notice>
+      )}
+      {hasMap && (
+        <CityMap
+          style={styles.map}
+          markers={[
+            { ...pharmacy, id: 'pharmacy', kind: 'pharmacy', label: pharmacy.name, selected: !collected },
+            { ...address, id: 'home', kind: 'home', label: district, selected: collected },
+          ]}
+        />
+      )}
+      {collected && <EndJobEarly job={job} reason="nobodyHome" />}
+      <EndJobEarly job={job} reason="giveBack" />
+      <HandoverSheet
+        open={askingCode}
+        onClose={() => setAskingCode(false)}
+        orderId={id}
+        handOver={handOver}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 220, borderRadius: radii.card } });

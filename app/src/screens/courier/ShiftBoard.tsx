@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Headline, List, Screen, Switch } from '../../components';
+import { useDeliveryOffers, useSetShift } from '../../services/deliveries';
+import { OfferCard } from './OfferCard';
+
+function Offers(): ReactNode {
+  const { t } = useTranslation();
+  const offers = useDeliveryOffers();
+  return (
+    <List
+      query={offers}
+      items={offers.data}
+      empty={{ art: 'inbox', title: t('deliveries.noOffer'), text: t('deliveries.noOfferText') }}
+      renderItem={(offer) => <OfferCard offer={offer} />}
+    />
+  );
+}
+
+/** What a courier with no job sees: their shift, and the parcels waiting. */
+export function ShiftBoard({ onShift }: { onShift: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useSetShift();
+  const setShift = (value: boolean): void => mutate({ body: { onShift: value } });
+  const state = onShift ? 'onShift' : 'offShift';
+
+  return (
+    <Screen
+      fill={onShift}
+      title={t('tabs.deliveries')}
+      spoken={t(onShift ? 'deliveries.spokenOffers' : 'deliveries.spokenOffShift')}
+      pinned={
+        <Headline
+          title={t(`deliveries.${state}`)}
+          subtitle={t(`deliveries.${state}Hint`)}
+          trailing={
+            <Switch
+              label={t('deliveries.onShift')}
+              value={onShift}
+              disabled={isPending}
+              onChange={setShift}
+            />
+          }
+        />
+      }
+    >
+      {onShift ? (
+        <Offers />
+      ) : (
+        <EmptyState
+          art="tracking"
+          title={t('deliveries.readyToRide')}
+          text={t('deliveries.readyToRideText')}
+          action={{
+            label: t('deliveries.startShift'),
+            icon: 'power',
+            busy: isPending,
+            onPress: () => setShift(true),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

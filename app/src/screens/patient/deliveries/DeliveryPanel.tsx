@@ -1,0 +1,86 @@
+import type { Order } from '@furasira/contract/routes/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Button,
+  Column,
+  Divider,
+  Icon,
+  ListRow,
+  Pill,
+  Row,
+  Steps,
+  Text,
+  WithSpeaker,
+} from '../../../components';
+import { HandoverCode } from '../../../components/orders/HandoverCode';
+import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
+import { colors } from '../../../theme';
+import { callPhone } from '../../../utils/links';
+
+/** Paid, preparing, ready, on the way, delivered. */
+const PROGRESS = { steps: 5, reached: 4 };
+
+interface Props {
+  order: Order;
+  headline: string;
+  spokenCode: string;
+  onShowDetails: () => void;
+}
+
+export function DeliveryPanel({ order, headline, spokenCode, onShowDetails }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { name, phone } = order.courier ?? {};
+  return (
+    <>
+      <Column style={styles.heading}>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="title" role="heading">
+            {headline}
+          </Text>
+          <Pill tone="moving" icon="bicycle" label={t('deliveries.courierAwaited')} />
+        </Row>
+        <Text variant="small">
+          {joinFacts(pharmacyName(order.pharmacy), t('deliveries.number', { number: order.number }))}
+        </Text>
+      </Column>
+      <Steps {...PROGRESS} />
+      {order.handoverCode ? (
+        <WithSpeaker label={t('orders.handoverCode')} spoken={spokenCode}>
+          <HandoverCode code={order.handoverCode} />
+        </WithSpeaker>
+      ) : null}
+      <ListRow
+        leading={name ? <Avatar name={name} /> : undefined}
+        title={name ?? t('deliveries.yourCourier')}
+        detail={name ? t('deliveries.yourCourier') : undefined}
+        trailing={
+          phone ? (
+            <Button
+              compact
+              look="soft"
+              icon="call"
+              label={t('common.call')}
+              onPress={() => callPhone(phone)}
+            />
+          ) : null
+        }
+      />
+      <Column gap="none">
+        <Divider />
+        <ListRow
+          leading={<Icon name="receipt-outline" color={colors.blue} />}
+          title={joinFacts(
+            t('orders.medicines', { count: order.lines.length }),
+            t('deliveries.paid', { total: formatFrancs(order.totalXof) }),
+          )}
+          onPress={onShowDetails}
+        />
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: 2 } });
