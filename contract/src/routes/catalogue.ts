@@ -15,6 +15,7 @@ export type PrescribedLine = z.output<typeof prescribedLine>;
 
 const family = z.enum(FAMILIES);
 const language = z.enum(LANGUAGES);
+const inLanguage = z.object({ language: language.default('fr') });
 const typed = z.string().max(LIMITS.nameLength).default('');
 
 export const medicine = z.object({
@@ -51,7 +52,7 @@ export type ProductGroup = z.output<typeof productGroup>;
 
 const sheetParams = z.object({ id, language });
 /** The revision that the reviewer has before them; 0 when there is no sheet yet. */
-const seen = z.object({ revision: z.int32().min(0) });
+const seen = z.object({ revision: z.int().min(0).max(1_000_000) });
 
 export const catalogueRoutes = {
   'GET /medicines': {
@@ -62,18 +63,18 @@ export const catalogueRoutes = {
   'GET /medicines/:id': {
     access: 'public',
     params: byId,
-    query: z.object({ language: language.default('fr') }),
+    query: inLanguage,
     response: medicine.extend({ sheet: reviewedSheet.nullable(), equivalents: z.array(medicine) }),
   },
   'GET /sheets': {
     access: 'public',
-    query: pageQuery.extend({ q: typed }),
+    query: pageQuery.extend({ q: typed, ...inLanguage.shape }),
     response: pageOf(substance.extend({ brands: z.array(z.string()) })),
   },
   'GET /sheets/:id': {
     access: 'public',
     params: byId,
-    query: z.object({ language: language.default('fr') }),
+    query: inLanguage,
     response: substance.extend({ brands: z.array(z.string()), sheet: reviewedSheet }),
   },
   'GET /review/sheets': {

@@ -8,7 +8,7 @@ const tablet: Drawing = {
     <circle cx="47" cy="45" r="11" fill="#FFC857"/><path d="M41.5 50.5l11-11" stroke="#03045E" stroke-width="2.4" stroke-linecap="round"/>`,
 };
 
-export const capsule: Drawing = {
+const capsule: Drawing = {
   ground: 'peach',
   shapes: `${SHADOW}<g transform="rotate(32 23 29)"><rect x="14" y="7" width="18" height="44" rx="9" fill="#FFC857"/><path d="M14 29V16a9 9 0 0 1 18 0v13z" fill="#F97360"/><path d="M19.5 16v8" stroke="#fff" stroke-width="2.6" stroke-linecap="round" opacity=".7"/></g>
     <g transform="rotate(62 43 43)"><rect x="35.5" y="26" width="15" height="34" rx="7.5" fill="#90E0EF"/><path d="M35.5 43v-9.5a7.5 7.5 0 0 1 15 0V43z" fill="#0077B6"/></g>`,

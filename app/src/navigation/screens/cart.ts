@@ -6,4 +6,6 @@ declare module '../../hooks/navigation' {
   }
 }
 
-export const cartScreens = {} satisfies ScreenTable;
+export const cartScreens = {
+  Cart: { for: ['patient'], load: () => require('../../screens/patient/cart/CartScreen').CartScreen },
+} satisfies ScreenTable;

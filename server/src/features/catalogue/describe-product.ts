@@ -1,5 +1,6 @@
 import type { Medicine } from '@furasira/contract/routes/catalogue';
 import { FORMS, normaliseStrength, readStrength, type Form } from '@furasira/contract/rules/medicines';
+import { fold } from '@furasira/contract/rules/text';
 import { familyOf } from './families';
 import { figuresIn, nameKey, readLabel, wordsIn } from './read-label';
 import { formTerm, nameTerm, quoted } from './terms';
@@ -23,7 +24,12 @@ export interface DescribedProduct {
   prescriptionOnly: boolean | undefined;
 }
 
+const AUDIENCE = /adulte|enfant|nourrisson/;
+
 const tidy = (text = ''): string => text.replace(/\s+/g, ' ').trim();
+
+/** Lists often leave out the unit when it is mg. */
+const keyOfStrength = (text: string): string => normaliseStrength(text).replaceAll('mg', '');
 
 function formOf({ name, strength = '', form = '', pack = '' }: MedicineRow): Form {
   const stated = FORMS.find((known) => known === form) ?? readLabel(form).form;
@@ -42,15 +48,20 @@ export function describeProduct(row: MedicineRow): DescribedProduct {
   const family = familyOf(row.family ?? '', substance);
 
   const spelling = wordsIn(name).join(' ');
+  const label = readLabel(name);
+  const brandKey = (nameKey(label.words) || spelling) + (strength ? '' : keyOfStrength(name));
   const substanceWords = readLabel(substance).words;
-  const substanceKey = nameKey(substanceWords) || nameKey(readLabel(name).words) || spelling;
-  const strengthKey = normaliseStrength(strength);
+  const substanceKey = nameKey(substanceWords) || brandKey;
+  const strengthKey = keyOfStrength(strength);
+  // Without a strength, only the name and whom it is for say that two products are alike.
+  const [audience = ''] = AUDIENCE.exec(fold(`${strength} ${pack}`)) ?? [];
+  const formKey = form === 'other' ? nameKey(readLabel(pack).words) : form;
   const quantities = readStrength(strength);
   const words = wordsIn(`${name} ${substance}`);
   const terms = [
     ...words,
     ...quantities.flatMap(({ figure, amount }) => [figure, amount]),
-    ...[readLabel(name).words, substanceWords].filter(({ length }) => length > 0).map(nameTerm),
+    ...[label.words, substanceWords].filter(({ length }) => length > 0).map(nameTerm),
     formTerm(form),
   ];
   const order = [FORMS.indexOf(form), quantities[0]?.amount ?? 0].map((rank) =>
@@ -65,9 +76,8 @@ export function describeProduct(row: MedicineRow): DescribedProduct {
       form,
       pack,
       family,
-      productKey: [spelling, strengthKey, form, nameKey(readLabel(pack).words), figuresIn(pack)].join('|'),
-      // Two brands whose strengths are unknown may well differ.
-      groupKey: [strengthKey ? substanceKey : spelling, strengthKey, form].join('|'),
+      productKey: [brandKey, strengthKey || audience, formKey, figuresIn(pack)].join('|'),
+      groupKey: [strengthKey ? substanceKey : brandKey, strengthKey || audience, formKey].join('|'),
       sortName: [spelling, ...order].join(' '),
       terms: terms.map(quoted).join(' '),
     },

@@ -14,13 +14,18 @@ export interface WrittenMedicine {
   pack?: string | undefined;
 }
 
-type Miss = 'unknown' | 'other_strength' | 'other_form' | 'ambiguous';
+type Miss = 'unknown' | 'other_strength' | 'other_form' | 'other_pack' | 'ambiguous';
 export type Match = { outcome: 'matched'; medicine: Medicine } | { outcome: Miss; candidates: Medicine[] };
 
 interface Product {
   medicine: Medicine;
   key: string;
   strength: Strength;
+}
+
+interface Narrowed {
+  products: Product[];
+  miss?: Miss;
 }
 
 const MEANT_BY_DEFAULT: readonly Form[] = ['tablet', 'capsule'];
@@ -61,7 +66,7 @@ function inForm(products: Product[], form: Form | undefined): Product[] {
 }
 
 /** Narrows the products of one name to those that a label means, or says at which step that failed. */
-function narrow(named: Product[], { strength, form }: Label): { products: Product[]; miss?: Miss } {
+function narrow(named: Product[], { strength, form }: Label): Narrowed {
   if (named.length === 0) return { products: [], miss: 'unknown' };
   const dosed = named.filter((product) => strength.length === 0 || strengthFits(strength, product.strength));
   if (dosed.length === 0) return { products: named, miss: 'other_strength' };
@@ -102,6 +107,21 @@ export async function matchMedicines(db: Db, line: WrittenMedicine): Promise<Med
     .map(({ medicine }) => medicine);
 }
 
+/** "B/6" may be a box of 6 ampoules of 2 ml, and "3 x 10" is a box of 30. An unknown pack may be any. */
+function packsAgree(one: number[], other: number[]): boolean {
+  const within = (part: number[], whole: number[]): boolean => part.every((figure) => whole.includes(figure));
+  const size = (figures: number[]): number => figures.reduce((product, figure) => product * figure, 1);
+  return within(one, other) || within(other, one) || size(one) === size(other);
+}
+
+function inPack(products: Product[], figures: number[]): Narrowed {
+  const possible = products.filter(({ medicine }) => packsAgree(figures, figuresIn(medicine.pack)));
+  if (possible.length === 0) return { products, miss: 'other_pack' };
+  return {
+    products: preferring(possible, ({ medicine }) => figuresIn(medicine.pack).join() === figures.join()),
+  };
+}
+
 /** Reads the catalogue once, to find the one product that each row of a spreadsheet is, or why there is none. */
 export async function loadMatcher(db: Db): Promise<(row: WrittenMedicine) => Match> {
   const byName = new Map<string, Product[]>();
@@ -116,12 +136,9 @@ export async function loadMatcher(db: Db): Promise<(row: WrittenMedicine) => Mat
 
   return (row) => {
     const label = read(row);
-    const { products, miss } = narrow(byName.get(nameKey(label.words)) ?? [], label);
-    const pack = label.packFigures.join();
-    const packed = miss
-      ? products
-      : preferring(products, ({ medicine }) => figuresIn(medicine.pack).join() === pack);
-    const candidates = packed.map(({ medicine }) => medicine);
+    const narrowed = narrow(byName.get(nameKey(label.words)) ?? [], label);
+    const { products, miss } = narrowed.miss ? narrowed : inPack(narrowed.products, label.packFigures);
+    const candidates = products.map(({ medicine }) => medicine);
     const [medicine] = candidates;
     return medicine && !miss && candidates.length === 1
       ? { outcome: 'matched', medicine }

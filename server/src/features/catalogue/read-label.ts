@@ -8,7 +8,7 @@ export interface Label {
   words: string[];
   strength: Strength;
   form: Form | undefined;
-  packFigures: string[];
+  packFigures: number[];
 }
 
 const CONTAINERS = 'boites?|btes?|bt|flacons?|fl|tubes?|plaquettes?|plaq|ampoules?|amp|pot|poche|box';
@@ -41,8 +41,8 @@ export function readLabel(text: string): Label {
   };
 }
 
-export function figuresIn(text: string): string[] {
-  return text.match(/\d+/g) ?? [];
+export function figuresIn(text: string): number[] {
+  return (text.match(/\d+(?:[.,]\d+)?/g) ?? []).map((figure) => Number(figure.replace(',', '.')));
 }
 
 const SALT =

@@ -17,7 +17,7 @@ const starterLine = z.object({
   sale: z.enum(['rx', 'free']),
 });
 
-async function readStarterRows(): Promise<MedicineRow[]> {
+export async function readStarterRows(): Promise<MedicineRow[]> {
   const text = await readFile(serverPath('data', 'medicines.csv'), 'utf8');
   const { data } = Papa.parse(text, { header: true, delimiter: ';', comments: '#', skipEmptyLines: true });
   return z

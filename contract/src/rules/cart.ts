@@ -1,0 +1,4 @@
+/** How many of one product a cart may hold. */
+export function mostPerLine(bulk: boolean): number {
+  return bulk ? 500 : 10;
+}

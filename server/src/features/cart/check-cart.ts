@@ -1,0 +1,32 @@
+import { endpoint } from '../../platform/http/endpoint';
+import { notFound } from '../../platform/refusal';
+import { distanceFrom, isOnDutyAt, isOpenAt } from '../pharmacies/nearby';
+import { maskPharmacy, maskPrice } from '../subscriptions/masks';
+import { readShelf } from './shelf';
+
+export const checkCart = endpoint('POST /cart/check', async ({ db, clock }, { caller: { tier }, body }) => {
+  const now = clock.now();
+  const [shelf, pharmacy] = await Promise.all([
+    readShelf(db, body.pharmacyId, body.medicineIds),
+    db
+      .selectFrom('pharmacies')
+      .select(['id', 'publicNumber as number', 'name', 'lat', 'lng'])
+      .select([
+        distanceFrom(body.point).as('distanceKm'),
+        isOpenAt(now).as('open'),
+        isOnDutyAt(now).as('onDuty'),
+      ])
+      .where('id', '=', body.pharmacyId)
+      .executeTakeFirstOrThrow(notFound),
+  ]);
+  return {
+    pharmacy: maskPharmacy(tier, pharmacy),
+    open: pharmacy.open,
+    onDuty: pharmacy.onDuty,
+    lines: body.medicineIds.map((medicineId) => {
+      const item = shelf(medicineId);
+      const priceXof = item.state === 'available' ? maskPrice(tier, item.priceXof) : undefined;
+      return { medicineId, state: item.state, priceXof };
+    }),
+  };
+});
