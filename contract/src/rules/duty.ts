@@ -21,14 +21,21 @@ export function shiftAt(now: Date): DutyShift {
   return { day: dayOf(sinceMorning), part: sinceMorning.getTime() % DAY < SHIFT_LENGTH ? 'day' : 'night' };
 }
 
+export function isOver(dutyShift: DutyShift, now: Date): boolean {
+  return shift(startOfShift(dutyShift), SHIFT_LENGTH) <= now;
+}
+
+export function sevenDaysFrom(firstDay: string): string[] {
+  return Array.from({ length: 7 }, (_, index) => dayOf(shift(firstDay, index * DAY)));
+}
+
 export function isWeekend(day: string): boolean {
   return [6, 0].includes(new Date(day).getUTCDay());
 }
 
 /** A week's turn: its seven nights, and the daytime of its weekend and public holidays. */
 export function dutyWeek(firstDay: string, holidays: readonly string[]): DutyShift[] {
-  const days = Array.from({ length: 7 }, (_, index) => dayOf(shift(firstDay, index * DAY)));
-  return days
+  return sevenDaysFrom(firstDay)
     .flatMap((day) => SHIFT_PARTS.map((part) => ({ day, part })))
     .filter(({ day, part }) => part === 'night' || isWeekend(day) || holidays.includes(day));
 }

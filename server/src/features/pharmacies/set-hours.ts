@@ -1,5 +1,7 @@
 import type { DayHours } from '@furasira/contract/rules/opening-hours';
+import { pharmacyOf } from '../../platform/caller';
 import { takeTurn } from '../../platform/database/lock';
+import { action } from '../../platform/http/endpoint';
 import type { Tx } from '../../platform/transaction';
 
 /** Replaces the whole week. A day left out is a closed day. */
@@ -14,3 +16,8 @@ export async function saveHours(tx: Tx, pharmacyId: string, hours: DayHours[]): 
   }
   tx.announce('pharmacy', `pharmacy:${pharmacyId}`);
 }
+
+export const setHours = action('PUT /pharmacy/hours', async (tx, { caller, body }) => {
+  await saveHours(tx, pharmacyOf(caller), body.hours);
+  return {};
+});

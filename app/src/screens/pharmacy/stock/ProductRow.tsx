@@ -1,0 +1,25 @@
+import type { Medicine } from '@furasira/contract/routes/catalogue';
+import { medicineTitle } from '@furasira/contract/rules/medicines';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components';
+import { FormPicture } from '../../../components/medicines/FormPicture';
+import { joinFacts } from '../../../i18n/format';
+
+interface Props {
+  product: Pick<Medicine, 'name' | 'strength' | 'form' | 'pack'>;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ProductRow({ product, ...row }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<FormPicture form={product.form} size={44} />}
+      title={medicineTitle(product)}
+      subtitle={joinFacts(t(`catalogue.form_${product.form}`), product.pack)}
+      {...row}
+    />
+  );
+}
