@@ -54,12 +54,21 @@ export function isClosed(status: OrderStatus): boolean {
   return status === 'delivered' || status === 'picked_up' || status === 'cancelled';
 }
 
+export function isBeingPrepared(status: OrderStatus): boolean {
+  return status === 'paid' || status === 'preparing';
+}
+
 export function patientMayCancel(status: OrderStatus): boolean {
   return status === 'awaiting_payment' || status === 'paid';
 }
 
 export function maySwitchToPickup({ mode, status }: { mode: OrderMode; status: OrderStatus }): boolean {
-  return mode === 'delivery' && (status === 'paid' || status === 'preparing' || status === 'ready');
+  return mode === 'delivery' && (isBeingPrepared(status) || status === 'ready');
+}
+
+/** Digits alone, however they are spaced. A prescription's code has letters. */
+export function isPickupCode(typed: string): boolean {
+  return /^\d+$/.test(typed.replace(/[\s.-]/g, ''));
 }
 
 /** A scheduled order reaches couriers on its Bamako day. */

@@ -1,4 +1,4 @@
-import type { OrderStepKind } from '@furasira/contract/rules/orders';
+import type { OrderMode, OrderStepKind } from '@furasira/contract/rules/orders';
 import type { PillProps } from '../Pill';
 
 export const STEP_LOOKS: Record<OrderStepKind, Omit<PillProps, 'label'>> = {
@@ -15,4 +15,9 @@ export const STEP_LOOKS: Record<OrderStepKind, Omit<PillProps, 'label'>> = {
   courier_left: { tone: 'waiting', icon: 'arrow-undo' },
   nobody_home: { tone: 'waiting', icon: 'home-outline' },
   handover_released: { tone: 'moving', icon: 'lock-open-outline' },
+};
+
+export const MODE_ICONS: Record<OrderMode, PillProps['icon']> = {
+  delivery: 'bicycle',
+  pickup: 'storefront-outline',
 };

@@ -41,6 +41,7 @@ function paidOrders(db: Db, caller: Caller): SelectQueryBuilder<DB, 'orders', Qu
         .selectFrom('prescriptionRequests')
         .select('fileRefs')
         .whereRef('prescriptionRequests.id', '=', 'orders.requestId')
+        .where('orders.status', '<>', 'cancelled')
         .as('fileRefs'),
       eb
         .selectFrom('doctorPrescriptions')

@@ -1,4 +1,4 @@
-import { maySwitchToPickup, PICKUP_CODE_LENGTH } from '@furasira/contract/rules/orders';
+import { isBeingPrepared, maySwitchToPickup, PICKUP_CODE_LENGTH } from '@furasira/contract/rules/orders';
 import { pharmacyOf } from '../../platform/caller';
 import { takeTurn } from '../../platform/database/lock';
 import { action } from '../../platform/http/endpoint';
@@ -59,7 +59,7 @@ export const handOverAtCounter = action('POST /pharmacy/pickups', async (tx, { c
   const key = await findByPickupCode(tx, pharmacyOf(caller), body.code.replace(/\D/g, ''));
   if (!key) throw new Refusal('pickup_code_unknown');
   const order = await lockOrder(tx, key);
-  if (order.status === 'paid' || order.status === 'preparing')
+  if (isBeingPrepared(order.status))
     throw new Refusal('order_not_ready', { orderId: order.id, number: order.number });
   await changeOrder(tx, order, { status: 'picked_up' });
   return { id: order.id };

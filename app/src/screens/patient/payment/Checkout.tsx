@@ -1,0 +1,74 @@
+import type { Order } from '@furasira/contract/routes/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, ConfirmSheet, Notice, Screen, SectionLabel, Text } from '../../../components';
+import { OrderLines } from '../../../components/orders/OrderLines';
+import { FlowSteps } from '../../../components/prescriptions/FlowSteps';
+import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
+import { useCapabilities } from '../../../services/auth';
+import { useChangeFulfilment } from '../../../services/orders';
+import { CancelOrder } from '../orders/CancelOrder';
+import { Totals } from '../orders/Totals';
+import { FulfilmentCard } from './FulfilmentCard';
+import { MethodChoices } from './MethodChoices';
+import { useCheckout } from './useCheckout';
+
+export function Checkout({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const methods = useCapabilities().data?.paymentMethods ?? ['mobile_money'];
+  const change = useChangeFulfilment();
+  const { payer, busy, question, dismissQuestion, start, confirm } = useCheckout(order, methods);
+
+  const unavailable = methods.length === 0;
+  const failed = order.payments.length > 0 && !busy;
+  const warning = unavailable ? t('errors.payment_unavailable') : failed && t('orders.paymentFailed');
+  const amount = formatFrancs((question ?? order).totalXof);
+
+  return (
+    <Screen
+      title={t('orders.payment')}
+      spoken={warning || t(`orders.spokenPay_${order.mode}`, { amount: formatFrancs(order.totalXof) })}
+      pinned={warning ? <Notice tone="bad" text={warning} /> : order.requestId && <FlowSteps step="pay" />}
+      dock={
+        <>
+          <Totals order={order} />
+          <Button
+            icon={failed ? 'refresh' : 'lock-closed'}
+            label={failed ? t('common.retry') : t('orders.pay', { amount })}
+            spoken={t('orders.pay', { amount })}
+            busy={busy || change.isPending}
+            disabled={unavailable}
+            onPress={start}
+          />
+        </>
+      }
+    >
+      <FulfilmentCard order={order} onChange={(body) => change.mutate({ params: { id: order.id }, body })} />
+      {!unavailable && <MethodChoices methods={methods} payer={payer} />}
+
+      <SectionLabel text={t('orders.yourOrder')} />
+      <Card>
+        <Text variant="small">
+          {joinFacts(
+            pharmacyName(order.pharmacy),
+            order.patientName && t('orders.forName', { name: order.patientName }),
+          )}
+        </Text>
+        <OrderLines lines={order.lines} />
+      </Card>
+      <CancelOrder order={order} />
+
+      <ConfirmSheet
+        open={question !== undefined}
+        onClose={dismissQuestion}
+        title={t(question?.changed ? 'orders.totalChanged' : 'orders.payQuestion')}
+        text={t('orders.payConfirm', { amount })}
+        confirm={{ label: t('orders.payYes'), onPress: confirm }}
+      >
+        <Text variant="display" centered>
+          {amount}
+        </Text>
+      </ConfirmSheet>
+    </Screen>
+  );
+}
