@@ -7,7 +7,7 @@ create table prescription_requests (
   user_id uuid not null references users on delete cascade,
   profile_id uuid not null references profiles on delete cascade,
   file_refs uuid[] not null,
-  doctor_prescription_id uuid,
+  doctor_prescription_id uuid references doctor_prescriptions on delete cascade,
   extract_consent boolean not null default false,
   extraction extraction_status not null default 'none',
   extraction_retries smallint not null default 0,
@@ -29,6 +29,7 @@ create table prescription_requests (
 );
 create index on prescription_requests (user_id, expires_at);
 create index on prescription_requests (profile_id);
+create index on prescription_requests (doctor_prescription_id) where doctor_prescription_id is not null;
 create index on prescription_requests using gin (file_refs);
 create index on prescription_requests (expires_at) where status in ('sent', 'quoted');
 create index on prescription_requests (expires_at) where sent_at is null;
@@ -37,8 +38,6 @@ create index on prescription_requests (created_at) where extraction = 'pending';
 create table request_recipients (
   request_id uuid not null references prescription_requests on delete cascade,
   pharmacy_id uuid not null references pharmacies on delete cascade,
-  -- The 3 of "Pharmacy 3": its rank by distance.
-  number smallint not null,
   distance_km double precision not null,
   received_at timestamptz not null,
   declined boolean not null default false,

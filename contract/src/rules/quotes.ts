@@ -1,3 +1,4 @@
+import { linesTotal } from './orders';
 import { HOUR, MINUTE } from './time';
 
 export const REQUEST_STATUSES = ['draft', 'sent', 'quoted', 'chosen', 'expired', 'cancelled'] as const;
@@ -5,7 +6,7 @@ export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 export const REQUEST_RULES = {
   pages: 3,
-  radiusKm: 10,
+  readingMs: 20_000,
   openPerAccount: 5,
   lifetimeMs: 24 * HOUR,
   /** How long a patient waits for a first quote before the on-duty list is offered. */
@@ -33,9 +34,14 @@ export function suppliedLines<Line extends { availability: Availability }>(lines
 }
 
 export function quoteTotal(lines: readonly PricedLine[]): number {
-  return suppliedLines(lines).reduce((total, { qty, priceXof }) => total + qty * priceXof, 0);
+  return linesTotal(suppliedLines(lines));
 }
 
 export function totalWithDelivery(quote: { totalXof: number; deliveryFeeXof: number }): number {
   return quote.totalXof + quote.deliveryFeeXof;
+}
+
+/** The same for two readings of one line. */
+export function lineKey({ name, dose, qty }: { name: string; dose: string; qty: number }): string {
+  return [name, dose, qty].join('|');
 }
