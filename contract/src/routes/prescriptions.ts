@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ErrorTable, Received, RouteTable } from '../route';
 import { LIMITS } from '../rules/limits';
+import { FORMS } from '../rules/medicines';
 import { ORDER_MODES, ORDER_STATUSES } from '../rules/orders';
 import { AVAILABILITIES, REQUEST_RULES, REQUEST_STATUSES } from '../rules/quotes';
 import { byId, empty, francs, id, instant, maskedPharmacy, pageOf, pageQuery, point, pointQuery } from '../schemas';
@@ -12,7 +13,7 @@ import { address } from './places';
 const requestLine = prescribedLine.extend({ sure: z.boolean() });
 export type RequestLine = z.output<typeof requestLine>;
 
-const readLine = requestLine.extend({ suggestions: z.array(z.string()).optional() });
+const readLine = requestLine.extend({ suggestions: z.array(z.string()).optional(), form: z.enum(FORMS).optional() });
 export type ReadLine = z.output<typeof readLine>;
 
 const prescriptionRequest = z.object({
@@ -75,7 +76,7 @@ export type StockedProduct = z.output<typeof product>;
 /** A prescribed line, what the pharmacy has in stock for it, and its answer so far. */
 const lineToQuote = z.object({
   prescribed: requestLine,
-  products: z.array(product),
+  product: product.optional(),
   equivalents: z.array(product),
   answer: quoteLine,
 });
@@ -88,8 +89,8 @@ const receivedRequest = z.object({
   district: z.string(),
   distanceKm: z.number(),
   receivedAt: instant,
+  /** None for a doctor's prescription from the app. */
   fileRefs: z.array(id),
-  fromDoctor: z.boolean(),
   lines: z.array(requestLine),
   quotedXof: z.number().nullable(),
 });

@@ -1,3 +1,4 @@
+import { medicineTitle } from './medicines';
 import { linesTotal } from './orders';
 import { HOUR, MINUTE } from './time';
 
@@ -44,4 +45,13 @@ export function totalWithDelivery(quote: { totalXof: number; deliveryFeeXof: num
 /** The same for two readings of one line. */
 export function lineKey({ name, dose, qty }: { name: string; dose: string; qty: number }): string {
   return [name, dose, qty].join('|');
+}
+
+export function lineTitle({ name, dose }: { name: string; dose: string }): string {
+  return medicineTitle({ name, strength: dose });
+}
+
+/** Pharmacies may still quote, and the patient choose. */
+export function isOpenStatus(status: RequestStatus): boolean {
+  return status === 'sent' || status === 'quoted';
 }

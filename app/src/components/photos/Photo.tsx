@@ -5,7 +5,11 @@ import { StyleSheet, type StyleProp } from 'react-native';
 import { photoSource } from '../../services/media';
 import { colors, radii } from '../../theme';
 
-export const PAGE_RATIO = 0.8;
+const PAGE_RATIO = 0.8;
+
+export function thumbnailStyle(width: number): ImageStyle {
+  return { width, height: width / PAGE_RATIO, borderRadius: radii.small, backgroundColor: colors.border };
+}
 
 interface Props {
   fileRef: string;
@@ -27,12 +31,11 @@ export function Photo({ fileRef, size, style, onError }: Props): ReactNode {
       contentFit={full ? 'contain' : 'cover'}
       accessibilityLabel={t('prescriptions.photo')}
       onError={onError}
-      style={[full ? styles.full : [styles.thumbnail, { width: size, height: size / PAGE_RATIO }], style]}
+      style={[full ? styles.full : thumbnailStyle(size), style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   full: { flex: 1 },
-  thumbnail: { borderRadius: radii.small, backgroundColor: colors.border },
 });

@@ -3,17 +3,26 @@ import { LIMITS } from '@furasira/contract/rules/limits';
 import { lineKey, REQUEST_RULES } from '@furasira/contract/rules/quotes';
 import { MINUTE, shift } from '@furasira/contract/rules/time';
 import { prescribedLine } from '@furasira/contract/routes/catalogue';
+import type { ReadLine } from '@furasira/contract/routes/prescriptions';
 import { sql } from 'kysely';
+import type { Db } from '../../platform/database/connect';
 import type { Job } from '../../platform/feature';
 import type { ExtractedLine } from '../../platform/providers/extractor';
 import type { Services } from '../../platform/services';
+import { matchMedicines } from '../catalogue/match-medicine';
 
 // A photo that kills the worker each time must not be tried for ever.
 const MOST_RETRIES = 3;
 
 const isPending = sql<boolean>`extraction = 'pending'`;
 
-async function readPages({ db, files, extractor }: Services, fileRefs: string[], signal: AbortSignal): Promise<ExtractedLine[]> {
+/** Names the form where the catalogue leaves no doubt, so that the patient can check it too. */
+async function withForm(db: Db, line: ExtractedLine): Promise<ReadLine> {
+  const [form, ...others] = new Set((await matchMedicines(db, line)).map((medicine) => medicine.form));
+  return line.sure && others.length === 0 ? { ...line, form } : line;
+}
+
+async function readPages({ db, files, extractor }: Services, fileRefs: string[], signal: AbortSignal): Promise<ReadLine[]> {
   const catalogue = await db.selectFrom('medicines').select(['name', 'substance', 'strength']).execute();
   // Two photos often overlap, and a line seen on both is prescribed once.
   const lines = new Map<string, ExtractedLine>();
@@ -22,11 +31,11 @@ async function readPages({ db, files, extractor }: Services, fileRefs: string[],
       if (prescribedLine.safeParse(line).success) lines.set(lineKey(line), line);
     }
   }
-  return [...lines.values()].slice(0, LIMITS.lines);
+  return Promise.all([...lines.values()].slice(0, LIMITS.lines).map((line) => withForm(db, line)));
 }
 
 /** Undefined when reading fails or takes too long. */
-async function readInTime(services: Services, fileRefs: string[]): Promise<ExtractedLine[] | undefined> {
+async function readInTime(services: Services, fileRefs: string[]): Promise<ReadLine[] | undefined> {
   const signal = AbortSignal.timeout(REQUEST_RULES.readingMs);
   try {
     return await Promise.race([readPages(services, fileRefs, signal), once(signal, 'abort').then(() => undefined)]);

@@ -27,7 +27,6 @@ function receivedBy(db: Db, caller: Caller, now: Date): SelectQueryBuilder<DB, '
     .select([
       sql<number>`extract(year from age(${now}, birth_date))::int`.as('age'),
       sql<number>`round(distance_km * 10) / 10`.as('distanceKm'),
-      sql<boolean>`doctor_prescription_id is not null`.as('fromDoctor'),
       sql<number | null>`(select total_xof ${ownQuote})`.as('quotedXof'),
     ])
     .where('pharmacyId', '=', pharmacyOf(caller))

@@ -1,5 +1,5 @@
 import type { ReadLine } from '@furasira/contract/routes/prescriptions';
-import type { RequestStatus } from '@furasira/contract/rules/quotes';
+import { isOpenStatus, type RequestStatus } from '@furasira/contract/rules/quotes';
 import type { Selectable } from 'kysely';
 import { pharmacyOf, type Caller } from '../../platform/caller';
 import type { PrescriptionRequests } from '../../platform/database/tables';
@@ -28,7 +28,7 @@ export async function lockOwnRequest(tx: Tx, caller: Caller, id: string): Promis
 }
 
 export function requireOpen({ status }: { status: RequestStatus }): void {
-  if (status !== 'sent' && status !== 'quoted') throw new Refusal('request_closed');
+  if (!isOpenStatus(status)) throw new Refusal('request_closed');
 }
 
 /** An open request that the caller's pharmacy received and has not declined. */

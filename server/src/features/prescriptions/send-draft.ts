@@ -1,3 +1,4 @@
+import { isOpenStatus } from '@furasira/contract/rules/quotes';
 import { action } from '../../platform/http/endpoint';
 import { Refusal } from '../../platform/refusal';
 import { filePrescription } from '../records/file-prescription';
@@ -9,7 +10,7 @@ export const sendDraft = action('POST /prescriptions/:id/send', async (tx, call)
   const { caller, params, body } = call;
   const draft = await lockOwnRequest(tx, caller, params.id);
   // A phone that was killed before it heard the answer sends again.
-  if (draft.status === 'sent' || draft.status === 'quoted') return readRequest(tx, caller, draft.id);
+  if (isOpenStatus(draft.status)) return readRequest(tx, caller, draft.id);
   if (draft.status !== 'draft') throw new Refusal('request_closed');
 
   if (draft.extraction === 'pending') {

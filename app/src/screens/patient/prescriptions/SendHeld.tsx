@@ -1,0 +1,76 @@
+import type { HeldPrescription } from '@furasira/contract/routes/prescriptions';
+import type { Point } from '@furasira/contract/rules/geo';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Hero, PendingScreen, RowsCard, Screen } from '../../../components';
+import { FlowSteps } from '../../../components/prescriptions/FlowSteps';
+import { RequestPhoto } from '../../../components/prescriptions/RequestPhoto';
+import { useNavigator } from '../../../hooks/navigation';
+import { errorMessage, isUnanswered } from '../../../services/api-error';
+import { useHeldPrescription, useSendHeld } from '../../../services/prescriptions';
+import { applyEdits, type LineEdits } from '../../../utils/line-edits';
+import { LineRow } from './LineRow';
+import { LinesEditor } from './LinesEditor';
+import { SendDock } from './SendDock';
+import { SendOptions } from './SendOptions';
+
+export function SendHeld(params: HeldPrescription): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const held = useHeldPrescription(params);
+  const sending = useSendHeld();
+  const [edits, setEdits] = useState<LineEdits>({});
+  const [note, setNote] = useState('');
+  const title = t('prescriptions.title');
+
+  if (held.error && !isUnanswered(held.error)) {
+    return (
+      <Screen title={title} spoken={errorMessage(held.error)}>
+        <EmptyState
+          art="prescription"
+          title={t('prescriptions.cannotSend')}
+          text={errorMessage(held.error)}
+          action={{ icon: 'camera', label: t('prescriptions.from_camera'), onPress: () => navigator.replace('Capture') }}
+        />
+      </Screen>
+    );
+  }
+  if (!held.data) return <PendingScreen title={title} query={held} />;
+
+  const { fileRefs, fromDoctor } = held.data;
+  const lines = applyEdits(held.data.lines, edits);
+  const send = (from: Point): void =>
+    sending.mutate(
+      { params, body: { ...from, lines, note } },
+      { onSuccess: ({ id }) => navigator.replace('Quotes', { requestId: id }) },
+    );
+
+  return (
+    <Screen
+      title={title}
+      spoken={t('prescriptions.sendSpoken')}
+      pinned={<FlowSteps step="check" />}
+      dock={<SendDock onSend={send} busy={sending.isPending} />}
+    >
+      <Hero
+        leading={<RequestPhoto fileRefs={fileRefs} size={52} />}
+        overline={t(fromDoctor ? 'prescriptions.fromDoctor' : 'prescriptions.fromRecord')}
+        title={t('prescriptions.readyToSend')}
+      />
+      {fromDoctor ? (
+        <RowsCard>
+          {lines.map((line) => (
+            <LineRow key={line.key} line={line} />
+          ))}
+        </RowsCard>
+      ) : (
+        <LinesEditor
+          heading={t('prescriptions.medicines', { count: lines.length })}
+          lines={lines}
+          onEdit={(key, line) => setEdits({ ...edits, [key]: line })}
+        />
+      )}
+      <SendOptions note={note} onNote={setNote} />
+    </Screen>
+  );
+}

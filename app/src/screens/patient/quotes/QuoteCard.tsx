@@ -1,0 +1,79 @@
+import type { Quote } from '@furasira/contract/routes/prescriptions';
+import { lineTitle, totalWithDelivery } from '@furasira/contract/rules/quotes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AmountRow, Card, Column, Divider, Pill, RadioMark, Row, Text, Touchable, WithSpeaker } from '../../../components';
+import { usePictureMode } from '../../../context/preferences';
+import { formatFrancs, formatKm, joinFacts, pharmacyName } from '../../../i18n/format';
+import { tones } from '../../../theme';
+import { openState, quoteMarks, replacedName, spokenQuote } from './describe-quote';
+import { QuotePictures } from './QuotePictures';
+
+function QuoteBill({ quote }: { quote: Quote }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <Divider />
+      <Column gap="xs">
+        {quote.lines.map((line, index) => (
+          <Column key={index} gap="none">
+            <AmountRow
+              label={`${lineTitle(line)} ×\u00a0${line.qty}`}
+              amount={line.availability === 'missing' ? t('prescriptions.missing') : line.qty * line.priceXof}
+            />
+            {line.availability === 'equivalent' && (
+              <Text variant="small" color={tones.waiting.text}>
+                {replacedName(line)}
+              </Text>
+            )}
+          </Column>
+        ))}
+        <AmountRow label={t('prescriptions.delivery')} amount={quote.deliveryFeeXof} />
+      </Column>
+    </Column>
+  );
+}
+
+interface Props {
+  quote: Quote;
+  among: readonly Quote[];
+  selected: boolean;
+  onSelect: () => void;
+}
+
+export function QuoteCard({ quote, among, selected, onSelect }: Props): ReactNode {
+  const pictureMode = usePictureMode();
+  const name = pharmacyName(quote.pharmacy);
+  const spoken = spokenQuote(quote);
+
+  return (
+    <Card selected={selected}>
+      <WithSpeaker label={name} spoken={spoken}>
+        <Touchable role="radio" aria-checked={selected} label={spoken} onPress={onSelect}>
+          <Column gap="sm">
+            <Row align="flex-start">
+              <Row gap="xs" wrap grow>
+                {quoteMarks(quote).map((mark) => (
+                  <Pill key={mark.icon} {...mark} />
+                ))}
+              </Row>
+              <RadioMark selected={selected} />
+            </Row>
+            <Row wrap={pictureMode} justify="space-between" gap="sm">
+              <Column gap="none" style={styles.name}>
+                <Text variant="heading">{name}</Text>
+                <Text variant="small">{joinFacts(formatKm(quote.pharmacy.distanceKm), openState(quote))}</Text>
+              </Column>
+              <Text variant="title">{formatFrancs(totalWithDelivery(quote))}</Text>
+            </Row>
+            {pictureMode && <QuotePictures quote={quote} among={among} />}
+          </Column>
+        </Touchable>
+      </WithSpeaker>
+      {selected && !pictureMode && <QuoteBill quote={quote} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });
