@@ -2,18 +2,31 @@ import { z } from 'zod';
 import type { ErrorTable, Received, RouteTable } from '../route';
 import { LIMITS } from '../rules/limits';
 import { FORMS } from '../rules/medicines';
-import { ORDER_MODES, ORDER_STATUSES } from '../rules/orders';
+import { ORDER_STATUSES } from '../rules/orders';
 import { AVAILABILITIES, REQUEST_RULES, REQUEST_STATUSES } from '../rules/quotes';
-import { byId, empty, francs, id, instant, maskedPharmacy, pageOf, pageQuery, point, pointQuery } from '../schemas';
+import {
+  byId,
+  empty,
+  francs,
+  id,
+  instant,
+  maskedPharmacy,
+  pageOf,
+  pageQuery,
+  point,
+  pointQuery,
+} from '../schemas';
 import { prescribedLine } from './catalogue';
-import { order } from './orders';
-import { address } from './places';
+import { fulfilment, order } from './orders';
 
 /** A line that is not `sure` is left to the pharmacist, who reads it on the photo. */
 const requestLine = prescribedLine.extend({ sure: z.boolean() });
 export type RequestLine = z.output<typeof requestLine>;
 
-const readLine = requestLine.extend({ suggestions: z.array(z.string()).optional(), form: z.enum(FORMS).optional() });
+const readLine = requestLine.extend({
+  suggestions: z.array(z.string()).optional(),
+  form: z.enum(FORMS).optional(),
+});
 export type ReadLine = z.output<typeof readLine>;
 
 const prescriptionRequest = z.object({
@@ -35,7 +48,10 @@ const prescriptionRequest = z.object({
 export type PrescriptionRequest = Received<typeof prescriptionRequest>;
 
 const sending = point.extend({
-  lines: z.array(requestLine.extend({ sure: z.boolean().default(true) })).max(LIMITS.lines).default([]),
+  lines: z
+    .array(requestLine.extend({ sure: z.boolean().default(true) }))
+    .max(LIMITS.lines)
+    .default([]),
   note: z.string().trim().max(LIMITS.textLength).default(''),
 });
 
@@ -142,11 +158,16 @@ export const prescriptionsRoutes = {
   },
   'POST /prescriptions/:id/send-again': { access: patient, params: byId, response: prescriptionRequest },
   'POST /prescriptions/:id/cancel': { access: patient, params: byId, response: prescriptionRequest },
-  'GET /prescriptions/:id/quotes': { access: patient, params: byId, query: pageQuery, response: pageOf(quote) },
+  'GET /prescriptions/:id/quotes': {
+    access: patient,
+    params: byId,
+    query: pageQuery,
+    response: pageOf(quote),
+  },
   'POST /quotes/:id/choose': {
     access: patient,
     params: byId,
-    body: z.object({ mode: z.enum(ORDER_MODES), address: address.optional() }),
+    body: fulfilment,
     response: order,
   },
 

@@ -5,6 +5,7 @@ import type { Caller } from '../../platform/caller';
 import { endpoint } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import { hasFreeDelivery } from '../orders/delivery-terms';
 import { isOnDutyAt, isOpenAt } from '../pharmacies/nearby';
 import { maskPharmacy } from '../subscriptions/masks';
 import { rankQuotes } from './rank-quotes';
@@ -15,13 +16,19 @@ export const isStandingQuote = sql<boolean>`(quotes.withdrawn_at is null and not
     and orders.cancelled_by in ('pharmacy', 'support')))`;
 
 /** The quotes on one of the caller's requests, best first. */
-export async function rankedQuotes({ db, clock, settings }: Services, caller: Caller, requestId: string): Promise<Quote[]> {
+export async function rankedQuotes(
+  { db, clock, settings }: Services,
+  caller: Caller,
+  requestId: string,
+): Promise<Quote[]> {
   const now = clock.now();
   const rows = await db
     .selectFrom('quotes')
     .innerJoin('pharmacies', 'pharmacies.id', 'quotes.pharmacyId')
     .innerJoin('requestRecipients as asked', (join) =>
-      join.onRef('asked.requestId', '=', 'quotes.requestId').onRef('asked.pharmacyId', '=', 'quotes.pharmacyId'),
+      join
+        .onRef('asked.requestId', '=', 'quotes.requestId')
+        .onRef('asked.pharmacyId', '=', 'quotes.pharmacyId'),
     )
     .select(['quotes.id as quoteId', 'lines', 'totalXof', 'distanceKm'])
     .select(['pharmacies.id', 'publicNumber as number', 'name', 'lat', 'lng'])
@@ -32,7 +39,11 @@ export async function rankedQuotes({ db, clock, settings }: Services, caller: Ca
     .$narrowType<{ lines: QuoteLine[] }>()
     .execute();
 
-  const priced = rows.map((row) => ({ ...row, deliveryFeeXof: deliveryFee(row.distanceKm, settings) }));
+  const free = await hasFreeDelivery({ db, now }, caller);
+  const priced = rows.map((row) => ({
+    ...row,
+    deliveryFeeXof: free ? 0 : deliveryFee(row.distanceKm, settings),
+  }));
   return rankQuotes(priced).map(({ quoteId, id, number, name, lat, lng, distanceKm, ...quote }) => ({
     ...quote,
     id: quoteId,
@@ -40,13 +51,16 @@ export async function rankedQuotes({ db, clock, settings }: Services, caller: Ca
   }));
 }
 
-export const listQuotes = endpoint('GET /prescriptions/:id/quotes', async (services, { caller, params, query }) => {
-  await services.db
-    .selectFrom('prescriptionRequests')
-    .select('id')
-    .where((eb) => eb.and({ id: params.id, userId: caller.userId }))
-    .executeTakeFirstOrThrow(notFound);
-  const quotes = await rankedQuotes(services, caller, params.id);
-  const end = query.offset + query.limit;
-  return { items: quotes.slice(query.offset, end), nextOffset: quotes.length > end ? end : null };
-});
+export const listQuotes = endpoint(
+  'GET /prescriptions/:id/quotes',
+  async (services, { caller, params, query }) => {
+    await services.db
+      .selectFrom('prescriptionRequests')
+      .select('id')
+      .where((eb) => eb.and({ id: params.id, userId: caller.userId }))
+      .executeTakeFirstOrThrow(notFound);
+    const quotes = await rankedQuotes(services, caller, params.id);
+    const end = query.offset + query.limit;
+    return { items: quotes.slice(query.offset, end), nextOffset: quotes.length > end ? end : null };
+  },
+);
