@@ -1,9 +1,9 @@
 import type { RequestOf } from '@furasira/contract/api';
 import type { PaidTier } from '@furasira/contract/rules/tiers';
-import { medicineNamed } from '@furasira/test/support/catalogue';
-import { HOME, payFor } from '@furasira/test/support/orders';
-import { addPharmacy } from '@furasira/test/support/pharmacies';
-import { useServer } from '@furasira/test/support/use-server';
+import { medicineNamed } from '@furasira/test/catalogue';
+import { HOME, payFor } from '@furasira/test/orders';
+import { addPharmacy } from '@furasira/test/pharmacies';
+import { useServer } from '@furasira/test/use-server';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 const server = useServer();

@@ -1,8 +1,8 @@
 import type { Medicine } from '@furasira/contract/routes/catalogue';
-import { FORMS, normaliseStrength, readStrength, type Form } from '@furasira/contract/rules/medicines';
+import { FORMS, normaliseStrength, readStrength } from '@furasira/contract/rules/medicines';
 import { fold } from '@furasira/contract/rules/text';
 import { familyOf } from './families';
-import { figuresIn, nameKey, readLabel, wordsIn } from './read-label';
+import { figuresIn, nameKey, readForm, readLabel, wordsIn } from './read-label';
 import { formTerm, nameTerm, quoted } from './terms';
 
 /** A product in a file's own words: "Comprimé", "Médicaments > Dermatologie". */
@@ -31,20 +31,13 @@ const tidy = (text = ''): string => text.replace(/\s+/g, ' ').trim();
 /** Lists often leave out the unit when it is mg. */
 const keyOfStrength = (text: string): string => normaliseStrength(text).replaceAll('mg', '');
 
-function formOf({ name, strength = '', form = '', pack = '' }: MedicineRow): Form {
-  const stated = FORMS.find((known) => known === form) ?? readLabel(form).form;
-  // A file's "Comprimé" covers slow-release and vaginal tablets too, which are no equivalents of plain ones.
-  if (stated && stated !== 'tablet' && stated !== 'capsule') return stated;
-  return readLabel([form, name, strength, pack].join(', ')).form ?? 'other';
-}
-
 /** Everything that the catalogue derives from a row, to tell it from others and to find it. */
 export function describeProduct(row: MedicineRow): DescribedProduct {
   const name = tidy(row.name);
   const substance = tidy(row.substance);
   const strength = tidy(row.strength);
   const pack = tidy(row.pack);
-  const form = formOf(row);
+  const form = readForm(row.form, name, strength, pack) ?? 'other';
   const family = familyOf(row.family ?? '', substance);
 
   const spelling = wordsIn(name).join(' ');
@@ -57,7 +50,7 @@ export function describeProduct(row: MedicineRow): DescribedProduct {
   const [audience = ''] = AUDIENCE.exec(fold(`${strength} ${pack}`)) ?? [];
   const formKey = form === 'other' ? nameKey(readLabel(pack).words) : form;
   const quantities = readStrength(strength);
-  const words = wordsIn(`${name} ${substance}`);
+  const words = wordsIn(`${name} ${name.replace(/[-'’]/g, '')} ${substance}`);
   const terms = [
     ...words,
     ...quantities.flatMap(({ figure, amount }) => [figure, amount]),

@@ -37,6 +37,10 @@ export function formNamed(words: readonly string[]): Form | undefined {
   return FORM_NAMES[Math.min(...words.map(rankOf))]?.[0];
 }
 
+export function formsStartingWith(typed: string): Form[] {
+  return FORM_NAMES.filter(([, names]) => ` ${names}`.includes(` ${typed}`)).map(([form]) => form);
+}
+
 /** What else people mean by a form's name. "Gél." is a capsule, and loses its accent in capitals. */
 export const LOOSELY_NAMED: Partial<Record<Form, readonly Form[]>> = {
   tablet: ['capsule', 'effervescent'],

@@ -1,5 +1,5 @@
-import { medicineNamed } from '@furasira/test/support/catalogue';
-import { useServer } from '@furasira/test/support/use-server';
+import { medicineNamed } from '@furasira/test/catalogue';
+import { useServer } from '@furasira/test/use-server';
 import { expect, it } from 'vitest';
 import type { MedicineRow } from './describe-product';
 import { equivalentsOf } from './equivalents';

@@ -1,5 +1,5 @@
 import { medicineTitle } from '@furasira/contract/rules/medicines';
-import { useServer } from '@furasira/test/support/use-server';
+import { useServer } from '@furasira/test/use-server';
 import { describe, expect, it } from 'vitest';
 import { loadMatcher, matchMedicines } from './match-medicine';
 

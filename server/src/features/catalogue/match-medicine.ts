@@ -3,7 +3,7 @@ import { strengthFits, type Form, type Strength } from '@furasira/contract/rules
 import type { Db } from '../../platform/database/connect';
 import { MEDICINE_COLUMNS } from './columns';
 import { LOOSELY_NAMED } from './forms';
-import { figuresIn, nameKey, readLabel, type Label } from './read-label';
+import { figuresIn, nameKey, readForm, readLabel, type Label } from './read-label';
 import { hasTerms, nameTerm, quoted } from './terms';
 
 /** A medicine as someone wrote it. `name` may hold the strength, form and pack too. */
@@ -29,20 +29,19 @@ interface Narrowed {
 }
 
 const MEANT_BY_DEFAULT: readonly Form[] = ['tablet', 'capsule'];
+const VARIANT = /^(?:enfant|nourrisson|pediatrique|forte)$/;
 
-function read({ name, dose = '', form = '', pack = '' }: WrittenMedicine): Label {
+function read({ name, dose = '', form, pack = '' }: WrittenMedicine): Label {
   const inName = readLabel(name);
   const inDose = readLabel(dose);
-  const contradicts =
-    inName.strength.some(({ unit }) => unit) && !strengthFits(inName.strength, inDose.strength);
+  // What the dose leaves unexplained is kept, a garbled figure as a word, so that a doubtful line fits nothing.
+  const unexplained = inName.strength.filter(
+    (one) => !inDose.strength.some((other) => strengthFits([one], [other])),
+  );
   return {
-    words: inName.words,
-    // Two strengths that disagree are both kept, so that they fit nothing.
-    strength:
-      contradicts || inDose.strength.length === 0
-        ? [...inName.strength, ...inDose.strength]
-        : inDose.strength,
-    form: readLabel(form).form ?? inName.form ?? inDose.form,
+    words: [...inName.words, ...inDose.words.filter((word) => VARIANT.test(word) || /\d/.test(word))],
+    strength: [...unexplained, ...inDose.strength],
+    form: readForm(form, name, dose, pack),
     packFigures: pack ? figuresIn(pack) : inName.packFigures,
   };
 }

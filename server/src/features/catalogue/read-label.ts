@@ -1,4 +1,10 @@
-import { readStrength, withoutStrength, type Form, type Strength } from '@furasira/contract/rules/medicines';
+import {
+  FORMS,
+  readStrength,
+  withoutStrength,
+  type Form,
+  type Strength,
+} from '@furasira/contract/rules/medicines';
 import { fold } from '@furasira/contract/rules/text';
 import { formNamed, isFormWord } from './forms';
 
@@ -39,6 +45,14 @@ export function readLabel(text: string): Label {
     form: formNamed(words),
     packFigures: figuresIn(spaced.match(PACK)?.join(' ') ?? ''),
   };
+}
+
+/** The form that a form column states, or else that the rest of the row tells. */
+export function readForm(column: string = '', ...rest: string[]): Form | undefined {
+  const stated = FORMS.find((form) => form === column) ?? formNamed(wordsIn(column));
+  // A file's "Comprimé" covers slow-release and vaginal tablets too, which are no equivalents of plain ones.
+  if (stated && stated !== 'tablet' && stated !== 'capsule') return stated;
+  return formNamed(wordsIn([column, ...rest].join(' ')));
 }
 
 export function figuresIn(text: string): number[] {

@@ -1,6 +1,6 @@
 import { medicineTitle } from '@furasira/contract/rules/medicines';
-import { medicineNamed } from '@furasira/test/support/catalogue';
-import { useServer } from '@furasira/test/support/use-server';
+import { medicineNamed } from '@furasira/test/catalogue';
+import { useServer } from '@furasira/test/use-server';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -52,7 +52,7 @@ it('finds nothing for what is no medicine, whatever is typed', async () => {
   for (const typed of [
     '',
     '   ',
-    'voiture',
+    'chaussure',
     "' & !(:* \\",
     '%',
     '\0',

@@ -1,6 +1,6 @@
 import type { Language } from '@furasira/contract/rules/accounts';
-import { medicineNamed } from '@furasira/test/support/catalogue';
-import { useServer } from '@furasira/test/support/use-server';
+import { medicineNamed } from '@furasira/test/catalogue';
+import { useServer } from '@furasira/test/use-server';
 import { expect, it } from 'vitest';
 
 const server = useServer();
