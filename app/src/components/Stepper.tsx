@@ -11,9 +11,10 @@ interface Props {
   onChange: (value: number) => void;
   min?: number;
   max: number;
+  format?: (value: number) => string;
 }
 
-export function Stepper({ label, value, onChange, min = 1, max }: Props): ReactNode {
+export function Stepper({ label, value, onChange, min = 1, max, format = String }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="xs">
@@ -25,7 +26,7 @@ export function Stepper({ label, value, onChange, min = 1, max }: Props): ReactN
         onPress={() => onChange(value - 1)}
       />
       <Text variant="heading" centered aria-live="polite" style={styles.value}>
-        {value}
+        {format(value)}
       </Text>
       <IconButton
         look="tint"
