@@ -13,3 +13,18 @@ export function useAccount(): Account {
 
 export const useUpdateAccount = (): Mutation<'PATCH /me'> =>
   useApiMutation('PATCH /me', { changes: ['me', 'family'] });
+
+/** The phone number or e-mail that the account signs in with. */
+export function identifierOf({ phone, email }: Account): string {
+  return phone ?? email ?? '';
+}
+
+export const useCheckOwnCode = (): Mutation<'POST /me/check-code'> =>
+  useApiMutation('POST /me/check-code', { inlineError: true });
+
+export const useEndSessions = (): Mutation<'POST /auth/sign-out'> => useApiMutation('POST /auth/sign-out');
+
+export const useDeletionPlan = (): Query<'GET /me/deletion'> =>
+  useApiQuery('GET /me/deletion', {}, { topics: ['family', 'orders'], staleTime: 0 });
+
+export const useDeleteAccount = (): Mutation<'DELETE /me'> => useApiMutation('DELETE /me');

@@ -19,3 +19,6 @@ export const usePreviewInvite = (): Mutation<'POST /invites/preview'> =>
 
 export const useRedeemInvite = (): Mutation<'POST /invites/redeem'> =>
   useApiMutation('POST /invites/redeem', { changes: ['me', 'family'], inlineError: true });
+
+export const useDeleteDependant = (): Mutation<'DELETE /family/:id'> =>
+  useApiMutation('DELETE /family/:id', { changes: ['family'] });

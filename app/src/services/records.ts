@@ -1,4 +1,71 @@
-import { useApiQuery, type Query } from './api-hooks';
+import { addressOf, type RequestOf } from '@furasira/contract/api';
+import { LIMITS } from '@furasira/contract/rules/limits';
+import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDevice } from '../device';
+import { i18n } from '../i18n';
+import { showToast } from '../utils/toast';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  type Mutation,
+  type PagedQuery,
+  type Query,
+} from './api-hooks';
+import { authorization, connection } from './http';
+import { useOnline } from './online';
+
+const RECORD = 'GET /profiles/:id/records';
+
+/** One person's whole record: every page is loaded, so that all of it can be read offline. */
+export function useRecord(profileId: string): PagedQuery<typeof RECORD> {
+  const record = usePagedQuery(
+    RECORD,
+    { params: { id: profileId }, query: { limit: LIMITS.pageSize } },
+    { topics: ['records'], offline: true, staleTime: 300_000 },
+  );
+  const { fetchNextPage } = record;
+  const unfinished = record.hasNextPage && record.fetchStatus === 'idle' && !record.isError;
+  useEffect(() => {
+    if (unfinished) void fetchNextPage({ cancelRefetch: false });
+  }, [unfinished, fetchNextPage]);
+  return record;
+}
+
+/** Drops every other record from memory, and so from the phone. */
+export function keepOnlyRecordsOf(cache: QueryClient, profileIds: string[]): void {
+  cache.removeQueries({
+    queryKey: [RECORD],
+    predicate: ({ queryKey: [, request] }) =>
+      !profileIds.includes((request as RequestOf<typeof RECORD>).params.id),
+  });
+}
 
 export const useRecordItem = (id: string | undefined): Query<'GET /records/:id'> =>
   useApiQuery('GET /records/:id', id ? { params: { id } } : undefined, { topics: ['records'] });
+
+export const useAddRecordItem = (): Mutation<'POST /profiles/:id/records'> =>
+  useApiMutation('POST /profiles/:id/records', { changes: ['records'] });
+
+export const useAddVaccines = (): Mutation<'POST /profiles/:id/vaccines'> =>
+  useApiMutation('POST /profiles/:id/vaccines', { changes: ['records'] });
+
+export const useEditRecordItem = (): Mutation<'PUT /records/:id'> =>
+  useApiMutation('PUT /records/:id', { changes: ['records'] });
+
+export const useDeleteRecordItem = (): Mutation<'DELETE /records/:id'> =>
+  useApiMutation('DELETE /records/:id', { changes: ['records'] });
+
+export function useOpenPdf(): UseMutationResult<void, Error, string> {
+  const { files } = useDevice();
+  const online = useOnline();
+  return useMutation({
+    mutationFn: (fileRef: string) =>
+      files.openPdf(
+        connection.getState().apiUrl + addressOf('GET /media/:fileRef', { fileRef }).path,
+        authorization(),
+      ),
+    onError: () => showToast(i18n.t(online ? 'common.cannotOpen' : 'errors.offline'), 'bad'),
+  });
+}

@@ -15,7 +15,7 @@ const relative = z.object({
 });
 export type Relative = Received<typeof relative>;
 
-const typedCode = z.object({ code: z.string().max(40) });
+const typedCode = z.object({ code: shortText });
 
 /** `profileName` is the dependant whose profile the code hands over. Without one, the code asks for a link. */
 const invitation = z.object({ inviterName: z.string(), profileName: z.string().nullable() });

@@ -3,8 +3,7 @@ import type { ErrorTable, Received, RouteTable } from '../route';
 import { LIMITS } from '../rules/limits';
 import { MAX_RECORD_FILES, RECORD_TYPES } from '../rules/records';
 import { byId, day, empty, id, longText, pageOf, pageQuery, shortText } from '../schemas';
-
-const prescribedLine = z.object({ name: shortText, dose: z.string(), qty: z.int() });
+import { prescribedLine } from './catalogue';
 
 const recordFile = z.object({ fileRef: id, kind: z.enum(['photo', 'pdf']) });
 export type RecordFile = Received<typeof recordFile>;
@@ -48,6 +47,13 @@ export const recordsRoutes = {
     response: pageOf(recordItem),
   },
   'POST /profiles/:id/records': { access: ['patient'], params: byId, body: recordEntry, response: byId },
+  /** The doses of one visit, noted together. */
+  'POST /profiles/:id/vaccines': {
+    access: ['patient'],
+    params: byId,
+    body: z.object({ date: day, vaccineNames: z.array(shortText).min(1).max(LIMITS.lines) }),
+    response: empty,
+  },
   'GET /records/:id': { access: ['patient'], params: byId, response: recordItem },
   'PUT /records/:id': { access: ['patient'], params: byId, body: recordEntry, response: empty },
   'DELETE /records/:id': { access: ['patient'], params: byId, response: empty },

@@ -1,4 +1,4 @@
-export const ADULT_AGE = 18;
+import { ADULT_AGE } from './time';
 
 export const RELATIONS = ['child', 'parent', 'spouse', 'other'] as const;
 export type Relation = (typeof RELATIONS)[number];

@@ -1,3 +1,7 @@
 import type { Biometrics } from '@furasira/app/src/device/biometrics';
 
-export const biometrics: Biometrics = {};
+/** The browser's own question stands in for the sensor: OK is a known finger. */
+export const biometrics: Biometrics = {
+  isAvailable: () => Promise.resolve(true),
+  confirm: ({ prompt }) => Promise.resolve(window.confirm(`Fingerprint sensor: ${prompt}`)),
+};

@@ -37,6 +37,11 @@ export const family = {
     bm: 'I bangebaa bɛ se k’i fara a ka denbaya kan, ka kɔdi di i ma.',
     en: 'A parent can add you to their family, then give you a code.',
   },
+  lookedAfterBy: {
+    fr: '{{name}} veille sur votre santé.',
+    bm: '{{name}} b’a janto i ka kɛnɛya la.',
+    en: '{{name}} looks after your health.',
+  },
   add: { fr: 'Ajouter un proche', bm: 'Somɔgɔ dɔ fara', en: 'Add a relative' },
   spokenAdd: {
     fr: 'Écrivez son nom et sa date de naissance, puis touchez le bouton bleu.',
@@ -60,6 +65,11 @@ export const family = {
     bm: '{{name}} bɛ san 18 sɔrɔ {{date}}. O kɔ, i tɛ se k’a ka kɛnɛya sɛbɛn lajɛ.',
     en: '{{name}} turns 18 on {{date}}. Their record will then close to you.',
   },
+  giveSignInFirst: {
+    fr: 'Donnez-lui son propre accès pour que son carnet lui reste.',
+    bm: 'A yɛrɛ ka konti di a ma, walasa a ka sɛbɛn ka to a bolo.',
+    en: 'Give them their own sign-in, so that they keep it.',
+  },
 
   actFor: { fr: 'Choisir comme patient', bm: 'A sugandi ka furakɛ', en: 'Choose as the patient' },
   nowActive: {
@@ -79,16 +89,6 @@ export const family = {
     bm: 'Fo a ka san 18 sɔrɔ, {{date}}',
     en: 'Until they turn 18, on {{date}}',
   },
-  recordClosed: {
-    fr: 'Son carnet est privé',
-    bm: 'A ka kɛnɛya sɛbɛn ye gundo ye',
-    en: 'Their record is private',
-  },
-  recordClosedText: {
-    fr: 'Le carnet d’un adulte ne s’ouvre que pour lui.',
-    bm: 'Baliku ka kɛnɛya sɛbɛn bɛ dayɛlɛ a yɛrɛ dɔrɔn de ye.',
-    en: 'An adult’s record opens only to them.',
-  },
   giveSignIn: {
     fr: 'Lui donner son propre accès',
     bm: 'A yɛrɛ ka konti di a ma',
@@ -98,6 +98,16 @@ export const family = {
     fr: 'Avec son téléphone ou son e-mail.',
     bm: 'N’a ka telefɔni walima a ka e-mail ye.',
     en: 'With their own phone or e-mail.',
+  },
+  signInOfMinor: {
+    fr: 'Avec ce code, {{name}} ouvre son carnet sur son propre compte. Vous le voyez aussi, jusqu’à ses 18 ans.',
+    bm: 'Ni nin kɔdi ye, {{name}} b’a ka kɛnɛya sɛbɛn dayɛlɛ a yɛrɛ ka konti la. I fana b’a ye, fo a ka san 18 sɔrɔ.',
+    en: 'With this code, {{name}} opens their record from their own account. You see it too, until they turn 18.',
+  },
+  signInOfAdult: {
+    fr: 'Avec ce code, {{name}} ouvre son carnet sur son propre compte. Vous pourrez toujours commander en son nom.',
+    bm: 'Ni nin kɔdi ye, {{name}} b’a ka kɛnɛya sɛbɛn dayɛlɛ a yɛrɛ ka konti la. I bɛ se ka fura ɲini a ye hali bi.',
+    en: 'With this code, {{name}} opens their record from their own account. You can still order for them.',
   },
   remove: { fr: 'Retirer de la famille', bm: 'A bɔ denbaya la', en: 'Remove from the family' },
   removeTitle: { fr: 'Retirer {{name}} ?', bm: 'Ka {{name}} bɔ wa?', en: 'Remove {{name}}?' },
@@ -136,12 +146,17 @@ export const family = {
     bm: 'Somɔgɔ min ka konti b’a bolo kaban.',
     en: 'For a relative who already has an account.',
   },
-  spokenInviteAdult: {
-    fr: 'Dites qui est cette personne pour vous, puis touchez le bouton bleu pour obtenir un code.',
-    bm: 'A fɔ nin mɔgɔ ye i ka mun ye, ka digi butɔn bulaman kan ka kɔdi sɔrɔ.',
-    en: 'Say who this person is to you, then touch the blue button to get a code.',
+  inviteAdultTerms: {
+    fr: 'Si votre proche accepte, vous pourrez commander et prendre rendez-vous en son nom. Son carnet reste privé.',
+    bm: 'N’i somɔgɔ sɔnna, i bɛ se ka fura ni dɔgɔtɔrɔ ɲini a ye. A ka kɛnɛya sɛbɛn bɛ to gundo la.',
+    en: 'If your relative agrees, you can order and book for them. Their record stays private.',
   },
   makeCode: { fr: 'Obtenir un code', bm: 'Kɔdi sɔrɔ', en: 'Get a code' },
+  spokenMakeCode: {
+    fr: 'Touchez le bouton bleu pour obtenir un code.',
+    bm: 'Digi butɔn bulaman kan ka kɔdi sɔrɔ.',
+    en: 'Touch the blue button to get a code.',
+  },
   code: { fr: 'Code d’invitation', bm: 'Weleli kɔdi', en: 'Invite code' },
   codeHowTo: {
     fr: 'Sur son téléphone, votre proche se connecte à Furasira, touche « J’ai un code d’invitation » et écrit ce code.',
@@ -155,9 +170,9 @@ export const family = {
   },
   share: { fr: 'Envoyer le code', bm: 'Kɔdi ci', en: 'Send the code' },
   shareText: {
-    fr: 'Rejoins ma famille sur Furasira avec ce code, valable 24 h : {{code}}',
-    bm: 'Don n ka denbaya la Furasira kan ni nin kɔdi ye, lɛrɛ 24 kɔnɔ: {{code}}',
-    en: 'Join my family on Furasira with this code, good for 24 h: {{code}}',
+    fr: 'Rejoins ma famille sur Furasira avec ce code, valable un jour : {{code}}',
+    bm: 'Don n ka denbaya la Furasira kan ni nin kɔdi ye, tile kelen kɔnɔ: {{code}}',
+    en: 'Join my family on Furasira with this code, good for one day: {{code}}',
   },
   haveCode: { fr: 'J’ai un code d’invitation', bm: 'Weleli kɔdi bɛ n bolo', en: 'I have an invite code' },
   haveCodeHint: {
@@ -165,6 +180,7 @@ export const family = {
     bm: 'Ka don somɔgɔ dɔ ka denbaya la.',
     en: 'To join a relative’s family.',
   },
+  joinTitle: { fr: 'Rejoindre une famille', bm: 'Ka don denbaya dɔ la', en: 'Join a family' },
   spokenJoin: {
     fr: 'Écrivez les dix chiffres que votre proche vous a donnés, puis touchez le bouton bleu.',
     bm: 'I somɔgɔ ye jateden tan minnu di i ma, u sɛbɛn, ka digi butɔn bulaman kan.',

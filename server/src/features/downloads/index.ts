@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/feature';
 import { download } from './download';
+import { eraseUnusedFiles } from './erase-unused-files';
 
-export const downloads: Feature = { endpoints: [download] };
+export const downloads: Feature = { endpoints: [download], sweeps: [eraseUnusedFiles] };

@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database/connect';
 import type { MediaKind } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 
-/** Attaching a file shares it, so only its uploader may. */
+/** Attaching a file shares it, so only its uploader may. The lock keeps it from being erased meanwhile. */
 export async function requireOwnFiles(
   db: Db,
   caller: Caller,
@@ -14,6 +14,7 @@ export async function requireOwnFiles(
     .select(['id', 'kind'])
     .where((eb) => eb('id', '=', eb.fn.any(eb.val(fileRefs))))
     .where('uploaderId', '=', caller.userId)
+    .forKeyShare()
     .execute();
   if (files.length !== new Set(fileRefs).size) throw notFound();
   return files;

@@ -1,5 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { getItem, listItems } from './read-record';
-import { addItem, deleteItem, editItem } from './write-record';
+import { addItem, addVaccines, deleteItem, editItem } from './write-record';
 
-export const records: Feature = { endpoints: [listItems, getItem, addItem, editItem, deleteItem] };
+export const records: Feature = {
+  endpoints: [listItems, getItem, addItem, addVaccines, editItem, deleteItem],
+};

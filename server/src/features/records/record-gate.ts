@@ -1,6 +1,5 @@
 import type { RecordItem } from '@furasira/contract/routes/records';
-import { ADULT_AGE } from '@furasira/contract/rules/family';
-import { dayOf } from '@furasira/contract/rules/time';
+import { ADULT_AGE, dayOf } from '@furasira/contract/rules/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Caller } from '../../platform/caller';

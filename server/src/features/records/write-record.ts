@@ -8,8 +8,12 @@ import { requireOwnFiles } from '../media/own-files';
 import { requireOpenItem, requireOpenRecord } from './record-gate';
 import { announceRecord, attachFiles, columnsOf, storeItem } from './store-item';
 
+function checkDate({ now }: Tx, date: string): void {
+  if (date > dayOf(now)) throw new Refusal('record_date_ahead');
+}
+
 async function checkEntry(tx: Tx, caller: Caller, entry: RecordEntry, attached: RecordFile[]): Promise<void> {
-  if (entry.date > dayOf(tx.now)) throw new Refusal('record_date_ahead');
+  checkDate(tx, entry.date);
   if (entry.type === 'prescription' && entry.lines.length + entry.fileRefs.length === 0)
     throw new Refusal('record_prescription_empty');
   const added = entry.fileRefs.filter((fileRef) => !attached.some((file) => file.fileRef === fileRef));
@@ -20,6 +24,14 @@ export const addItem = action('POST /profiles/:id/records', async (tx, { caller,
   await requireOpenRecord(tx, caller, params.id);
   await checkEntry(tx, caller, body, []);
   return { id: await storeItem(tx, params.id, body) };
+});
+
+export const addVaccines = action('POST /profiles/:id/vaccines', async (tx, { caller, params, body }) => {
+  await requireOpenRecord(tx, caller, params.id);
+  checkDate(tx, body.date);
+  for (const vaccineName of body.vaccineNames)
+    await storeItem(tx, params.id, { type: 'vaccine', date: body.date, vaccineName, fileRefs: [] });
+  return {};
 });
 
 export const editItem = action('PUT /records/:id', async (tx, { caller, params: { id }, body }) => {

@@ -1,42 +1,82 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, ConfirmSheet, Hero, ListRow, RowsCard, Screen, Toggle } from '../../../components';
+import {
+  Avatar,
+  Hero,
+  IconButton,
+  ListRow,
+  RowsCard,
+  Screen,
+  SectionLabel,
+  Toggle,
+} from '../../../components';
 import { LanguagePicker } from '../../../components/LanguagePicker';
-import { signOut } from '../../../context/session';
+import { usePictureMode, usePreferences } from '../../../context/preferences';
+import { useNavigator } from '../../../hooks/navigation';
 import { formatPhone } from '../../../i18n/format';
-import { useAccount, useUpdateAccount } from '../../../services/account';
+import { identifierOf, useAccount, useUpdateAccount } from '../../../services/account';
+import { LeavingRows } from './LeavingRows';
+import { NameSheet } from './NameSheet';
+import { PatientLinks } from './PatientLinks';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const { name, phone, email, pictureMode } = useAccount();
+  const navigator = useNavigator();
+  const account = useAccount();
   const update = useUpdateAccount();
-  const [leaving, setLeaving] = useState(false);
+  const [renaming, setRenaming] = useState(false);
+  const roleName = account.role === 'patient' ? undefined : t(`account.role_${account.role}`);
+  const name = account.name ?? roleName ?? '';
+
+  function showPictures(pictureMode: boolean): void {
+    usePreferences.setState({ pictureMode });
+    update.mutate({ body: { pictureMode } });
+  }
 
   return (
-    <Screen title={t('tabs.account')}>
+    <Screen title={t('tabs.account')} spoken={t('account.spoken')}>
       <Hero
-        leading={<Avatar name={name ?? ''} size={64} />}
-        title={name ?? ''}
-        subtitle={formatPhone(phone ?? email ?? '')}
+        leading={<Avatar name={name} size={56} />}
+        overline={roleName}
+        title={name}
+        subtitle={formatPhone(identifierOf(account))}
+        trailing={
+          <IconButton
+            look="glass"
+            icon="create-outline"
+            label={t('account.editName')}
+            onPress={() => setRenaming(true)}
+          />
+        }
       />
-      <LanguagePicker onChange={(language) => update.mutate({ body: { language } })} />
       <RowsCard>
+        <LanguagePicker onChange={(language) => update.mutate({ body: { language } })} />
         <Toggle
           icon="volume-high"
           title={t('common.pictureMode')}
           detail={t('common.pictureModeHint')}
-          value={pictureMode}
-          onChange={(on) => update.mutate({ body: { pictureMode: on } })}
+          value={usePictureMode()}
+          onChange={showPictures}
         />
-        <ListRow icon="log-out" tone="bad" title={t('auth.signOut')} onPress={() => setLeaving(true)} />
       </RowsCard>
-      <ConfirmSheet
-        open={leaving}
-        onClose={() => setLeaving(false)}
-        title={t('auth.signOut')}
-        text={t('auth.noPassword')}
-        confirm={{ label: t('auth.signOut'), onPress: () => void signOut() }}
-      />
+      {account.role === 'patient' && <PatientLinks />}
+      <SectionLabel text={t('account.about')} />
+      <RowsCard>
+        <ListRow
+          icon="shield-checkmark"
+          tone="good"
+          title={t('account.privacy')}
+          onPress={() => navigator.navigate('Privacy')}
+        />
+        <ListRow
+          icon="heart"
+          tone="violet"
+          title={t('account.credits')}
+          onPress={() => navigator.navigate('Credits')}
+        />
+      </RowsCard>
+      <LeavingRows />
+      <NameSheet open={renaming} onClose={() => setRenaming(false)} />
     </Screen>
   );
 }

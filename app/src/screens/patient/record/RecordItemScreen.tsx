@@ -1,0 +1,153 @@
+import type { RecordItem } from '@furasira/contract/routes/records';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ArtDisc,
+  Button,
+  Card,
+  ConfirmSheet,
+  EmptyState,
+  Hero,
+  PendingScreen,
+  Row,
+  RowsCard,
+  Screen,
+  SectionLabel,
+  Text,
+} from '../../../components';
+import { recordDrawings } from '../../../components/art/records';
+import { useNavigator, type ScreenParams, type ScreenProps } from '../../../hooks/navigation';
+import { formatDate } from '../../../i18n/format';
+import { useDeleteRecordItem, useRecord } from '../../../services/records';
+import { FileRows } from './FileRows';
+import { protectionOf, titleOf } from './item-words';
+import { LineRow } from './LineRow';
+import { RecordGate } from './RecordGate';
+
+function Contents({ item }: { item: RecordItem }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Hero
+        leading={<ArtDisc picture={recordDrawings[item.type]} size={64} />}
+        overline={formatDate(item.date)}
+        title={titleOf(item)}
+        subtitle={item.doctorPrescriptionId ? t('records.fromDoctor') : protectionOf(item.vaccineName ?? '')}
+      />
+      {item.lines.length > 0 && (
+        <>
+          <SectionLabel text={t('records.medicines')} />
+          <RowsCard>
+            {item.lines.map((line, index) => (
+              <LineRow key={index} line={line} />
+            ))}
+          </RowsCard>
+        </>
+      )}
+      {item.files.length > 0 && <SectionLabel text={t('records.files')} />}
+      <FileRows files={item.files} />
+      {item.note !== null && (
+        <>
+          <SectionLabel text={t('records.note')} />
+          <Card>
+            <Text selectable>{item.note}</Text>
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+/** A doctor's prescription has a code and a status, which its own screen shows before any quote. */
+function NextStep({ item: { id, doctorPrescriptionId } }: { item: RecordItem }): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return doctorPrescriptionId ? (
+    <Button
+      icon="qr-code"
+      label={t('records.usePrescription')}
+      onPress={() => navigator.navigate('DoctorPrescription', { prescriptionId: doctorPrescriptionId })}
+    />
+  ) : (
+    <Button
+      icon="pricetags"
+      label={t('records.askQuotes')}
+      onPress={() => navigator.navigate('Capture', { recordItemId: id })}
+    />
+  );
+}
+
+function OpenItem({ profileId, itemId }: ScreenParams['RecordItem']): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const record = useRecord(profileId);
+  const remove = useDeleteRecordItem();
+  const [deleting, setDeleting] = useState(false);
+
+  const item = record.data?.find(({ id }) => id === itemId);
+  if (!item) {
+    return record.data && remove.isIdle ? (
+      <Screen title={t('records.title')} spoken={t('records.goneTitle')}>
+        <EmptyState art="record" title={t('records.goneTitle')} text={t('records.goneText')} />
+      </Screen>
+    ) : (
+      <PendingScreen title={t('records.title')} query={record} />
+    );
+  }
+
+  const { type, lines, files } = item;
+  const quotable =
+    type === 'prescription' && (lines.length > 0 || files.some(({ kind }) => kind === 'photo'));
+  const about = t('records.spokenItem', { title: titleOf(item), date: formatDate(item.date) });
+  return (
+    <Screen
+      title={t(`records.one_${type}`)}
+      spoken={quotable ? `${about} ${t('records.spokenAskQuotes')}` : about}
+      savedAt={record.dataUpdatedAt}
+      dock={quotable && <NextStep item={item} />}
+    >
+      <Contents item={item} />
+      <Row wrap>
+        {!item.doctorPrescriptionId && (
+          <Button
+            grow
+            compact
+            look="outline"
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigator.navigate('RecordEditor', { profileId, type, item })}
+          />
+        )}
+        <Button
+          grow
+          compact
+          look="dangerSoft"
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={() => setDeleting(true)}
+        />
+      </Row>
+      <ConfirmSheet
+        open={deleting}
+        onClose={() => setDeleting(false)}
+        title={t('records.deleteTitle')}
+        text={t('records.deleteText')}
+        confirm={{
+          label: t('common.delete'),
+          look: 'danger',
+          icon: 'trash',
+          busy: remove.isPending,
+          onPress: () => remove.mutate({ params: { id: itemId } }, { onSuccess: () => navigator.goBack() }),
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function RecordItemScreen({ route: { params } }: ScreenProps<'RecordItem'>): ReactNode {
+  return (
+    <RecordGate profileId={params.profileId}>
+      <OpenItem {...params} />
+    </RecordGate>
+  );
+}

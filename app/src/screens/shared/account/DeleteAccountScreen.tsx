@@ -1,0 +1,142 @@
+import type { DeletionPlan } from '@furasira/contract/routes/me';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ConfirmSheet,
+  ListRow,
+  Notice,
+  PendingScreen,
+  RowsCard,
+  Screen,
+  SectionLabel,
+} from '../../../components';
+import { signOut } from '../../../context/session';
+import { useAccount, useDeleteAccount, useDeletionPlan } from '../../../services/account';
+import { showToast } from '../../../utils/toast';
+
+function PatientConsequences({ erasedNames, keptNames, staysWithGuardian }: DeletionPlan): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <RowsCard>
+        <ListRow
+          icon="person"
+          tone="bad"
+          title={t('account.goesAccount')}
+          detail={t('account.goesAccountText')}
+        />
+        {!staysWithGuardian && (
+          <ListRow
+            icon="folder"
+            tone="bad"
+            title={t('account.ownRecord')}
+            detail={t('account.goesRecordText')}
+          />
+        )}
+        {erasedNames.map((name, index) => (
+          <ListRow
+            key={index}
+            icon="folder"
+            tone="bad"
+            title={t('account.recordOf', { name })}
+            detail={t('account.goesDependantText')}
+          />
+        ))}
+      </RowsCard>
+      <SectionLabel text={t('account.stays')} />
+      <RowsCard>
+        {staysWithGuardian && (
+          <ListRow
+            icon="folder"
+            tone="good"
+            title={t('account.ownRecord')}
+            detail={t('account.staysWithGuardian')}
+          />
+        )}
+        {keptNames.map((name, index) => (
+          <ListRow
+            key={index}
+            icon="folder"
+            tone="good"
+            title={t('account.recordOf', { name })}
+            detail={t('family.ownSignIn')}
+          />
+        ))}
+        <ListRow
+          icon="receipt"
+          tone="neutral"
+          title={t('account.staysAmounts')}
+          detail={t('account.staysAmountsText')}
+        />
+      </RowsCard>
+    </>
+  );
+}
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useAccount();
+  const plan = useDeletionPlan();
+  const remove = useDeleteAccount();
+  const [asking, setAsking] = useState(false);
+  if (!plan.data) return <PendingScreen title={t('account.delete')} query={plan} />;
+
+  const { waitsFor, erasedNames } = plan.data;
+  const warning =
+    erasedNames.length > 0
+      ? t('account.deleteFamilyText', { names: erasedNames.join(', ') })
+      : t('account.deleteText');
+
+  // Awaited, since the server ends the session and this screen may be gone before it answers.
+  async function deleteAccount(): Promise<void> {
+    await remove.mutateAsync({});
+    showToast(t('account.deleted'));
+    await signOut();
+  }
+
+  return (
+    <Screen
+      title={t('account.delete')}
+      spoken={waitsFor ? t(`errors.${waitsFor}`) : warning}
+      onRefresh={plan.refetch}
+      dock={
+        <Button
+          look="danger"
+          icon="trash"
+          label={t('account.delete')}
+          disabled={waitsFor !== null}
+          onPress={() => setAsking(true)}
+        />
+      }
+    >
+      {waitsFor && <Notice icon="hourglass" text={t(`errors.${waitsFor}`)} />}
+      <SectionLabel text={t('account.goes')} />
+      {role === 'patient' ? (
+        <PatientConsequences {...plan.data} />
+      ) : (
+        <RowsCard>
+          <ListRow
+            icon="person"
+            tone="bad"
+            title={t('account.goesAccount')}
+            detail={t('account.goesStaffText')}
+          />
+        </RowsCard>
+      )}
+      <ConfirmSheet
+        open={asking}
+        onClose={() => setAsking(false)}
+        title={t('account.deleteTitle')}
+        text={warning}
+        confirm={{
+          label: t('account.deleteForGood'),
+          look: 'danger',
+          icon: 'trash',
+          busy: remove.isPending,
+          onPress: () => void deleteAccount().catch(() => setAsking(false)),
+        }}
+      />
+    </Screen>
+  );
+}
