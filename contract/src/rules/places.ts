@@ -10,11 +10,15 @@ const AROUND_MALI = [
   [-5.1, 11.6], [-5.4, 10.1], [-8.1, 10], [-8.8, 10.9], [-9.1, 11.9], [-11.5, 11.8], [-12.2, 13.6],
 ] as const;
 
-export function isInMali({ lat, lng }: Point): boolean {
-  const crossingsToTheEast = AROUND_MALI.filter(([fromLng, fromLat], index) => {
-    const [toLng, toLat] = AROUND_MALI[index + 1] ?? AROUND_MALI[0];
+type Corner = readonly [lng: number, lat: number];
+
+export function isInside({ lat, lng }: Point, outline: readonly [Corner, ...Corner[]]): boolean {
+  const crossingsToTheEast = outline.filter(([fromLng, fromLat], index) => {
+    const [toLng, toLat] = outline[index + 1] ?? outline[0];
     const spansLatitude = fromLat > lat !== toLat > lat;
     return spansLatitude && lng < fromLng + ((lat - fromLat) / (toLat - fromLat)) * (toLng - fromLng);
   });
   return crossingsToTheEast.length % 2 === 1;
 }
+
+export const isInMali = (point: Point): boolean => isInside(point, AROUND_MALI);

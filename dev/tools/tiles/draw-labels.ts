@@ -21,9 +21,10 @@ const ROAD: Lettering = { size: 8.5, fill: mapDetailColors.roadName, halo: mapCo
 /** Inter's average letter, as a share of its size. */
 const LETTER_WIDTH = 0.58;
 const CLEARANCE = 3;
+const SAME_NAME_APART = 200;
 
 /** `footprint` follows a slanted name more closely than its one box does. */
-type Label = Shape & { footprint: Box[] };
+type Label = Shape & { name: string; middle: Spot; footprint: Box[] };
 
 const escaped = (text: string): string =>
   text.replace(/\p{Cc}/gu, ' ').replace(/[<>&]/g, (sign) => `&#${sign.charCodeAt(0)};`);
@@ -37,6 +38,8 @@ function label(name: string, middle: Spot, lettering: Lettering, slant: number =
   });
   const placing = `translate(${written(middle)}) rotate(${((slant * 180) / Math.PI).toFixed(1)})`;
   return {
+    name,
+    middle,
     svg: `<text transform="${placing}" y="${size * 0.35}" font-size="${size}" fill="${fill}" stroke="${halo}" stroke-width="2.5">${escaped(name)}</text>`,
     box: boxAround(letters, 3 * size),
     footprint: letters.map((letter) => boxAround([letter], size / 2 + CLEARANCE)),
@@ -62,6 +65,7 @@ function lineLabels(name: string, spots: Spot[], lettering: Lettering): Label[] 
 }
 
 function collide(a: Label, b: Label): boolean {
+  if (a.name === b.name && lengthOf(a.middle, b.middle) < SAME_NAME_APART) return true;
   return (
     overlaps(a.box, b.box) && a.footprint.some((one) => b.footprint.some((other) => overlaps(one, other)))
   );
