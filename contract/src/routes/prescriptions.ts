@@ -127,7 +127,7 @@ export const prescriptionsRoutes = {
   'GET /prescriptions/reach': {
     access: patient,
     query: pointQuery,
-    response: z.object({ pharmacies: z.number(), open: z.number() }),
+    response: z.object({ open: z.number() }),
   },
   'POST /prescriptions': {
     access: patient,

@@ -46,7 +46,12 @@ async function askPharmacies(tx: Tx, { push }: Services, requestId: string, from
     .expression((eb) =>
       eb
         .selectFrom('pharmacies')
-        .select([eb.val(requestId).as('requestId'), eb.val(tx.now).as('receivedAt'), 'id', distanceFrom(from).as('km')])
+        .select([
+          eb.val(requestId).as('requestId'),
+          eb.val(tx.now).as('receivedAt'),
+          'id',
+          distanceFrom(from).as('km'),
+        ])
         .where(distanceFrom(from), '<=', NEARBY_KM),
     )
     .returning('pharmacyId')
@@ -62,7 +67,10 @@ async function askPharmacies(tx: Tx, { push }: Services, requestId: string, from
     .where('requestId', '=', requestId)
     .where(isOpenAt(tx.now))
     .execute();
-  await push.schedule(tx, ...staff.map(({ id }) => ({ userId: id, kind: 'request_received' as const, subjectId: requestId })));
+  await push.schedule(
+    tx,
+    ...staff.map(({ id }) => ({ userId: id, kind: 'request_received' as const, subjectId: requestId })),
+  );
 }
 
 export async function dispatch(
@@ -87,7 +95,14 @@ export async function dispatch(
   } as const;
   const { id } = await tx.db
     .insertInto('prescriptionRequests')
-    .values({ ...sent, id: draftId, userId: caller.userId, fileRefs, doctorPrescriptionId, createdAt: tx.now })
+    .values({
+      ...sent,
+      id: draftId,
+      userId: caller.userId,
+      fileRefs,
+      doctorPrescriptionId,
+      createdAt: tx.now,
+    })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(sent))
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -99,5 +114,5 @@ export async function dispatch(
 
 export const getReach = endpoint('GET /prescriptions/reach', async ({ db, clock }, { query }) => {
   const nearby = await pharmaciesWithin(db, query, NEARBY_KM, clock.now());
-  return { pharmacies: nearby.length, open: nearby.filter(({ open }) => open).length };
+  return { open: nearby.filter(({ open }) => open).length };
 });
