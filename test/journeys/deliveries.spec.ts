@@ -9,7 +9,7 @@ const AT_THE_DOOR = { latitude: 12.622, longitude: -7.985 };
 
 async function openDelivery(phone: Phone) {
   await phone.openTab('Suivi');
-  await phone.touch(/Livraison/);
+  await phone.touch(/^Livreur en route/);
 }
 
 test('a courier takes a parcel to the door while the patient watches', async ({ openPhone, server }) => {

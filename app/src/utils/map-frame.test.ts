@@ -1,6 +1,7 @@
+import { TILED_AREA } from '@furasira/contract/rules/tiles';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { frameAround, isInFrame, TILED_AREA } from './map-frame';
+import { frameAround, isInFrame } from './map-frame';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 

@@ -1,7 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import type { MapPinProps, Maps, MapSurfaceProps } from '@furasira/app/src/device/maps';
 import { mapColors } from '@furasira/app/src/theme';
-import { TILED_AREA } from '@furasira/app/src/utils/map-frame';
+import { TILED_AREA } from '@furasira/contract/rules/tiles';
 import * as leaflet from 'leaflet';
 import { createContext, use, useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';

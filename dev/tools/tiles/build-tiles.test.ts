@@ -1,12 +1,12 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { mapColors } from '@furasira/app/src/theme/colors';
-import { project } from '@furasira/app/src/utils/map-frame';
+import { project } from '@furasira/contract/rules/tiles';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { buildTiles } from './build-tiles';
 import { drawLabels } from './draw-labels';
+import { palette } from './palette';
 import { readFeatures } from './read-features';
 
 async function makeFolder(files: Record<string, string> = {}) {
@@ -25,7 +25,7 @@ async function groundAt(folder: string, lat: number, lng: number) {
     .toBuffer();
   const gap = (colour: string) =>
     Math.hypot(...[...Buffer.from(colour.slice(1), 'hex')].map((value, channel) => value - pixel[channel]!));
-  return Object.entries(mapColors).sort(([, a], [, b]) => gap(a) - gap(b))[0]![0];
+  return Object.entries(palette).sort(([, a], [, b]) => gap(a) - gap(b))[0]![0];
 }
 
 test('the overview puts river, bridge and land where they are, within its budget, and is drawn once', async () => {

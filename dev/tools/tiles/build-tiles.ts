@@ -2,10 +2,10 @@ import { hash } from 'node:crypto';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { mapColors } from '@furasira/app/src/theme/colors';
-import { TILE_PIXELS, TILE_POINTS } from '@furasira/app/src/utils/map-frame';
+import { TILE_PIXELS, TILE_POINTS } from '@furasira/contract/rules/tiles';
 import { drawGround } from './draw-ground';
 import { drawLabels } from './draw-labels';
+import { palette } from './palette';
 import { readFeatures, type MapFeature } from './read-features';
 import { renderPng } from './render-png';
 import { overlaps } from './shapes';
@@ -24,7 +24,7 @@ function drawTiles(features: MapFeature[]): { path: string; svg: string }[] {
     return tilesAt(zoom).map(({ path, box }) => {
       const content = shapes.filter((shape) => overlaps(shape.box, box)).map(({ svg }) => svg);
       const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${TILE_PIXELS}" height="${TILE_PIXELS}" viewBox="0 0 ${TILE_POINTS} ${TILE_POINTS}">
-        <rect width="100%" height="100%" fill="${mapColors.land}"/>
+        <rect width="100%" height="100%" fill="${palette.land}"/>
         <g transform="translate(${-box.left} ${-box.top})" fill-rule="evenodd" stroke-linecap="round" stroke-linejoin="round"
           paint-order="stroke" text-anchor="middle" font-family="Inter" font-weight="600">${content.join('')}</g>
       </svg>`;

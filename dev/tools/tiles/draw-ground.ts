@@ -1,5 +1,4 @@
-import { mapColors } from '@furasira/app/src/theme/colors';
-import { mapDetailColors } from '@furasira/app/src/theme/map-details';
+import { palette } from './palette';
 import type { FeatureKind, MapFeature } from './read-features';
 import { boxAround, roundedPath, type Shape } from './shapes';
 import { spotOf } from './tile-grid';
@@ -16,14 +15,14 @@ interface Layer {
 }
 
 const LAYERS_BOTTOM_UP: Layer[] = [
-  { kind: 'water', stroke: mapDetailColors.riverbank, width: 13 },
-  { kind: 'water', fill: mapColors.water, stroke: mapColors.water, width: 0.5 },
-  { kind: 'island', fill: mapDetailColors.riverbank, stroke: mapDetailColors.shallows, width: 2 },
-  { kind: 'street', stroke: mapColors.street, width: 1.4, fromZoom: 14 },
-  { kind: 'avenue', stroke: mapDetailColors.avenueEdge, width: 4.6, fromZoom: 12 },
-  { kind: 'avenue', stroke: mapColors.street, width: 3.4, fromZoom: 12 },
-  { kind: 'mainRoad', stroke: mapDetailColors.mainRoadEdge, width: 6.6 },
-  { kind: 'mainRoad', stroke: mapColors.mainRoad, width: 5.4 },
+  { kind: 'water', stroke: palette.riverbank, width: 13 },
+  { kind: 'water', fill: palette.water, stroke: palette.water, width: 0.5 },
+  { kind: 'island', fill: palette.riverbank, stroke: palette.shallows, width: 2 },
+  { kind: 'street', stroke: palette.street, width: 1.4, fromZoom: 14 },
+  { kind: 'avenue', stroke: palette.avenueEdge, width: 4.6, fromZoom: 12 },
+  { kind: 'avenue', stroke: palette.street, width: 3.4, fromZoom: 12 },
+  { kind: 'mainRoad', stroke: palette.mainRoadEdge, width: 6.6 },
+  { kind: 'mainRoad', stroke: palette.mainRoad, width: 5.4 },
 ];
 
 /** Water and roads. */

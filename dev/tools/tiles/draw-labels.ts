@@ -1,7 +1,6 @@
-import { mapColors } from '@furasira/app/src/theme/colors';
-import { mapDetailColors } from '@furasira/app/src/theme/map-details';
-import type { Spot } from '@furasira/app/src/utils/map-frame';
+import type { Spot } from '@furasira/contract/rules/tiles';
 import { DISTRICTS } from '@furasira/server/features/places/districts';
+import { palette } from './palette';
 import type { FeatureKind, MapFeature } from './read-features';
 import { boxAround, lengthOf, overlaps, partWay, written, type Box, type Shape } from './shapes';
 import { spotOf } from './tile-grid';
@@ -13,10 +12,10 @@ interface Lettering {
   fromZoom: number;
 }
 
-const DISTRICT: Lettering = { size: 11, fill: mapColors.label, halo: mapColors.land, fromZoom: 0 };
-const LANDMARK: Lettering = { size: 9, fill: mapDetailColors.landmark, halo: mapColors.land, fromZoom: 14 };
-const RIVER: Lettering = { size: 10, fill: mapDetailColors.riverName, halo: mapColors.water, fromZoom: 13 };
-const ROAD: Lettering = { size: 8.5, fill: mapDetailColors.roadName, halo: mapColors.street, fromZoom: 14 };
+const DISTRICT: Lettering = { size: 11, fill: palette.label, halo: palette.land, fromZoom: 0 };
+const LANDMARK: Lettering = { size: 9, fill: palette.landmark, halo: palette.land, fromZoom: 14 };
+const RIVER: Lettering = { size: 10, fill: palette.riverName, halo: palette.water, fromZoom: 13 };
+const ROAD: Lettering = { size: 8.5, fill: palette.roadName, halo: palette.street, fromZoom: 14 };
 
 /** Inter's average letter, as a share of its size. */
 const LETTER_WIDTH = 0.58;
@@ -48,7 +47,7 @@ function label(name: string, middle: Spot, lettering: Lettering, slant: number =
 
 function landmarkLabel(name: string, spot: Spot): Label {
   const text = label(name, { x: spot.x, y: spot.y - 10 }, LANDMARK);
-  const dot = `<circle transform="translate(${written(spot)})" r="2.5" fill="${LANDMARK.fill}" stroke="${mapColors.street}" stroke-width="2.5"/>`;
+  const dot = `<circle transform="translate(${written(spot)})" r="2.5" fill="${LANDMARK.fill}" stroke="${palette.street}" stroke-width="2.5"/>`;
   return { ...text, svg: dot + text.svg };
 }
 

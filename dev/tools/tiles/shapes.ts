@@ -1,4 +1,4 @@
-import type { Spot } from '@furasira/app/src/utils/map-frame';
+import type { Spot } from '@furasira/contract/rules/tiles';
 
 export interface Box {
   left: number;

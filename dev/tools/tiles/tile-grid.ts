@@ -1,4 +1,4 @@
-import { project, TILE_POINTS, TILED_AREA, type Spot } from '@furasira/app/src/utils/map-frame';
+import { project, TILE_POINTS, TILED_AREA, type Spot } from '@furasira/contract/rules/tiles';
 import type { Point } from '@furasira/contract/rules/geo';
 import type { Box } from './shapes';
 

@@ -1,3 +1,4 @@
+import { isTiled } from '@furasira/contract/rules/tiles';
 import type { Point } from '@furasira/contract/rules/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../../device';
 import type { Maps } from '../../device/maps';
 import { mapColors, space } from '../../theme';
-import { frameAround, isInFrame, isTiled, type MapFrame, type Viewport } from '../../utils/map-frame';
+import { frameAround, isInFrame, type MapFrame, type Viewport } from '../../utils/map-frame';
 import { foldedMap } from '../art/places';
 import { Art, Column, Text } from '../index';
 import { badgeSize, MarkerBadge, type MarkerKind } from './MarkerBadge';

@@ -1,9 +1,10 @@
+import { TILE_PIXELS, TILE_POINTS, TILED_AREA } from '@furasira/contract/rules/tiles';
 import Constants from 'expo-constants';
 import { Paths } from 'expo-file-system';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { LocalTile, Marker, type Region } from 'react-native-maps';
-import { TILE_PIXELS, TILE_POINTS, TILED_AREA, type MapFrame } from '../../utils/map-frame';
+import { type MapFrame } from '../../utils/map-frame';
 import type { MapPinProps, Maps, MapSurfaceProps } from '../maps';
 
 const onAndroid = Platform.OS === 'android';

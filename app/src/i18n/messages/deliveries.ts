@@ -8,9 +8,9 @@ export const deliveries = {
   onTheWay: { fr: 'En route', bm: 'A bɛ sira la', en: 'On the way' },
   onTheWayAt: { fr: 'En route, à {{distance}}', bm: 'A bɛ sira la, {{distance}}', en: '{{distance}} away' },
   arriving: { fr: 'Il arrive', bm: 'A surunyana', en: 'Almost there' },
-  courierAwaited: { fr: 'Livreur attendu', bm: 'Ciden makɔnɔ', en: 'Waiting for courier' },
+  courierAwaited: { fr: 'Livreur attendu', bm: 'Mototigi makɔnɔ', en: 'Waiting for courier' },
   number: { fr: 'n° {{number}}', bm: 'nimɔrɔ {{number}}', en: 'no. {{number}}' },
-  yourCourier: { fr: 'Votre livreur', bm: 'I ka ciden', en: 'Your courier' },
+  yourCourier: { fr: 'Votre livreur', bm: 'I ka mototigi', en: 'Your courier' },
   paid: { fr: '{{total}} payés', bm: '{{total}} sarala', en: '{{total}} paid' },
   spokenOnTheWay: {
     fr: 'Vos médicaments sont en route.',
@@ -19,7 +19,7 @@ export const deliveries = {
   },
   spokenArriving: {
     fr: 'Votre livreur arrive.',
-    bm: 'I ka ciden surunyana.',
+    bm: 'I ka mototigi surunyana.',
     en: 'Your courier is almost there.',
   },
   spokenCode: {
@@ -92,12 +92,12 @@ export const deliveries = {
   giveBackQuestion: { fr: 'Rendre cette course ?', bm: 'Ka nin ci bila wa?', en: 'Give this job back?' },
   giveBackText: {
     fr: 'Elle sera proposée aux autres livreurs.',
-    bm: 'A bɛna di ciden wɛrɛ ma.',
+    bm: 'A bɛna di mototigi wɛrɛ ma.',
     en: 'It will be offered to the other couriers.',
   },
   giveBackCollectedText: {
     fr: 'Rapportez d’abord le paquet à {{pharmacy}}. Un autre livreur viendra l’y prendre.',
-    bm: 'Segin ni foroko ye {{pharmacy}} la fɔlɔ. Ciden wɛrɛ bɛna a ta yen.',
+    bm: 'Segin ni foroko ye {{pharmacy}} la fɔlɔ. Mototigi wɛrɛ bɛna a ta yen.',
     en: 'First take the parcel back to {{pharmacy}}. Another courier will collect it there.',
   },
   nobodyHome: { fr: 'Personne sur place', bm: 'Mɔgɔ tɛ so', en: 'Nobody home' },

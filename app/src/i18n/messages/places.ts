@@ -70,7 +70,7 @@ export const places = {
   },
   landmarkMissing: {
     fr: 'Donnez un repère, pour que le livreur vous trouve.',
-    bm: 'Taamasiyɛn dɔ di, walasa ciden k’i sɔrɔ.',
+    bm: 'Taamasiyɛn dɔ di, walasa mototigi k’i sɔrɔ.',
     en: 'Give a landmark, so that the courier finds you.',
   },
   phone: { fr: 'Numéro à appeler', bm: 'Nimɔrɔ min bɛ wele', en: 'Number to call' },

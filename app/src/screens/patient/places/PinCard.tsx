@@ -1,3 +1,4 @@
+import { isTiled } from '@furasira/contract/rules/tiles';
 import type { Point } from '@furasira/contract/rules/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { CityMap, useHasMap } from '../../../components/map/CityMap';
 import { askPlace } from '../../../context/place';
 import { useDistrictName } from '../../../services/places';
 import { radii, space } from '../../../theme';
-import { isTiled } from '../../../utils/map-frame';
 
 /** Where a home is: a district, made exact by a tap on the map where there is one. */
 export function PinCard({
