@@ -1,7 +1,367 @@
 import type { consultationsErrors } from '@furasira/contract/routes/consultations';
 import type { Messages } from '../message';
 
-export const consultations = {} satisfies Messages;
+export const consultations = {
+  doctorsTitle: { fr: 'Médecins', bm: 'Dɔgɔtɔrɔw', en: 'Doctors' },
+  doctorsSpoken: {
+    fr: 'Pour voir un médecin en vidéo au plus tôt, touchez le bouton du haut. Sinon, choisissez un médecin.',
+    bm: 'Ni i b’a fɛ ka dɔgɔtɔrɔ ye wideyo la joona, sanfɛ butɔn digi. N’o tɛ, dɔgɔtɔrɔ dɔ sugandi.',
+    en: 'To see a doctor by video as soon as possible, touch the top button. Otherwise, choose a doctor.',
+  },
+  search: { fr: 'Nom ou spécialité', bm: 'Tɔgɔ walima bana', en: 'Name or specialty' },
+  everySpecialty: { fr: 'Tous', bm: 'Bɛɛ', en: 'All' },
+  videoOverline: { fr: 'Sans vous déplacer', bm: 'I ka so', en: 'From home' },
+  videoTitle: { fr: 'Un médecin en vidéo', bm: 'Dɔgɔtɔrɔ wideyo la', en: 'A doctor by video' },
+  videoEarliest: { fr: 'Au plus tôt : {{when}}', bm: 'Waati fɔlɔ: {{when}}', en: 'Earliest: {{when}}' },
+  startVideo: {
+    fr: 'Démarrer une téléconsultation',
+    bm: 'Wideyo lajɛli daminɛ',
+    en: 'Start a video teleconsultation',
+  },
+  fullyBooked: { fr: 'Aucun créneau', bm: 'Waati tɛ yen', en: 'No free slot' },
+  noDoctorTitle: { fr: 'Aucun médecin trouvé', bm: 'Dɔgɔtɔrɔ ma sɔrɔ', en: 'No doctor found' },
+  noDoctorText: {
+    fr: 'Essayez le nom de famille seul, ou une autre spécialité.',
+    bm: 'Jamu dɔrɔn sɛbɛn, walima bana wɛrɛ.',
+    en: 'Try the family name alone, or another specialty.',
+  },
+  allDoctors: { fr: 'Voir tous les médecins', bm: 'Dɔgɔtɔrɔw bɛɛ lajɛ', en: 'See all doctors' },
+
+  doctorTitle: { fr: 'Médecin', bm: 'Dɔgɔtɔrɔ', en: 'Doctor' },
+  doctorSpoken: {
+    fr: '{{name}}, {{specialty}}. Touchez « Quand » en bas pour son premier créneau libre, ou choisissez une heure.',
+    bm: '{{name}}, {{specialty}}. « Tuma jumɛn » digi duguma k’a ka waati fɔlɔ dɔn, walima waati dɔ sugandi.',
+    en: '{{name}}, {{specialty}}. Touch “When” at the bottom for the first free slot, or choose a time.',
+  },
+  message: { fr: 'Écrire un message', bm: 'Bataki ci', en: 'Write a message' },
+  messageLocked: { fr: 'Avec Premium', bm: 'Premium fɛ', en: 'With Premium' },
+  reason: { fr: 'Motif', bm: 'Kun', en: 'Reason' },
+  reasonField: { fr: 'Motif (facultatif)', bm: 'Kun (wajibi tɛ)', en: 'Reason (optional)' },
+  reasonExample: { fr: 'Fièvre depuis hier…', bm: 'Farigan kabini kunu…', en: 'Fever since yesterday…' },
+  reasonHint: {
+    fr: 'Le médecin voit le nom, l’âge et ce motif, jamais le carnet.',
+    bm: 'Dɔgɔtɔrɔ bɛ tɔgɔ, si ani nin kun ye. A tɛ kɛnɛya sɛbɛn ye.',
+    en: 'The doctor sees the name, the age and this reason, never the record.',
+  },
+  bookedToast: { fr: 'Rendez-vous réservé', bm: 'Waati minɛna', en: 'Appointment booked' },
+
+  mine: { fr: 'Mes rendez-vous', bm: 'N ka lajɛliw', en: 'My appointments' },
+  mineSpoken: {
+    fr: 'Voici vos rendez-vous, les prochains d’abord. Touchez-en un pour l’ouvrir.',
+    bm: 'I ka lajɛliw filɛ, nataw bɛ sanfɛ. Kelen digi k’a dayɛlɛ.',
+    en: 'Here are your appointments, the next ones first. Touch one to open it.',
+  },
+  noneTitle: { fr: 'Aucun rendez-vous', bm: 'Lajɛli si tɛ yen', en: 'No appointments' },
+  noneText: {
+    fr: 'Vos consultations et leurs ordonnances se retrouvent ici.',
+    bm: 'I ka lajɛliw n’u furasansɛbɛnw bɛ sɔrɔ yan.',
+    en: 'Your consultations and their prescriptions are kept here.',
+  },
+  findDoctor: { fr: 'Trouver un médecin', bm: 'Dɔgɔtɔrɔ ɲini', en: 'Find a doctor' },
+
+  title: { fr: 'Consultation', bm: 'Lajɛli', en: 'Consultation' },
+  status_booked: { fr: 'Réservée', bm: 'A bolodalen', en: 'Booked' },
+  status_waiting: { fr: 'En salle d’attente', bm: 'Makɔnɔli la', en: 'In the waiting room' },
+  status_live: { fr: 'En cours', bm: 'A bɛ sen na', en: 'Under way' },
+  status_done: { fr: 'Terminée', bm: 'A banna', en: 'Finished' },
+  status_cancelled: { fr: 'Annulée', bm: 'A dankarila', en: 'Cancelled' },
+  status_missed: { fr: 'Manquée', bm: 'Waati tɛmɛna', en: 'Missed' },
+  title_early: { fr: 'C’est réservé', bm: 'Waati minɛna', en: 'You are booked' },
+  text_early: {
+    fr: 'Revenez ici le jour venu, dès {{opensAt}}, pour prévenir le médecin.',
+    bm: 'Ni don sera, segin yan kabini {{opensAt}} ka dɔgɔtɔrɔ ladɔnniya.',
+    en: 'Come back here on the day, from {{opensAt}}, to let the doctor know.',
+  },
+  title_open: { fr: 'C’est bientôt à vous', bm: 'I ka waati surunyana', en: 'It is nearly your turn' },
+  text_open: {
+    fr: 'Touchez le bouton du bas pour prévenir le médecin que vous êtes là.',
+    bm: 'Duguma butɔn digi k’a fɔ dɔgɔtɔrɔ ye ko i sera.',
+    en: 'Touch the bottom button to tell the doctor that you are here.',
+  },
+  title_waitingVideo: { fr: 'Salle d’attente', bm: 'Makɔnɔyɔrɔ', en: 'Waiting room' },
+  text_waitingVideo: {
+    fr: '{{name}} sait que vous attendez. Restez sur cet écran : l’appel commencera tout seul.',
+    bm: '{{name}} b’a dɔn ko i bɛ makɔnɔli la. To yan: weleli bɛna daminɛ a yɛrɛ ma.',
+    en: '{{name}} knows that you are waiting. Stay on this screen: the call will start by itself.',
+  },
+  title_waitingInPerson: { fr: 'Vous êtes annoncé', bm: 'I sera', en: 'You are checked in' },
+  text_waitingInPerson: {
+    fr: '{{name}} sait que vous êtes là et va vous appeler.',
+    bm: '{{name}} b’a dɔn ko i sera. A bɛna i wele.',
+    en: '{{name}} knows that you are here and will call you in.',
+  },
+  title_calling: {
+    fr: 'Le médecin vous attend',
+    bm: 'Dɔgɔtɔrɔ b’i makɔnɔ',
+    en: 'The doctor is waiting for you',
+  },
+  text_calling: {
+    fr: 'Touchez le bouton du bas pour rejoindre l’appel.',
+    bm: 'Duguma butɔn digi ka don weleli la.',
+    en: 'Touch the bottom button to join the call.',
+  },
+  title_beingSeen: { fr: 'C’est à vous', bm: 'I ka waati sera', en: 'It is your turn' },
+  text_beingSeen: {
+    fr: 'S’il y a une ordonnance, elle arrivera ici.',
+    bm: 'Ni furasansɛbɛn bɛ yen, a bɛna na yan.',
+    en: 'If there is a prescription, it will arrive here.',
+  },
+  title_prescribed: {
+    fr: 'Votre ordonnance est arrivée',
+    bm: 'I ka furasansɛbɛn nana',
+    en: 'Your prescription has arrived',
+  },
+  text_prescribed: {
+    fr: 'Elle est rangée dans le carnet. Ouvrez-la pour commander les médicaments.',
+    bm: 'A marala kɛnɛya sɛbɛn kɔnɔ. A dayɛlɛ ka furaw ɲini.',
+    en: 'It is filed in the record. Open it to order the medicines.',
+  },
+  title_revoked: { fr: 'Ordonnance révoquée', bm: 'Furasansɛbɛn dankarila', en: 'Prescription revoked' },
+  text_revoked: {
+    fr: 'Le médecin l’a retirée. Demandez-lui avant de prendre ces médicaments.',
+    bm: 'Dɔgɔtɔrɔ y’a dankari. A ɲininka sani i ka nin furaw ta.',
+    en: 'The doctor withdrew it. Ask them before taking these medicines.',
+  },
+  title_done: { fr: 'Consultation terminée', bm: 'Lajɛli banna', en: 'Consultation finished' },
+  text_done: {
+    fr: 'Si le médecin rédige une ordonnance, elle arrivera ici.',
+    bm: 'Ni dɔgɔtɔrɔ ye furasansɛbɛn sɛbɛn, a bɛna na yan.',
+    en: 'If the doctor writes a prescription, it will arrive here.',
+  },
+  title_by_patient: { fr: 'Rendez-vous annulé', bm: 'Lajɛli dankarila', en: 'Appointment cancelled' },
+  text_by_patient: {
+    fr: 'Vous pouvez en prendre un autre quand vous voulez.',
+    bm: 'I bɛ se ka waati wɛrɛ minɛ.',
+    en: 'You can book another whenever you like.',
+  },
+  title_by_doctor: {
+    fr: 'Le médecin a dû annuler',
+    bm: 'Dɔgɔtɔrɔ y’a dankari',
+    en: 'The doctor had to cancel',
+  },
+  text_by_doctor: {
+    fr: 'Nous en sommes désolés. Choisissez un autre créneau.',
+    bm: 'Hakɛto. Waati wɛrɛ sugandi.',
+    en: 'We are sorry. Choose another slot.',
+  },
+  title_missed: { fr: 'Rendez-vous manqué', bm: 'Waati tɛmɛna', en: 'Appointment missed' },
+  text_missed: {
+    fr: 'La consultation n’a pas eu lieu. Choisissez un autre créneau.',
+    bm: 'Lajɛli ma kɛ. Waati wɛrɛ sugandi.',
+    en: 'The consultation did not take place. Choose another slot.',
+  },
+  enterWaitingRoom: {
+    fr: 'Entrer en salle d’attente',
+    bm: 'Don makɔnɔyɔrɔ la',
+    en: 'Enter the waiting room',
+  },
+  arrived: { fr: 'Je suis sur place', bm: 'N sera', en: 'I have arrived' },
+  joinCall: { fr: 'Rejoindre l’appel', bm: 'Don weleli la', en: 'Join the call' },
+  seePrescription: { fr: 'Voir l’ordonnance', bm: 'Furasansɛbɛn lajɛ', en: 'See the prescription' },
+  bookAgain: { fr: 'Reprendre rendez-vous', bm: 'Waati wɛrɛ minɛ', en: 'Book again' },
+  cancel: { fr: 'Annuler le rendez-vous', bm: 'Lajɛli dankari', en: 'Cancel the appointment' },
+  cancelQuestion: {
+    fr: 'Annuler ce rendez-vous ?',
+    bm: 'Ka nin lajɛli dankari wa?',
+    en: 'Cancel this appointment?',
+  },
+  cancelText: {
+    fr: 'Le créneau sera de nouveau proposé à tous.',
+    bm: 'Mɔgɔ wɛrɛ bɛna se ka nin waati minɛ.',
+    en: 'The slot will be offered to everyone again.',
+  },
+  cancelConfirm: { fr: 'Oui, annuler', bm: 'Ɔwɔ, a dankari', en: 'Yes, cancel' },
+
+  call_connecting: { fr: 'Connexion en cours…', bm: 'Weleli bɛ ka daminɛ…', en: 'Connecting…' },
+  call_connected: {
+    fr: 'En ligne, sans image',
+    bm: 'Kumakan dɔrɔn, ja tɛ yen',
+    en: 'Connected, with no picture',
+  },
+  call_reconnecting: {
+    fr: 'La liaison est coupée. Nous la rétablissons…',
+    bm: 'Rezo tigɛra. An bɛ k’a lasegin…',
+    en: 'The link dropped. We are restoring it…',
+  },
+  call_alone: {
+    fr: '{{name}} a quitté l’appel.',
+    bm: '{{name}} bɔra weleli la.',
+    en: '{{name}} has left the call.',
+  },
+  call_moved: {
+    fr: 'L’appel continue sur un autre téléphone.',
+    bm: 'Weleli bɛ ka kɛ telefɔni wɛrɛ la.',
+    en: 'The call continues on another phone.',
+  },
+  callSpoken: {
+    fr: 'Vous êtes en appel avec {{name}}. Le bouton rouge raccroche.',
+    bm: 'I bɛ ka kuma {{name}} fɛ. Butɔn bilenman bɛ weleli tigɛ.',
+    en: 'You are on a call with {{name}}. The red button hangs up.',
+  },
+  mute: { fr: 'Couper le micro', bm: 'Mikoro faga', en: 'Mute' },
+  unmute: { fr: 'Rallumer le micro', bm: 'Mikoro dayɛlɛ', en: 'Unmute' },
+  cameraOff: { fr: 'Couper la caméra', bm: 'Kamera faga', en: 'Turn the camera off' },
+  cameraOn: { fr: 'Rallumer la caméra', bm: 'Kamera dayɛlɛ', en: 'Turn the camera on' },
+  flipCamera: { fr: 'Changer de caméra', bm: 'Kamera yɛlɛma', en: 'Flip the camera' },
+  audioOnly: { fr: 'Passer en audio seul', bm: 'Kumakan dɔrɔn', en: 'Switch to audio only' },
+  backToVideo: { fr: 'Reprendre la vidéo', bm: 'Segin wideyo ma', en: 'Go back to video' },
+  hangUp: { fr: 'Raccrocher', bm: 'Weleli tigɛ', en: 'Hang up' },
+  audioOnlyNotice: {
+    fr: 'Audio seul, pour bien s’entendre sur un réseau faible.',
+    bm: 'Kumakan dɔrɔn, walasa aw ka ɲɔgɔn mɛn ni rezo barika ka dɔgɔ.',
+    en: 'Audio only, so that you hear each other on a weak network.',
+  },
+  otherMuted: {
+    fr: '{{name}} a coupé son micro.',
+    bm: '{{name}} y’a ka mikoro faga.',
+    en: '{{name}} is muted.',
+  },
+  microphoneRefused: {
+    fr: 'On ne vous entend pas. Autorisez le micro dans les réglages du téléphone.',
+    bm: 'I kan tɛ ka mɛn. Yamaruya di mikoro ma telefɔni labɛnyɔrɔ la.',
+    en: 'You cannot be heard. Allow the microphone in the phone’s settings.',
+  },
+  cameraRefused: {
+    fr: 'On ne vous voit pas. Autorisez la caméra dans les réglages du téléphone.',
+    bm: 'I tɛ ka ye. Yamaruya di kamera ma telefɔni labɛnyɔrɔ la.',
+    en: 'You cannot be seen. Allow the camera in the phone’s settings.',
+  },
+
+  prescriptionTitle: { fr: 'Ordonnance', bm: 'Furasansɛbɛn', en: 'Prescription' },
+  prescription_valid: { fr: 'Valide', bm: 'A ka ɲi', en: 'Valid' },
+  prescription_used: { fr: 'Déjà utilisée', bm: 'Furaw dira kaban', en: 'Already used' },
+  prescription_revoked: { fr: 'Révoquée', bm: 'A dankarila', en: 'Revoked' },
+  medicineCount: {
+    fr: ['{{count}} médicament', '{{count}} médicaments'],
+    bm: 'Fura {{count}}',
+    en: ['{{count}} medicine', '{{count}} medicines'],
+  },
+  advice: { fr: 'Posologie et conseils', bm: 'Fura tacogo ni ladilikan', en: 'Dosage and advice' },
+  showCode: {
+    fr: 'À montrer à la pharmacie. Ce code ne sert qu’une fois.',
+    bm: 'A jira faramasi la. Nin kɔdi bɛ baara kɛ siɲɛ kelen dɔrɔn.',
+    en: 'Show this at the pharmacy. The code works only once.',
+  },
+  prescriptionSpoken: {
+    fr: 'Touchez le bouton du bas pour demander les prix aux pharmacies, ou montrez cet écran au comptoir. Le code est {{code}}.',
+    bm: 'Duguma butɔn digi ka sɔngɔw ɲini faramasiw fɛ, walima nin jira furafeerela la. Kɔdi ye {{code}} ye.',
+    en: 'Touch the bottom button to ask pharmacies for prices, or show this screen at the counter. The code is {{code}}.',
+  },
+  askQuotes: { fr: 'Demander des devis', bm: 'Sɔngɔw ɲini', en: 'Ask for quotes' },
+  usedOn: {
+    fr: 'Une pharmacie a servi cette ordonnance : {{when}}.',
+    bm: 'Faramasi dɔ ye nin furaw di: {{when}}.',
+    en: 'A pharmacy served this prescription: {{when}}.',
+  },
+  replaced: {
+    fr: 'La commande a été annulée. Une nouvelle ordonnance remplace celle-ci.',
+    bm: 'Sanni dankarila. Furasansɛbɛn kura bɛ nin nɔ na.',
+    en: 'The order was cancelled. A new prescription replaces this one.',
+  },
+  seeReplacement: {
+    fr: 'Voir la nouvelle ordonnance',
+    bm: 'Furasansɛbɛn kura lajɛ',
+    en: 'See the new prescription',
+  },
+
+  agendaTitle: { fr: 'Mon agenda', bm: 'N ka baara', en: 'My agenda' },
+  onCall: { fr: 'De garde', bm: 'N bɛ garidi la', en: 'On call' },
+  onCallYes: {
+    fr: 'Les urgences vous écrivent',
+    bm: 'Farati batakiw bɛ na i ma',
+    en: 'Emergencies can write to you',
+  },
+  onCallNo: {
+    fr: 'Aucune urgence ne vous arrive',
+    bm: 'Farati batakiw tɛ na i ma',
+    en: 'No emergencies reach you',
+  },
+  waitingCount: {
+    fr: ['{{count}} patient attend', '{{count}} patients attendent'],
+    bm: 'Banabaatɔ {{count}} bɛ makɔnɔli la',
+    en: ['{{count}} patient is waiting', '{{count}} patients are waiting'],
+  },
+  waitingFor: {
+    fr: 'Attend depuis {{duration}}',
+    bm: 'A bɛ makɔnɔli la kabini {{duration}}',
+    en: 'Waiting for {{duration}}',
+  },
+  emptyAgendaText: {
+    fr: 'Les réservations de ce jour apparaîtront ici.',
+    bm: 'Nin don lajɛliw bɛna bɔ yan.',
+    en: 'This day’s bookings will appear here.',
+  },
+  seeSlots: { fr: 'Voir mes créneaux', bm: 'N ka waatiw lajɛ', en: 'See my slots' },
+  noReason: { fr: 'Aucun motif donné.', bm: 'Kun ma fɔ.', en: 'No reason given.' },
+  startsFrom: {
+    fr: 'Vous pourrez commencer {{minutes}} minutes avant l’heure.',
+    bm: 'I bɛ se k’a daminɛ miniti {{minutes}} ka kɔn waati ɲɛ.',
+    en: 'You can begin {{minutes}} minutes before the time.',
+  },
+  start_video: { fr: 'Démarrer l’appel', bm: 'Weleli daminɛ', en: 'Start the call' },
+  start_in_person: { fr: 'Faire entrer', bm: 'A ladon', en: 'Call in' },
+  writePrescription: { fr: 'Rédiger l’ordonnance', bm: 'Furasansɛbɛn sɛbɛn', en: 'Write the prescription' },
+  finish: {
+    fr: 'Terminer sans ordonnance',
+    bm: 'A ban, furasansɛbɛn tɛ',
+    en: 'Finish without a prescription',
+  },
+  noLinesTitle: { fr: 'Aucun médicament', bm: 'Fura si tɛ yen', en: 'No medicines yet' },
+  noLinesText: {
+    fr: 'Écrivez les premières lettres : le catalogue propose la suite.',
+    bm: 'Tɔgɔ daminɛ sɛbɛn: fura tɔgɔw bɛna bɔ.',
+    en: 'Type the first letters, and the catalogue suggests the rest.',
+  },
+  adviceExample: {
+    fr: '1 comprimé matin et soir, pendant 7 jours',
+    bm: 'Furakisɛ 1 sɔgɔma ni su, tile 7',
+    en: '1 tablet morning and evening, for 7 days',
+  },
+  issue: { fr: 'Envoyer l’ordonnance', bm: 'Furasansɛbɛn ci', en: 'Issue prescription' },
+  issued: { fr: 'Ordonnance envoyée', bm: 'Furasansɛbɛn cira', en: 'Prescription sent' },
+  revoke: { fr: 'Révoquer l’ordonnance', bm: 'Furasansɛbɛn dankari', en: 'Revoke the prescription' },
+  revokeQuestion: {
+    fr: 'Révoquer cette ordonnance ?',
+    bm: 'K’a dankari wa?',
+    en: 'Revoke this prescription?',
+  },
+  revokeText: {
+    fr: 'Aucune pharmacie ne pourra la servir. Une commande déjà payée sera annulée et remboursée.',
+    bm: 'Faramasi si tɛna se k’a furaw di. Ni u sarala kaban, sanni bɛ dankari, wari bɛ segin.',
+    en: 'No pharmacy will be able to serve it. An order already paid is cancelled and refunded.',
+  },
+  revokeConfirm: { fr: 'Oui, révoquer', bm: 'Ɔwɔ, a dankari', en: 'Yes, revoke' },
+
+  verifyTitle: { fr: 'Vérification', bm: 'Sɛgɛsɛgɛli', en: 'Verify' },
+  verifiedValid: {
+    fr: 'Vous pouvez servir. Elle ne sera plus acceptée ailleurs.',
+    bm: 'I bɛ se ka furaw di. A tɛna minɛ yɔrɔ wɛrɛ tugun.',
+    en: 'You can dispense. It will not be accepted anywhere else.',
+  },
+  verifiedUsedHere: {
+    fr: 'Votre pharmacie l’a déjà vérifiée : {{when}}.',
+    bm: 'Aw ka faramasi y’a sɛgɛsɛgɛ kaban: {{when}}.',
+    en: 'Your pharmacy has already verified it: {{when}}.',
+  },
+  verifiedUsedElsewhere: {
+    fr: 'Ne servez pas. Une autre pharmacie l’a servie : {{when}}.',
+    bm: 'Kana furaw di. Faramasi wɛrɛ y’u di: {{when}}.',
+    en: 'Do not dispense. Another pharmacy served it: {{when}}.',
+  },
+  verifiedRevoked: {
+    fr: 'Ne servez pas. Le médecin l’a retirée : {{when}}.',
+    bm: 'Kana furaw di. Dɔgɔtɔrɔ y’a dankari: {{when}}.',
+    en: 'Do not dispense. The doctor withdrew it: {{when}}.',
+  },
+  paidInApp: {
+    fr: 'Une commande est déjà payée chez vous pour cette ordonnance.',
+    bm: 'Nin furaw sarala aw fɛ kaban.',
+    en: 'An order for this prescription is already paid at your pharmacy.',
+  },
+  openOrder: { fr: 'Ouvrir la commande', bm: 'Feere dayɛlɛ', en: 'Open the order' },
+  verifyDone: { fr: 'Terminé', bm: 'A kɛra', en: 'Done' },
+  unknownCodeTitle: { fr: 'Code inconnu', bm: 'Kɔdi ma dɔn', en: 'Unknown code' },
+} satisfies Messages;
 
 export const consultationsErrorMessages = {
   too_many_consultations: {

@@ -30,6 +30,18 @@ export const slots = {
     en: 'No free slot for now.',
   },
 
+  doctorName: { fr: 'Dr {{name}}', bm: 'Dɔgɔtɔrɔ {{name}}', en: 'Dr {{name}}' },
+  when: { fr: 'Quand ?', bm: 'Tuma jumɛn?', en: 'When?' },
+  earliest: { fr: 'Au plus tôt', bm: 'Waati fɔlɔ', en: 'The earliest' },
+  yourAppointment: { fr: 'Votre rendez-vous', bm: 'I ka waati', en: 'Your booking' },
+  hereIsNext: { fr: 'Voici le suivant.', bm: 'Nata filɛ.', en: 'Here is the next one.' },
+  book: { fr: 'Réserver à {{time}}', bm: '{{time}} minɛ', en: 'Book {{time}}' },
+  proposalSpoken: {
+    fr: '{{name}} peut vous recevoir. {{when}}. {{mode}}. Touchez le bouton bleu pour réserver.',
+    bm: '{{name}} bɛ se k’i lajɛ. {{when}}. {{mode}}. Butɔn bulaman digi ka waati minɛ.',
+    en: '{{name}} can see you. {{when}}. {{mode}}. Touch the blue button to book.',
+  },
+
   editorTitle: { fr: 'Mes créneaux', bm: 'N ka waatiw', en: 'My slots' },
   noneTitle: { fr: 'Aucun créneau publié', bm: 'Waati si ma da fɔlɔ', en: 'No slots published' },
   noneText: {
@@ -61,9 +73,9 @@ export const slots = {
   modes: { fr: 'Type de consultation', bm: 'Lajɛli suguya', en: 'Kind of consultation' },
   weeks: { fr: 'Nombre de semaines', bm: 'Dɔgɔkun hakɛ', en: 'Number of weeks' },
   patternIncomplete: {
-    fr: 'Choisissez au moins un jour et des heures.',
-    bm: 'Don kelen ni waati dɔ sugandi.',
-    en: 'Choose at least one day and some hours.',
+    fr: 'Faites au moins un choix dans chaque partie.',
+    bm: 'Fɛn kelen sugandi yɔrɔ bɛɛ la.',
+    en: 'Make at least one choice in each section.',
   },
   booked: { fr: 'Réservé', bm: 'A minɛna', en: 'Booked' },
   remove: { fr: 'Retirer {{time}}', bm: '{{time}} bɔ', en: 'Remove {{time}}' },

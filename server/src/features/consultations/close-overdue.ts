@@ -1,7 +1,6 @@
 import { HOUR, shift } from '@furasira/contract/rules/time';
-import { sql } from 'kysely';
 import type { Services } from '../../platform/services';
-import { moveConsultation } from './move-consultation';
+import { closeUnfinished, lockOpenConsultations } from './move-consultation';
 
 const PATIENT_LATENESS = HOUR;
 const LONGEST_WAIT_OR_CONSULTATION = 3 * HOUR;
@@ -9,24 +8,13 @@ const LONGEST_WAIT_OR_CONSULTATION = 3 * HOUR;
 /** Closes those that nobody came to, and those that the doctor began and never ended. */
 export function closeOverdueConsultations(services: Services): Promise<void> {
   return services.transact(async (tx) => {
-    const overdue = await tx.db
-      .selectFrom('consultations')
-      .selectAll()
-      .where(sql<boolean>`status in ('booked', 'waiting', 'live')`)
+    const overdue = await lockOpenConsultations(tx)
       .where('endsAt', '<', shift(tx.now, -PATIENT_LATENESS))
       .where((eb) =>
         eb('status', '=', 'booked').or('statusAt', '<', shift(tx.now, -LONGEST_WAIT_OR_CONSULTATION)),
       )
-      .forNoKeyUpdate()
       .skipLocked()
       .execute();
-    for (const consultation of overdue) {
-      await moveConsultation(
-        tx,
-        services,
-        consultation,
-        consultation.status === 'live' ? { status: 'done' } : { status: 'cancelled', cancellation: 'missed' },
-      );
-    }
+    for (const consultation of overdue) await closeUnfinished(tx, services, consultation, 'missed');
   });
 }

@@ -27,6 +27,6 @@ export const issuePrescription = action(
     });
     await filePrescription(tx, { profileId, fileRefs: [], lines: body.lines, doctorPrescriptionId: id });
     if (status === 'live') await moveConsultation(tx, services, consultation, { status: 'done' });
-    return readOwnPrescription(tx.db, caller, id);
+    return readOwnPrescription(tx, caller, id);
   },
 );

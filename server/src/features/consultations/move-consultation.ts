@@ -1,6 +1,6 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../platform/caller';
-import type { ConsultationCancellation, Consultations } from '../../platform/database/tables';
+import type { ConsultationCancellation, Consultations, DB } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
@@ -10,6 +10,8 @@ import { closeCall } from './signalling';
 import { tellParties, type News } from './tell-parties';
 
 type ConsultationRow = Selectable<Consultations>;
+/** The operator's commands run without sockets. */
+type Messengers = Pick<Services, 'push'> & Partial<Pick<Services, 'realtime'>>;
 export type Move =
   { status: 'waiting' | 'live' | 'done' } | { status: 'cancelled'; cancellation: ConsultationCancellation };
 
@@ -30,10 +32,18 @@ export function lockConsultation(tx: Tx, caller: Caller, id: string): Promise<Co
     .executeTakeFirstOrThrow(notFound);
 }
 
+export function lockOpenConsultations(tx: Tx): SelectQueryBuilder<DB, 'consultations', ConsultationRow> {
+  return tx.db
+    .selectFrom('consultations')
+    .selectAll()
+    .where(sql<boolean>`status in ('booked', 'waiting', 'live')`)
+    .forNoKeyUpdate();
+}
+
 /** Changes a locked consultation's status, with all that follows from it. */
 export async function moveConsultation(
   tx: Tx,
-  services: Services,
+  services: Messengers,
   consultation: ConsultationRow,
   move: Move,
 ): Promise<void> {
@@ -44,6 +54,20 @@ export async function moveConsultation(
     .where('id', '=', consultation.id)
     .execute();
   if (cancelled && consultation.slotId) await freeSlot(tx, consultation.slotId);
-  if (consultation.status === 'live') tx.afterCommit(() => closeCall(services.realtime, consultation.callId));
+  const { realtime } = services;
+  if (realtime && consultation.status === 'live')
+    tx.afterCommit(() => closeCall(realtime, consultation.callId));
   await tellParties(tx, services, consultation, NEWS[cancelled ? move.cancellation : move.status]);
+}
+
+/** Ends a consultation that has begun, and cancels one that has not. */
+export function closeUnfinished(
+  tx: Tx,
+  services: Messengers,
+  consultation: ConsultationRow,
+  cancellation: ConsultationCancellation,
+): Promise<void> {
+  const move: Move =
+    consultation.status === 'live' ? { status: 'done' } : { status: 'cancelled', cancellation };
+  return moveConsultation(tx, services, consultation, move);
 }

@@ -7,7 +7,7 @@ import type { Tx } from '../../platform/transaction';
 import { tellParties } from './tell-parties';
 import { writePrescription } from './write-prescription';
 
-type PrescriptionRow = Selectable<DoctorPrescriptions>;
+export type PrescriptionRow = Selectable<DoctorPrescriptions>;
 
 /** Refuses one that is revoked, or used for anything but this order. It cannot change until the transaction ends. */
 export async function requireUsablePrescription(

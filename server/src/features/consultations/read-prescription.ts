@@ -2,10 +2,10 @@ import type { PrescriptionContent } from '@furasira/contract/routes/consultation
 import { ageAt } from '@furasira/contract/rules/time';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../platform/caller';
-import type { Db } from '../../platform/database/connect';
 import type { DB } from '../../platform/database/tables';
 import { endpoint, type Answer } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
+import { openItems, type Reading } from '../records/record-gate';
 import { isPartyTo } from './access';
 
 type PrescriptionView = Answer<'GET /doctor-prescriptions/:id'>;
@@ -23,13 +23,18 @@ export async function readPrescription(among: Prescriptions, id: string): Promis
   return { ...prescription, patient: { name, age: ageAt(birthDate, prescription.issuedAt) } };
 }
 
-export function readOwnPrescription(db: Db, caller: Caller, id: string): Promise<PrescriptionView> {
+/** For its parties, and for whoever may open the record in which it is filed: a minor's guardian. */
+export function readOwnPrescription(reading: Reading, caller: Caller, id: string): Promise<PrescriptionView> {
+  const inOpenRecord = openItems(reading, caller).clearSelect().select('profileId');
   return readPrescription(
-    db.selectFrom('doctorPrescriptions').where(isPartyTo('doctorPrescriptions', caller)),
+    reading.db
+      .selectFrom('doctorPrescriptions')
+      .where((eb) => eb.or([isPartyTo('doctorPrescriptions', caller), eb('profileId', 'in', inOpenRecord)])),
     id,
   );
 }
 
-export const getPrescription = endpoint('GET /doctor-prescriptions/:id', ({ db }, { caller, params }) =>
-  readOwnPrescription(db, caller, params.id),
+export const getPrescription = endpoint(
+  'GET /doctor-prescriptions/:id',
+  ({ db, clock }, { caller, params }) => readOwnPrescription({ db, now: clock.now() }, caller, params.id),
 );

@@ -6,12 +6,13 @@ import type { Services } from '../../platform/services';
 import { consultationsOf } from './read-consultation';
 import { iceServersFor } from './turn-credentials';
 
+const attempt = z.string().max(40);
 const callSignal: z.ZodType<CallSignal> = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['hello', 'bye']) }),
-  z.object({ kind: z.enum(['offer', 'answer']), attempt: id, sdp: z.string() }),
+  z.object({ kind: z.enum(['offer', 'answer']), attempt, sdp: z.string() }),
   z.object({
     kind: z.literal('candidate'),
-    attempt: id,
+    attempt,
     candidate: z.object({
       candidate: z.string(),
       sdpMid: z.string().nullable(),

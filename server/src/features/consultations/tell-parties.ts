@@ -17,7 +17,7 @@ export interface News {
 /** Refreshes every party's screens, and notifies the sides that `news` names. */
 export async function tellParties(
   tx: Tx,
-  { push }: Services,
+  { push }: Pick<Services, 'push'>,
   subject: Subject,
   news: News = {},
 ): Promise<void> {

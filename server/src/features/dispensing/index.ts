@@ -1,3 +1,5 @@
 import type { Feature } from '../../platform/feature';
+import { revokePrescription } from './revoke';
+import { verifyPrescription } from './verify';
 
-export const dispensing: Feature = {};
+export const dispensing: Feature = { endpoints: [verifyPrescription, revokePrescription] };

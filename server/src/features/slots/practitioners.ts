@@ -26,6 +26,19 @@ export async function enrolPractitioner(tx: Tx, enrolment: Enrolment): Promise<v
     .execute();
 }
 
+export async function withdrawPractitioner(tx: Tx, userId: string): Promise<void> {
+  await tx.db
+    .updateTable('practitioners')
+    .set({ onCall: false, homeVisits: false })
+    .where('userId', '=', userId)
+    .execute();
+  await tx.db
+    .deleteFrom('slots')
+    .where('practitionerId', '=', userId)
+    .where('bookedBy', 'is', null)
+    .execute();
+}
+
 export function practitionerRoleOf({ role }: Caller): PractitionerRole {
   if (role !== 'doctor' && role !== 'provider') throw new Refusal('forbidden');
   return role;

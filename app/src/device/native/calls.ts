@@ -1,3 +1,0 @@
-import type { Calls } from '../calls';
-
-export const calls: Calls = {};

@@ -1,3 +1,0 @@
-import type { Calls } from '@furasira/app/src/device/calls';
-
-export const calls: Calls = {};
