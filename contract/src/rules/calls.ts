@@ -12,7 +12,7 @@ export interface IceCandidate {
 
 /**
  * What the two sides of a call tell each other. Only the doctor offers, so offers never cross; either side asks
- * for a new connection with `hello`. Each connection is an `attempt`, so that late signals of an old one are harmless.
+ * for a new connection with `hello`. Signals can overtake each other, so each names the `attempt` that it belongs to.
  */
 export type CallSignal =
   | { kind: 'hello' }

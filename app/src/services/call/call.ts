@@ -119,6 +119,8 @@ export class Call {
   private readonly giveWay = (callId: string): void => {
     if (callId !== this.parts.callId) return;
     this.change({ phase: 'moved', ownFeed: undefined, otherFeed: undefined });
+    // Ended first, so that no `bye` cuts off the phone that took over.
+    this.ended = true;
     this.hangUp();
   };
 

@@ -23,7 +23,7 @@ const callSignal: z.ZodType<CallSignal> = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('audioOnly'), on: z.boolean() }),
 ]);
 
-/** Each side of a call is a room that holds one socket. */
+/** Each side of a call is a room. The phone that joined it last holds the call. */
 function seat(callId: string, side: 'doctor' | 'patient'): string {
   return `call:${callId}:${side}`;
 }
@@ -48,7 +48,6 @@ export function relayCalls({ db, settings, log }: Services, socket: CallerSocket
 
     const ownSeat = seat(callId, side);
     socket.to(ownSeat).emit('call:moved', callId);
-    socket.to(ownSeat).socketsLeave(ownSeat);
     await socket.join(ownSeat);
     return { iceServers: iceServersFor(settings, callId) };
   }
@@ -61,7 +60,6 @@ export function relayCalls({ db, settings, log }: Services, socket: CallerSocket
     });
   });
 
-  // No await here: signals leave in the order in which they came.
   socket.on('call:signal', (callId, sent) => {
     const signal = callSignal.safeParse(sent).data;
     if (signal && typeof callId === 'string' && socket.rooms.has(seat(callId, side)))
