@@ -101,7 +101,6 @@ export const prescriptions = {
   open: { fr: 'ouverte', bm: 'a dayɛlɛlen', en: 'open' },
   closed: { fr: 'fermée', bm: 'a datugulen', en: 'closed' },
   onDuty: { fr: 'de garde', bm: 'su faramasi', en: 'on duty' },
-  delivery: { fr: 'Livraison', bm: 'Lasecogo sara', en: 'Delivery' },
   hasAllSpoken: { fr: 'Elle a tous vos médicaments', bm: 'I ka furaw bɛɛ bɛ yen', en: 'It has all your medicines' },
   lacksSpoken: { fr: ['Il lui manque {{count}} médicament', 'Il lui manque {{count}} médicaments'], bm: 'Fura {{count}} tɛ yen', en: ['It lacks {{count}} medicine', 'It lacks {{count}} medicines'] },
   quoteSpoken: { fr: '{{pharmacy}}, {{state}}, à {{distance}}. {{stock}}. {{amount}}, livraison comprise.', bm: '{{pharmacy}}, {{state}}, a ni yan cɛ ye {{distance}} ye. {{stock}}. A bɛɛ ye {{amount}} ye, k’a lase i ma.', en: '{{pharmacy}}, {{state}}, {{distance}} away. {{stock}}. {{amount}}, delivery included.' },

@@ -29,7 +29,7 @@ function QuoteBill({ quote }: { quote: Quote }): ReactNode {
             )}
           </Column>
         ))}
-        <AmountRow label={t('prescriptions.delivery')} amount={quote.deliveryFeeXof} />
+        <AmountRow label={t('orders.deliveryFee')} amount={quote.deliveryFeeXof} />
       </Column>
     </Column>
   );

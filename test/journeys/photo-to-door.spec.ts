@@ -1,0 +1,121 @@
+import { respellForFrenchVoice } from '../../app/src/i18n/speech/respell';
+import { expect, test } from '../support/journey';
+import type { Phone } from '../support/phone';
+import { photograph, sendQuote } from '../support/prescriptions';
+
+const AT_FANTAS_HOME = { latitude: 12.6112, longitude: -8.0058 };
+const DIGITS = ['fu', 'kelen', 'fila', 'saba', 'naani', 'duuru', 'wɔɔrɔ', 'wolonfila', 'segin', 'kɔnɔntɔn'];
+
+async function countTaps(phone: Phone) {
+  const taps = await phone.evaluateHandle(() => {
+    const counter = { count: 0 };
+    addEventListener('pointerdown', () => (counter.count += 1), true);
+    return counter;
+  });
+  return () => taps.evaluate(({ count }) => count);
+}
+
+function countBytes(phone: Phone, apiUrl: string) {
+  const exchanges: Promise<Record<string, number>>[] = [];
+  phone.on('requestfinished', (request) => {
+    if (!request.url().startsWith(apiUrl)) return;
+    // The browser does not report the size of a body that holds a file.
+    const sent = request.headerValue('content-length');
+    exchanges.push(request.sizes().then(async (sizes) => ({ ...sizes, requestBodySize: Number(await sent) })));
+  });
+  return async () => (await Promise.all(exchanges)).flatMap(Object.values).reduce((sum, bytes) => sum + bytes);
+}
+
+test('patient, pharmacy and courier take a photo all the way to the door', async ({ openPhone, server }) => {
+  const [patient, pharmacy, courier] = await Promise.all([openPhone('freemium'), openPhone('pharmacy'), openPhone('courier')]);
+  await courier.touch('Prendre mon service');
+  const taps = await countTaps(patient);
+  const bytes = countBytes(patient, server.url);
+
+  await patient.touch('Photographier une ordonnance');
+  await photograph(patient, 'Prendre une photo');
+  await patient.getByRole('switch', { name: 'Lire ma photo' }).click();
+  await patient.sees('4 médicaments lus', 40_000);
+  await patient.touch('Demander des devis');
+
+  await pharmacy.touch(/^Adulte, 36 ans/);
+  await pharmacy.sees('4 sur 4');
+  await pharmacy.capture('pharmacy-quote');
+  await pharmacy.touch('Envoyer le devis');
+  await patient.sees('1 devis reçu');
+
+  const rival = await server.login('secondPharmacy');
+  const [request] = (await rival.call('GET /quote-requests')).items;
+  await sendQuote(rival, request!.id, { availability: 'missing' });
+  await patient.sees('2 devis reçus');
+  await patient.sees('Ciprofloxacine 500 mg × 2');
+  await patient.capture('patient-quotes');
+  await patient.touch(/^Choisir/);
+  await patient.touch(/^Payer/);
+  await patient.sees('C’est payé');
+  expect(await taps()).toBeLessThanOrEqual(8);
+  console.log('BYTES', await bytes(), await taps());
+  expect(await bytes()).toBeLessThan(450_000);
+  await patient.touch('Suivre ma commande');
+
+  await pharmacy.openTab('Commandes');
+  await pharmacy.touch('Commencer la préparation');
+  await pharmacy.touch('La commande est prête');
+  await courier.touch('Accepter la course');
+  await courier.touch('J’ai le paquet');
+
+  await patient.sees('En direct');
+  const code = await patient.getByRole('img', { name: /^\d, \d, \d, \d$/ }).getAttribute('aria-label');
+  await courier.touch('Remettre le paquet');
+  await courier.getByRole('textbox').fill(code!.replaceAll(', ', ''));
+  await patient.sees('Commande livrée');
+});
+
+test('picture mode leads from photo to handover in Bambara, saying the price in dɔrɔmɛ', async ({ openPhone, server }) => {
+  const [patient, pharmacy, courier] = await Promise.all([server.login('freemium'), server.login('pharmacy'), server.login('courier')]);
+  await patient.call('PATCH /me', { body: { language: 'bm', pictureMode: true } });
+  const phone = await openPhone(patient);
+  const voice = await phone.evaluateHandle(() => {
+    const said: string[] = [];
+    speechSynthesis.speak = ({ text }) => void said.push(text);
+    return said;
+  });
+  const hears = (words: string) => expect.poll(() => voice.evaluate((said) => said.at(-1))).toContain(respellForFrenchVoice(words));
+  const taps = await countTaps(phone);
+
+  await phone.touch('Furasansɛbɛn foto ta');
+  await hears('Furasansɛbɛn da yeelen na');
+  await phone.capture('patient-capture-pictures');
+  await photograph(phone, 'Foto ta');
+  await hears('mara i ka kɛnɛya sɛbɛn kɔnɔ');
+  await phone.touch('A lamɛn: N ka foto kalan');
+  await hears('Furaw bɛ kalan');
+  await expect(phone.getByRole('switch')).not.toBeChecked();
+  await phone.getByRole('switch').click();
+  await phone.sees('Fura 4 kalanna', 40_000);
+  await phone.capture('patient-check-pictures');
+  await phone.touch('Sɔngɔw ɲini');
+  await hears('I ka furasansɛbɛn cira');
+
+  // 4 050 F, and 950 F to bring it: 5 000 F, which is a thousand dɔrɔmɛ.
+  const { id } = (await pharmacy.call('GET /quote-requests')).items[0]!;
+  await sendQuote(pharmacy, id, ...[1000, 1000, 1000, 1050].map((priceXof) => ({ priceXof, qty: 1 })));
+  await sendQuote(await server.login('secondPharmacy'), id, { availability: 'missing' });
+  await phone.sees('Sɔngɔ 2 sera');
+  for (const fact of ['I ka furaw bɛɛ bɛ yen', 'kilomɛtɛrɛ saba', 'dɔrɔmɛ waa kelen ye']) await hears(fact);
+  await phone.capture('patient-quotes-pictures');
+  await phone.touch(/^A sugandi/);
+  await phone.touch(/^5\s000\sF sara/);
+  await hears('dɔrɔmɛ waa kelen');
+  await phone.touch('Ɔwɔ, a sara');
+  await phone.sees('A sarala, i ni ce');
+  expect(await taps()).toBeLessThanOrEqual(8);
+  await phone.touch('N ka sanni lajɛ');
+
+  const params = (await patient.call('GET /prescriptions/:id', { params: { id } })).order!;
+  STEPS
+  const code = (await patient.call('GET /orders/:id', { params })).handoverCode!;
+  await hears([...code].map((digit) => DIGITS[Number(digit)]).join(', '));
+  await courier.call('POST /deliveries/:id/hand-over', { params, body: { code } });
+  await hears('Furaw sera');
+});
