@@ -21,13 +21,20 @@ function countBytes(phone: Phone, apiUrl: string) {
     if (!request.url().startsWith(apiUrl)) return;
     // The browser does not report the size of a body that holds a file.
     const sent = request.headerValue('content-length');
-    exchanges.push(request.sizes().then(async (sizes) => ({ ...sizes, requestBodySize: Number(await sent) })));
+    exchanges.push(
+      request.sizes().then(async (sizes) => ({ ...sizes, requestBodySize: Number(await sent) })),
+    );
   });
-  return async () => (await Promise.all(exchanges)).flatMap(Object.values).reduce((sum, bytes) => sum + bytes);
+  return async () =>
+    (await Promise.all(exchanges)).flatMap(Object.values).reduce((sum, bytes) => sum + bytes);
 }
 
 test('patient, pharmacy and courier take a photo all the way to the door', async ({ openPhone, server }) => {
-  const [patient, pharmacy, courier] = await Promise.all([openPhone('freemium'), openPhone('pharmacy'), openPhone('courier')]);
+  const [patient, pharmacy, courier] = await Promise.all([
+    openPhone('freemium'),
+    openPhone('pharmacy'),
+    openPhone('courier'),
+  ]);
   await courier.touch('Prendre mon service');
   const taps = await countTaps(patient);
   const bytes = countBytes(patient, server.url);
@@ -71,16 +78,24 @@ test('patient, pharmacy and courier take a photo all the way to the door', async
   await patient.sees('Commande livrée');
 });
 
-test('picture mode leads from photo to handover in Bambara, saying the price in dɔrɔmɛ', async ({ openPhone, server }) => {
-  const [patient, pharmacy, courier] = await Promise.all([server.login('freemium'), server.login('pharmacy'), server.login('courier')]);
+test('picture mode leads from photo to handover in Bambara, saying the price in dɔrɔmɛ', async ({
+  openPhone,
+  server,
+}) => {
+  const [patient, pharmacy, courier] = await Promise.all([
+    server.login('freemium'),
+    server.login('pharmacy'),
+    server.login('courier'),
+  ]);
   await patient.call('PATCH /me', { body: { language: 'bm', pictureMode: true } });
-  const phone = await openPhone(patient);
+  const phone = await openPhone(patient, { geolocation: AT_FANTAS_HOME });
   const voice = await phone.evaluateHandle(() => {
     const said: string[] = [];
     speechSynthesis.speak = ({ text }) => void said.push(text);
     return said;
   });
-  const hears = (words: string) => expect.poll(() => voice.evaluate((said) => said.at(-1))).toContain(respellForFrenchVoice(words));
+  const hears = (words: string) =>
+    expect.poll(() => voice.evaluate((said) => said.at(-1))).toContain(respellForFrenchVoice(words));
   const taps = await countTaps(phone);
 
   await phone.touch('Furasansɛbɛn foto ta');
@@ -113,7 +128,11 @@ test('picture mode leads from photo to handover in Bambara, saying the price in 
   await phone.touch('N ka sanni lajɛ');
 
   const params = (await patient.call('GET /prescriptions/:id', { params: { id } })).order!;
-  STEPS
+  await pharmacy.call('POST /pharmacy/orders/:id/prepare', { params });
+  await pharmacy.call('POST /pharmacy/orders/:id/ready', { params });
+  await courier.call('PUT /courier/shift', { body: { onShift: true } });
+  await courier.call('POST /deliveries/:id/accept', { params });
+  await courier.call('POST /deliveries/:id/collect', { params });
   const code = (await patient.call('GET /orders/:id', { params })).handoverCode!;
   await hears([...code].map((digit) => DIGITS[Number(digit)]).join(', '));
   await courier.call('POST /deliveries/:id/hand-over', { params, body: { code } });

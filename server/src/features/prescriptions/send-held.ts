@@ -2,7 +2,7 @@ import type { PrescribedLine } from '@furasira/contract/routes/catalogue';
 import type { HeldPrescription, RequestLine } from '@furasira/contract/routes/prescriptions';
 import type { Caller } from '../../platform/caller';
 import { action } from '../../platform/http/endpoint';
-import { notFound, Refusal } from '../../platform/refusal';
+import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { requireUsablePrescription } from '../consultations/prescription-use';
 import { readOwnPrescription } from '../consultations/read-prescription';
@@ -13,21 +13,16 @@ type Contents = Pick<Outgoing, 'profileId' | 'fileRefs' | 'doctorPrescriptionId'
 
 const asSure = ({ name, dose, qty }: PrescribedLine): RequestLine => ({ name, dose, qty, sure: true });
 
-async function readIssued(tx: Tx, doctorPrescriptionId: string): Promise<Contents> {
+async function readIssued(tx: Tx, caller: Caller, doctorPrescriptionId: string): Promise<Contents> {
+  const { profileId, lines } = await readOwnPrescription(tx, caller, doctorPrescriptionId);
   await requireUsablePrescription(tx, doctorPrescriptionId);
-  const { profileId, lines } = await tx.db
-    .selectFrom('doctorPrescriptions')
-    .select(['profileId', 'lines'])
-    .where('id', '=', doctorPrescriptionId)
-    .$narrowType<{ lines: PrescribedLine[] }>()
-    .executeTakeFirstOrThrow(notFound);
   return { profileId, doctorPrescriptionId, fileRefs: [], lines: lines.map(asSure) };
 }
 
 async function readHeld(tx: Tx, caller: Caller, { kind, id }: HeldPrescription): Promise<Contents> {
-  if (kind === 'doctor') return readIssued(tx, (await readOwnPrescription(tx.db, caller, id)).id);
+  if (kind === 'doctor') return readIssued(tx, caller, id);
   const { profileId, fileRefs, lines, doctorPrescriptionId } = await readFiledPrescription(tx, caller, id);
-  if (doctorPrescriptionId) return readIssued(tx, doctorPrescriptionId);
+  if (doctorPrescriptionId) return readIssued(tx, caller, doctorPrescriptionId);
   if (fileRefs.length === 0) throw new Refusal('photo_needed');
   return { profileId, fileRefs, doctorPrescriptionId: null, lines: lines.map(asSure) };
 }
@@ -40,5 +35,9 @@ export const getHeld = action('GET /prescriptions/held/:kind/:id', async (tx, { 
 /** A doctor's lines go as the doctor wrote them. Nothing is filed a second time. */
 export const sendHeld = action('POST /prescriptions/held/:kind/:id/send', async (tx, call) => {
   const held = await readHeld(tx, call.caller, call.params);
-  return dispatch(tx, call, { ...held, ...call.body, lines: held.doctorPrescriptionId ? held.lines : call.body.lines });
+  return dispatch(tx, call, {
+    ...held,
+    ...call.body,
+    lines: held.doctorPrescriptionId ? held.lines : call.body.lines,
+  });
 });
