@@ -86,3 +86,27 @@ export async function addOrder(server: TestServer, options: OrderOptions = {}) {
   if (order.status !== status) throw new Error(`The order stopped at ${order.status}, short of ${status}`);
   return { order, params, patient, pharmacy, courier: courier!, read };
 }
+
+/** What the provider has taken for an order and not given back, by its own books. */
+export async function keptByProvider({ db, gateway }: TestServer, orderId: string) {
+  const charges = await db.selectFrom('payments').select('id').where('orderId', '=', orderId).execute();
+  const refunds = await db
+    .selectFrom('refunds')
+    .select('transferId as id')
+    .where('orderId', '=', orderId)
+    .execute();
+  return [...charges, ...refunds]
+    .flatMap(({ id }) => gateway.ledger.get(id) ?? [])
+    .filter(({ status }) => status === 'succeeded')
+    .reduce((sum, { kind, amountXof }) => sum + (kind === 'charge' ? amountXof : -amountXof), 0);
+}
+
+export function twentyAtOnce<Result>(call: (index: number) => Promise<Result>) {
+  return Promise.all(Array.from({ length: 20 }, (_, index) => call(index)));
+}
+
+/** The kinds of notification that someone has had about an order, in alphabetical order. */
+export async function noticesAbout(user: TestUser, orderId: string) {
+  const { items } = await user.call('GET /notifications', { query: { limit: 100 } });
+  return items.flatMap(({ subjectId, kind }) => (subjectId === orderId ? kind : [])).sort();
+}

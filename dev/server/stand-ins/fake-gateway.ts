@@ -33,8 +33,8 @@ export interface FakeGateway extends PaymentGateway {
   attach: (api: FastifyInstance) => void;
   /** The provider's books, by transfer id. */
   ledger: Map<string, Entry>;
-  /** Decides the next charges, whatever their amounts. */
-  next: (...behaviours: Behaviour[]) => void;
+  /** Decides the next charge, whatever its amount. */
+  next: (behaviour: Behaviour) => void;
   /** The payer answers, and the provider calls back. */
   conclude: (id: string, status: 'succeeded' | 'failed') => Promise<void>;
 }
@@ -47,7 +47,7 @@ function behaviourOf({ amountXof, phone, method }: Charge): Behaviour {
 
 export function createFakeGateway(clock: Clock): FakeGateway {
   const ledger = new Map<string, Entry>();
-  const planned: Behaviour[] = [];
+  let planned: Behaviour | undefined;
   let api: FastifyInstance | undefined;
 
   function verdictOf(id: string, { status, amountXof, at }: Entry): Verdict {
@@ -75,8 +75,10 @@ export function createFakeGateway(clock: Clock): FakeGateway {
   async function charge(asked: Charge): Promise<Verdict> {
     const { id, amountXof } = asked;
     const bookAs = (status: Entry['status']): Verdict => book(id, { kind: 'charge', amountXof, status });
+    const behaviour = planned ?? behaviourOf(asked);
+    planned = undefined;
 
-    switch (planned.shift() ?? behaviourOf(asked)) {
+    switch (behaviour) {
       case 'approve':
         return bookAs('succeeded');
       case 'decline':
@@ -111,7 +113,7 @@ export function createFakeGateway(clock: Clock): FakeGateway {
     ledger,
     charge,
     conclude,
-    next: (...behaviours) => void planned.push(...behaviours),
+    next: (behaviour) => void (planned = behaviour),
     refund: ({ id, amountXof }) =>
       Promise.resolve(book(id, { kind: 'refund', amountXof, status: 'succeeded' })),
     lookUp({ id }) {

@@ -3,19 +3,30 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 import { notices } from './notices';
-import { changeOrder, lockOrder } from './order-row';
+import { changeOrder, lockOrder, type OrderRow } from './order-row';
 
 /** An order's id, and the courier who acts on it. */
-interface Run {
+export interface Run {
   id: string;
   courierId: string;
+}
+
+export function isOnOffer({ mode, status, courierId, scheduledFor }: OrderRow, now: Date): boolean {
+  return mode === 'delivery' && status === 'ready' && !courierId && isDue(scheduledFor, now);
+}
+
+export async function tellCouriersOnShift(tx: Tx, { push }: Services, orderId: string): Promise<void> {
+  const shifts = await tx.db.selectFrom('courierShifts').select('courierId').execute();
+  await push.schedule(
+    tx,
+    ...notices('delivery_offered', orderId, ...shifts.map(({ courierId }) => courierId)),
+  );
 }
 
 export async function assignCourier(tx: Tx, { id, courierId }: Run): Promise<void> {
   const order = await lockOrder(tx, { id });
   if (order.courierId === courierId) return;
-  const offered = order.mode === 'delivery' && order.status === 'ready' && isDue(order.scheduledFor, tx.now);
-  if (!offered || order.courierId) throw new Refusal('order_taken');
+  if (!isOnOffer(order, tx.now)) throw new Refusal('order_taken');
   await changeOrder(tx, order, { courierId }, 'courier_assigned');
 }
 

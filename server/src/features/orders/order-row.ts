@@ -1,5 +1,5 @@
 import type { OrderAddress, OrderLine, OrderStep } from '@furasira/contract/routes/orders';
-import { canMove, isClosed, type OrderStepKind } from '@furasira/contract/rules/orders';
+import { canMove, HANDOVER_TRIES, isClosed, type OrderStepKind } from '@furasira/contract/rules/orders';
 import type { Selectable, Updateable } from 'kysely';
 import type { Orders } from '../../platform/database/tables';
 import { notFound, Refusal } from '../../platform/refusal';
@@ -35,26 +35,28 @@ function concernsCouriers({ mode, status }: OrderRow): boolean {
 function announce(tx: Tx, order: OrderRow): void {
   if (order.userId) tx.announce('orders', `user:${order.userId}`);
   if (order.paidAt) tx.announce('orders', `pharmacy:${order.pharmacyId}`);
+  if (order.handoverMisses >= HANDOVER_TRIES) tx.announce('orders', 'role:support');
   if (concernsCouriers(order))
     tx.announce('deliveries', order.courierId ? `user:${order.courierId}` : 'role:courier');
 }
 
-/** Writes to a locked order, adds the step to its history, and tells whoever saw or now sees it. */
+/** Writes to a locked order, adds the event and new status to its history, and tells whoever saw or now sees it. */
 export async function changeOrder(
   tx: Tx,
   order: OrderRow,
   changes: Updateable<Orders>,
-  step: OrderStepKind | undefined = changes.status,
+  event?: OrderStepKind,
 ): Promise<OrderRow> {
   const { status } = changes;
   if (status && !canMove(order.status, status))
     throw new Refusal(order.status === 'cancelled' ? 'order_cancelled' : 'already_changed');
 
+  const steps = [event, status].filter(Boolean).map((kind) => ({ kind, at: tx.now }));
   const changed = await tx.db
     .updateTable('orders')
     .set({
       ...changes,
-      ...(step && { steps: JSON.stringify([...order.steps, { kind: step, at: tx.now }]) }),
+      steps: JSON.stringify([...order.steps, ...steps]),
       ...(status && isClosed(status) && { closedAt: tx.now, pickupCode: null, handoverCode: null }),
       updatedAt: tx.now,
     })

@@ -2,6 +2,7 @@ import { pharmacyOf, type Caller } from '../../platform/caller';
 import { action } from '../../platform/http/endpoint';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { isOnOffer, tellCouriersOnShift } from './courier-steps';
 import { notices } from './notices';
 import { changeOrder, lockOrder, type OrderRow } from './order-row';
 import { readPharmacyOrder } from './pharmacy-queue';
@@ -21,11 +22,11 @@ export const startPreparing = action('POST /pharmacy/orders/:id/prepare', async 
 export const markReady = action(
   'POST /pharmacy/orders/:id/ready',
   async (tx, { caller, params, services }) => {
-    const order = await lockPharmacyOrder(tx, caller, params.id);
-    await changeOrder(tx, order, { status: 'ready' });
+    const order = await changeOrder(tx, await lockPharmacyOrder(tx, caller, params.id), { status: 'ready' });
     if (order.doctorPrescriptionId && !(await readPharmacyOrder(tx.db, caller, order.id)).verified)
       throw new Refusal('order_unverified');
     await services.push.schedule(tx, ...notices('order_ready', order.id, order.userId));
+    if (isOnOffer(order, tx.now)) await tellCouriersOnShift(tx, services, order.id);
     return {};
   },
 );

@@ -28,13 +28,13 @@ async function leaveUnpaid(tx: Tx, { push }: Services, order: OrderRow): Promise
 }
 
 /** Settles an attempt and its order together. Only the awaited attempt, for the exact total, pays an order. */
-export function settlePayment(services: Services, { id, orderId }: Attempt, verdict: Verdict): Promise<void> {
+export function settlePayment(services: Services, asked: Attempt, verdict: Verdict): Promise<void> {
   return services.transact(async (tx) => {
-    const order = await lockOrder(tx, { id: orderId });
-    const attempt = await recordVerdict(tx, id, verdict);
+    const order = await lockOrder(tx, { id: asked.orderId });
+    const attempt = await recordVerdict(tx, asked, verdict);
     if (!attempt || attempt.status === 'pending') return;
 
-    const { amountXof } = attempt;
+    const { id, amountXof } = attempt;
     const received = attempt.status === 'succeeded';
     const awaited = order.status === 'awaiting_payment' && order.paymentId === id;
     if (awaited && received && amountXof === order.totalXof) return markPaid(tx, services, order);

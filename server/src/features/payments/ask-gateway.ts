@@ -7,7 +7,9 @@ export async function askGateway(
   question: (gateway: PaymentGateway) => Promise<Verdict | undefined>,
 ): Promise<Verdict | undefined> {
   try {
-    return gateway && (await question(gateway));
+    const verdict = gateway && (await question(gateway));
+    if (verdict?.status === 'failed') log.info({ cause: verdict.cause }, 'a transfer failed');
+    return verdict;
   } catch (err) {
     log.warn({ err }, 'the payment provider gave no answer');
     return undefined;

@@ -1,5 +1,5 @@
-import { MINUTE, shift } from '@furasira/contract/rules/time';
-import type { Insertable, Selectable } from 'kysely';
+import { HOUR, MINUTE, shift } from '@furasira/contract/rules/time';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Db } from '../../platform/database/connect';
 import type { Payments } from '../../platform/database/tables';
 import type { Verdict } from '../../platform/providers/payment-gateway';
@@ -11,6 +11,8 @@ export type Attempt = Selectable<Payments>;
 
 /** By then, a charge that the provider has not heard of is no longer on its way there. */
 const LONGEST_JOURNEY = 2 * MINUTE;
+/** A failed attempt is looked up once more by then, in case the money moved after all. */
+const LAST_LOOK = HOUR;
 
 /** Undefined when this very request has already had its attempt. */
 export function openAttempt(
@@ -43,12 +45,24 @@ export function lookUpAttempt(services: Services, attempt: Attempt): Promise<Ver
   );
 }
 
-/** Undefined when the verdict is old news. A success is final, and overrules a failure. */
-export function recordVerdict(tx: Tx, id: string, verdict: Verdict): Promise<Attempt | undefined> {
+function changesFor(verdict: Verdict, { createdAt }: Attempt, now: Date): Updateable<Payments> {
+  const lastLook = shift(createdAt, LAST_LOOK);
+  switch (verdict.status) {
+    case 'pending':
+      return verdict;
+    case 'failed':
+      return { status: 'failed', pageUrl: null, pollAt: now < lastLook ? lastLook : null };
+    case 'succeeded':
+      return { ...verdict, pageUrl: null, pollAt: null };
+  }
+}
+
+/** Undefined when the verdict has been overtaken. A success is final, and overrules a failure. */
+export function recordVerdict(tx: Tx, attempt: Attempt, verdict: Verdict): Promise<Attempt | undefined> {
   return tx.db
     .updateTable('payments')
-    .set(verdict.status === 'pending' ? verdict : { ...verdict, pageUrl: null, pollAt: null })
-    .where('id', '=', id)
+    .set(changesFor(verdict, attempt, tx.now))
+    .where('id', '=', attempt.id)
     .where('status', 'in', verdict.status === 'succeeded' ? ['pending', 'failed'] : ['pending'])
     .returningAll()
     .executeTakeFirst();

@@ -17,11 +17,11 @@ export interface Reversal extends Transfer {
   chargeReference: string;
 }
 
-/** What the provider says of a transfer. `reference` is its own name for it. */
+/** What the provider says of a transfer. `reference` is its own name for it, and `cause` a code for the log. */
 export type Verdict =
   | { status: 'pending'; reference?: string; pageUrl?: string }
   | { status: 'succeeded'; reference: string; amountXof: number }
-  | { status: 'failed' };
+  | { status: 'failed'; cause?: string };
 
 /**
  * A call that throws has an unknown outcome, which `lookUp` finds later.

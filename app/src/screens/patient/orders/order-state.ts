@@ -23,7 +23,7 @@ export function situationOf({ status, mode, courier, scheduledFor, steps }: Orde
   if (mode === 'pickup') return 'to_collect';
   if (courier) return 'courier_coming';
   if (!isDue(scheduledFor, now)) return 'scheduled';
-  return steps.at(-1)?.kind === 'nobody_home' ? 'nobody_home' : 'seeking_courier';
+  return steps.some(({ kind }) => kind === 'nobody_home') ? 'nobody_home' : 'seeking_courier';
 }
 
 export function refundNews({ refunds }: Order): { settled: boolean; text: string } | undefined {
