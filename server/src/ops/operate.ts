@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { systemClock } from '../platform/clock';
 import { connect, type Database } from '../platform/database/connect';
+import { disconnect } from '../platform/database/disconnect';
 import { createLog } from '../platform/log';
 import { createRealtime, type Realtime } from '../platform/realtime';
 import { databaseSettings, readSettings } from '../platform/settings';
@@ -30,8 +30,6 @@ async function transactOnce({ db, pool }: Database, work: Work, dryRun: boolean)
     if (error instanceof DryRunOver) return error.message;
     throw error;
   } finally {
-    // Events for the running servers must have left the pool's queue before the pool ends.
-    await setImmediate();
     await realtime.sockets.adapter.close();
   }
 }
@@ -46,6 +44,6 @@ export async function operate(work: Work, { dryRun = false }: { dryRun?: boolean
     await withProgress('Preparing the database', () => prepareDatabase(database));
     console.log(await transactOnce(database, work, dryRun));
   } finally {
-    await database.pool.end();
+    await disconnect(database);
   }
 }

@@ -1,5 +1,7 @@
 import type { Role } from '@furasira/contract/rules/accounts';
 import { SPECIALTIES_BY_ROLE, type PractitionerRole } from '@furasira/contract/rules/slots';
+import { retirePractitioner } from '../features/consultations/retire-practitioner';
+import { inboxPush } from '../features/notifications/inbox-push';
 import { enrolPractitioner } from '../features/slots/practitioners';
 import type { Realtime } from '../platform/realtime';
 import type { Tx } from '../platform/transaction';
@@ -30,6 +32,7 @@ async function changeRole(
   const { id, role, pharmacyId } = account;
   if (role === next.role && pharmacyId === next.pharmacyId) return;
   if (role === 'courier') await requireNoParcel(tx, id);
+  await retirePractitioner(tx, { push: inboxPush }, id);
 
   await tx.db.updateTable('users').set(next).where('id', '=', id).execute();
   await tx.db.deleteFrom('sessions').where('userId', '=', id).execute();

@@ -4,7 +4,6 @@ import { PRODUCT_COLUMNS } from '../../features/pharmacies/stock-import/stock-ta
 import { parseYesNo } from '../../platform/tables/cells';
 import type { Columns } from '../../platform/tables/header';
 import type { TableRow } from '../../platform/tables/read-table';
-import { requireName } from '../typed-values';
 import { importFile, readRow, type ImportOptions } from './import-file';
 
 const COLUMNS = {
@@ -17,10 +16,11 @@ const COLUMNS = {
 } as const satisfies Columns;
 
 function readMedicine({ prescription, ...product }: TableRow<keyof typeof COLUMNS>): MedicineRow {
+  if (!product.name) throw new Error('the product has no name');
   const prescriptionOnly = parseYesNo(prescription);
   if (prescription && prescriptionOnly === undefined)
     throw new Error(`"${prescription}" is neither oui nor non`);
-  return { ...product, name: requireName(product.name), prescriptionOnly };
+  return { ...product, prescriptionOnly };
 }
 
 export function importMedicinesFile(path: string, options: ImportOptions): Promise<void> {

@@ -17,7 +17,7 @@ function encodingOf(bytes: Buffer): string {
 
 /** One reading for each separator. The header tells which is right, where a title above it would fool a guess. */
 export function csvGrids(bytes: Buffer): Grid[] {
-  const text = iconv.decode(bytes, encodingOf(bytes)).replace(/\r+\n?/g, '\n');
+  const text = iconv.decode(bytes, encodingOf(bytes)).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Refusal('table_unreadable');
 
   return SEPARATORS.map((delimiter) => {
