@@ -71,14 +71,6 @@ export const cart = {
     en: 'This pharmacy is closed. It will prepare your order when it opens.',
   },
 
-  receiving: { fr: 'Pour le recevoir', bm: 'A sɔrɔcogo', en: 'How to get it' },
-  receivingSpoken: {
-    fr: 'À gauche, un livreur vous l’apporte. À droite, vous allez le chercher à la pharmacie.',
-    bm: 'Numan fɛ, mototigi bɛ na n’a ye i ka so. Kinin fɛ, i bɛ taa a ta faramasi la.',
-    en: 'On the left, a courier brings it. On the right, you collect it at the pharmacy.',
-  },
-  delivery: { fr: 'Livraison', bm: 'A ka na so', en: 'Delivery' },
-  pickup: { fr: 'Retrait', bm: 'N bɛ taa a ta', en: 'Pick-up' },
   bulk: { fr: 'Commande en gros', bm: 'Ka caman san', en: 'Bulk order' },
   bulkText: {
     fr: 'Jusqu’à {{limit}} par produit',

@@ -1,6 +1,7 @@
 import { medicineTitle } from '@furasira/contract/rules/medicines';
 import { useServer } from '@furasira/test/use-server';
 import { describe, expect, it } from 'vitest';
+import { importMedicines } from './import-medicines';
 import { loadMatcher, matchMedicines } from './match-medicine';
 
 const server = useServer();
@@ -48,6 +49,26 @@ describe('a prescribed line', () => {
 });
 
 describe('a spreadsheet row', () => {
+  it('tells an adult’s syrup from a child’s when only the pack says which', async () => {
+    const rows = ['Sirop adulte, fl/100 ml', 'Sirop enfant, fl/100 ml'].map((pack) => ({
+      name: 'KALMATOU',
+      pack,
+    }));
+    await server.services.transact((tx) => importMedicines(tx, rows));
+    const matchRow = await loadMatcher(server.db);
+    expect(rows.map(matchRow)).toMatchObject(rows.map((medicine) => ({ medicine })));
+    expect(matchRow({ name: 'Kalmatou sirop' }).outcome).toBe('ambiguous');
+  });
+
+  it('does not let one cell hide what another says', async () => {
+    const matchRow = await loadMatcher(server.db);
+    const cells = { dose: '500 mg', form: 'Comprimé', pack: 'Boîte de 30' };
+    const outcomes = ['GLUCOPHAGE 500', 'GLUCOPHAGE LP', 'GLUCOPHAGE 850'].map(
+      (name) => matchRow({ ...cells, name }).outcome,
+    );
+    expect(outcomes).toEqual(['matched', 'other_form', 'other_strength']);
+  });
+
   it('finds every product by its own label', async () => {
     const matchRow = await loadMatcher(server.db);
     for (const { id, name, strength, form, pack } of await server.db

@@ -3,7 +3,8 @@ import { strengthFits, type Form, type Strength } from '@furasira/contract/rules
 import type { Db } from '../../platform/database/connect';
 import { MEDICINE_COLUMNS } from './columns';
 import { LOOSELY_NAMED } from './forms';
-import { figuresIn, nameKey, readForm, readLabel, type Label } from './read-label';
+import { identifyProduct } from './identify-product';
+import { figuresIn, nameKey, readForm, readLabel, unexplainedBy, type Label } from './read-label';
 import { hasTerms, nameTerm, quoted } from './terms';
 
 /** A medicine as someone wrote it. `name` may hold the strength, form and pack too. */
@@ -21,6 +22,7 @@ interface Product {
   medicine: Medicine;
   key: string;
   strength: Strength;
+  packFigures: number[];
 }
 
 interface Narrowed {
@@ -35,20 +37,17 @@ function read({ name, dose = '', form, pack = '' }: WrittenMedicine): Label {
   const inName = readLabel(name);
   const inDose = readLabel(dose);
   // What the dose leaves unexplained is kept, a garbled figure as a word, so that a doubtful line fits nothing.
-  const unexplained = inName.strength.filter(
-    (one) => !inDose.strength.some((other) => strengthFits([one], [other])),
-  );
   return {
     words: [...inName.words, ...inDose.words.filter((word) => VARIANT.test(word) || /\d/.test(word))],
-    strength: [...unexplained, ...inDose.strength],
+    strength: [...unexplainedBy(inDose.strength, inName.strength), ...inDose.strength],
     form: readForm(form, name, dose, pack),
     packFigures: pack ? figuresIn(pack) : inName.packFigures,
   };
 }
 
 function toProduct(medicine: Medicine): Product {
-  const { words, strength } = read({ name: medicine.name, dose: medicine.strength });
-  return { medicine, key: nameKey(words), strength };
+  const { words, strength, packFigures } = read({ ...medicine, dose: medicine.strength });
+  return { medicine, key: nameKey(words), strength, packFigures };
 }
 
 /** Those that pass the test, or all of them if none does. */
@@ -114,26 +113,33 @@ function packsAgree(one: number[], other: number[]): boolean {
 }
 
 function inPack(products: Product[], figures: number[]): Narrowed {
-  const possible = products.filter(({ medicine }) => packsAgree(figures, figuresIn(medicine.pack)));
+  const possible = products.filter(({ packFigures }) => packsAgree(figures, packFigures));
   if (possible.length === 0) return { products, miss: 'other_pack' };
   return {
-    products: preferring(possible, ({ medicine }) => figuresIn(medicine.pack).join() === figures.join()),
+    products: preferring(possible, ({ packFigures }) => packFigures.join() === figures.join()),
   };
 }
 
 /** Reads the catalogue once, to find the one product that each row of a spreadsheet is, or why there is none. */
 export async function loadMatcher(db: Db): Promise<(row: WrittenMedicine) => Match> {
-  const byName = new Map<string, Product[]>();
-  for (const medicine of await db
+  const catalogue = await db
     .selectFrom('medicines')
     .select(MEDICINE_COLUMNS)
+    .select('productKey')
     .orderBy('sortName')
-    .execute()) {
+    .execute();
+  const byKey = new Map<string, Medicine>();
+  const byName = new Map<string, Product[]>();
+  for (const { productKey, ...medicine } of catalogue) {
+    byKey.set(productKey, medicine);
     const product = toProduct(medicine);
     byName.set(product.key, [...(byName.get(product.key) ?? []), product]);
   }
 
   return (row) => {
+    const exact = byKey.get(identifyProduct({ ...row, strength: row.dose }).productKey);
+    if (exact) return { outcome: 'matched', medicine: exact };
+
     const label = read(row);
     const narrowed = narrow(byName.get(nameKey(label.words)) ?? [], label);
     const { products, miss } = narrowed.miss ? narrowed : inPack(narrowed.products, label.packFigures);

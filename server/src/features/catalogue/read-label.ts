@@ -1,6 +1,7 @@
 import {
   FORMS,
   readStrength,
+  strengthFits,
   withoutStrength,
   type Form,
   type Strength,
@@ -53,6 +54,11 @@ export function readForm(column: string = '', ...rest: string[]): Form | undefin
   // A file's "Comprimé" covers slow-release and vaginal tablets too, which are no equivalents of plain ones.
   if (stated && stated !== 'tablet' && stated !== 'capsule') return stated;
   return formNamed(wordsIn([column, ...rest].join(' ')));
+}
+
+/** The quantities of a name that its dose does not repeat. */
+export function unexplainedBy(dose: Strength, inName: Strength): Strength {
+  return inName.filter((one) => !dose.some((other) => strengthFits([one], [other])));
 }
 
 export function figuresIn(text: string): number[] {

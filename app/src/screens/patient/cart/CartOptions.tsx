@@ -4,8 +4,9 @@ import { PERK_TIERS, type Perk } from '@furasira/contract/rules/tiers';
 import { DAY, dayOf, shift } from '@furasira/contract/rules/time';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DayStrip, RowsCard, SectionLabel, Segmented, Toggle, WithSpeaker } from '../../../components';
+import { DayStrip, RowsCard, SectionLabel, Toggle } from '../../../components';
 import { PatientPicker } from '../../../components/family/PatientPicker';
+import { ModePicker } from '../../../components/orders/ModePicker';
 import { changeCart, type Cart } from '../../../context/cart';
 import { usePerk } from '../../../context/upgrade';
 import { useNow } from '../../../hooks/useNow';
@@ -40,20 +41,13 @@ export function CartOptions({ cart: { mode, bulk, scheduledFor } }: { cart: Cart
 
   return (
     <>
-      <SectionLabel text={t('cart.receiving')} />
-      <WithSpeaker label={t('cart.receiving')} spoken={t('cart.receivingSpoken')}>
-        <Segmented
-          label={t('cart.receiving')}
-          options={[
-            { value: 'delivery', icon: 'bicycle', label: t('cart.delivery') },
-            { value: 'pickup', icon: 'storefront', label: t('cart.pickup') },
-          ]}
-          value={mode}
-          onChange={(chosen) =>
-            changeCart({ mode: chosen, scheduledFor: chosen === 'delivery' ? scheduledFor : undefined })
-          }
-        />
-      </WithSpeaker>
+      <SectionLabel text={t('orders.howToGet')} />
+      <ModePicker
+        value={mode}
+        onChange={(chosen) =>
+          changeCart({ mode: chosen, scheduledFor: chosen === 'delivery' ? scheduledFor : undefined })
+        }
+      />
       <PatientPicker />
       <RowsCard>
         <PerkToggle
