@@ -32,6 +32,7 @@ const withIosTiles: TilesPlugin = (config, { tiles }) =>
     IOSConfig.XcodeUtils.addResourceFileToGroup({
       filepath: `${groupName}/${FOLDER}`,
       groupName,
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-assignment -- the xcode package has no types
       project: mod.modResults,
       isBuildFile: true,
     });

@@ -19,7 +19,7 @@ test('a courier takes a parcel to the door while the patient watches', async ({ 
     openPhone('vip'),
   ]);
 
-  await courier.sees('Hors service');
+  await courier.sees('Prêt à rouler');
   await courier.capture('courier-deliveries-off-shift');
   await courier.touch('Prendre mon service');
   await courier.sees('Aucune course pour l’instant');

@@ -27,7 +27,7 @@ test('with location denied, a typed district and a pin make an address', async (
   await phone.write('Point de repère', 'Porte bleue, derrière le marché');
   await phone.write('Numéro à appeler', '76 12');
   await phone.touch('Enregistrer');
-  await expect(phone.getByRole('alert')).toContainText('numéro');
+  await phone.sees('Écrivez un numéro à 8 chiffres');
   await phone.capture('patient-address-editor');
   await phone.write('Numéro à appeler', '76.12.34.56');
   await phone.touch('Enregistrer');

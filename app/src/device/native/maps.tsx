@@ -4,7 +4,7 @@ import { Paths } from 'expo-file-system';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { LocalTile, Marker, type Region } from 'react-native-maps';
-import { type MapFrame } from '../../utils/map-frame';
+import type { MapFrame } from '../../utils/map-frame';
 import type { MapPinProps, Maps, MapSurfaceProps } from '../maps';
 
 const onAndroid = Platform.OS === 'android';

@@ -29,13 +29,7 @@ export const deliveries = {
   },
 
   onShift: { fr: 'En service', bm: 'N bɛ baara la', en: 'On shift' },
-  offShift: { fr: 'Hors service', bm: 'N tɛ baara la', en: 'Off shift' },
   onShiftHint: { fr: 'Les courses arrivent ici.', bm: 'Ciw bɛ na yan.', en: 'Jobs arrive here.' },
-  offShiftHint: {
-    fr: 'Vous ne recevez pas de course.',
-    bm: 'Ci tɛ na i ma.',
-    en: 'You are not offered jobs.',
-  },
   readyToRide: { fr: 'Prêt à rouler ?', bm: 'I labɛnnen don wa?', en: 'Ready to ride?' },
   readyToRideText: {
     fr: 'Prenez votre service pour voir les paquets à livrer.',
@@ -68,8 +62,6 @@ export const deliveries = {
   },
   accept: { fr: 'Accepter la course', bm: 'N sɔnna', en: 'Accept the job' },
 
-  stepCollect: { fr: 'Récupérer', bm: 'A ta', en: 'Collect' },
-  stepDeliver: { fr: 'Livrer', bm: 'A lase', en: 'Deliver' },
   goToPharmacy: { fr: 'Allez à la pharmacie', bm: 'Taa faramasi la', en: 'Go to the pharmacy' },
   goToDoor: { fr: 'Livrez à {{district}}', bm: 'A lase {{district}}', en: 'Deliver to {{district}}' },
   thenTo: {

@@ -2,7 +2,7 @@ import type { DeliveryJob } from '@furasira/contract/routes/deliveries';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Headline, Notice, Screen, Steps } from '../../components';
+import { Button, Headline, Notice, Screen } from '../../components';
 import { CityMap, useHasMap } from '../../components/map/CityMap';
 import { formatKm, spellOut } from '../../i18n/format';
 import { useJobStep } from '../../services/deliveries';
@@ -60,7 +60,6 @@ export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
         )
       }
     >
-      <Steps steps={[t('deliveries.stepCollect'), t('deliveries.stepDeliver')]} reached={collected ? 2 : 1} />
       <NextStop job={job} />
       {sharing.refused && (
         <Notice text={t('deliveries.notSharing')}>

@@ -22,7 +22,6 @@ export function ShiftBoard({ onShift }: { onShift: boolean }): ReactNode {
   const { t } = useTranslation();
   const { mutate, isPending } = useSetShift();
   const setShift = (value: boolean): void => mutate({ body: { onShift: value } });
-  const state = onShift ? 'onShift' : 'offShift';
 
   return (
     <Screen
@@ -30,18 +29,15 @@ export function ShiftBoard({ onShift }: { onShift: boolean }): ReactNode {
       title={t('tabs.deliveries')}
       spoken={t(onShift ? 'deliveries.spokenOffers' : 'deliveries.spokenOffShift')}
       pinned={
-        <Headline
-          title={t(`deliveries.${state}`)}
-          subtitle={t(`deliveries.${state}Hint`)}
-          trailing={
-            <Switch
-              label={t('deliveries.onShift')}
-              value={onShift}
-              disabled={isPending}
-              onChange={setShift}
-            />
-          }
-        />
+        onShift && (
+          <Headline
+            title={t('deliveries.onShift')}
+            subtitle={t('deliveries.onShiftHint')}
+            trailing={
+              <Switch label={t('deliveries.onShift')} value disabled={isPending} onChange={setShift} />
+            }
+          />
+        )
       }
     >
       {onShift ? (

@@ -1,11 +1,11 @@
 import { dayOf } from '@furasira/contract/rules/time';
 import type { Services } from '../../platform/services';
-import { notices } from '../orders/notices';
+import { tellCouriersOnShift } from '../orders/courier-steps';
 import { isOffered } from './offers';
 
 /** Nothing happens to an order when its day comes, so this tells the couriers, once. */
-export function offerScheduledOrders({ transact, push }: Services): Promise<void> {
-  return transact(async (tx) => {
+export function offerScheduledOrders(services: Services): Promise<void> {
+  return services.transact(async (tx) => {
     const due = await tx.db
       .insertInto('scheduledOffers')
       .columns(['orderId'])
@@ -20,12 +20,10 @@ export function offerScheduledOrders({ transact, push }: Services): Promise<void
       .onConflict((conflict) => conflict.doNothing())
       .returning('orderId')
       .execute();
-    if (due.length === 0) return;
 
-    const shifts = await tx.db.selectFrom('courierShifts').select('courierId').execute();
-    const couriers = shifts.map(({ courierId }) => courierId);
-    for (const { orderId } of due)
-      await push.schedule(tx, ...notices('delivery_offered', orderId, ...couriers));
-    tx.announce('deliveries', 'role:courier');
+    for (const { orderId } of due) {
+      await tellCouriersOnShift(tx, services, orderId);
+      tx.announce('deliveries', 'role:courier');
+    }
   });
 }

@@ -4,14 +4,11 @@ import { paginate } from '../../platform/database/paginate';
 import type { DB, RunOutcome } from '../../platform/database/tables';
 import { endpoint } from '../../platform/http/endpoint';
 import type { Tx } from '../../platform/transaction';
+import type { Run } from '../orders/courier-steps';
 import { destinationDistrict } from './offers';
 
 /** Adds a finished job to the courier's day, and erases where they rode. */
-export async function endRun(
-  tx: Tx,
-  { id, courierId }: { id: string; courierId: string },
-  outcome: RunOutcome,
-): Promise<void> {
+export async function endRun(tx: Tx, { id, courierId }: Run, outcome: RunOutcome): Promise<void> {
   const toDistrict = tx.db
     .selectFrom('orders')
     .select(destinationDistrict.as('district'))

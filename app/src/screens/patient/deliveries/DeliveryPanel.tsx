@@ -9,6 +9,7 @@ import {
   Divider,
   Icon,
   ListRow,
+  Notice,
   Pill,
   Row,
   Steps,
@@ -16,6 +17,7 @@ import {
   WithSpeaker,
 } from '../../../components';
 import { HandoverCode } from '../../../components/orders/HandoverCode';
+import { useNavigator } from '../../../hooks/navigation';
 import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
 import { colors } from '../../../theme';
 import { callPhone } from '../../../utils/links';
@@ -32,6 +34,7 @@ interface Props {
 
 export function DeliveryPanel({ order, headline, spokenCode, onShowDetails }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigator = useNavigator();
   const { name, phone } = order.courier ?? {};
   return (
     <>
@@ -47,6 +50,17 @@ export function DeliveryPanel({ order, headline, spokenCode, onShowDetails }: Pr
         </Text>
       </Column>
       <Steps {...PROGRESS} />
+      {order.handoverLocked && (
+        <Notice tone="bad" text={t('orders.lockedHelp')}>
+          <Button
+            compact
+            look="outline"
+            icon="chatbox-ellipses"
+            label={t('orders.complain')}
+            onPress={() => navigator.navigate('NewComplaint', { orderId: order.id })}
+          />
+        </Notice>
+      )}
       {order.handoverCode ? (
         <WithSpeaker label={t('orders.handoverCode')} spoken={spokenCode}>
           <HandoverCode code={order.handoverCode} />

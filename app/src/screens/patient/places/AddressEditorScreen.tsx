@@ -31,7 +31,16 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
 
   const { error, isPending } = address ? replace : add;
   const phoneRefused = errorCodeOf(error) === 'phone_invalid';
-  const tooLong = landmark.trim().length > LANDMARK_LENGTH;
+  const landmarkFault = landmark.trim()
+    ? landmark.trim().length > LANDMARK_LENGTH && t('errors.over_limit', { limit: LANDMARK_LENGTH })
+    : t('places.landmarkMissing');
+
+  /** Shown by the button, since a small phone may have the field itself out of sight. */
+  function whyNotSaved(): string | null {
+    if (!pin) return t('places.districtMissing');
+    if (landmarkFault || phoneRefused) return t('errors.invalid_input');
+    return error && errorMessage(error);
+  }
 
   function onSuccess(saved: SavedAddress): void {
     justSavedAddress.setState(saved, true);
@@ -40,7 +49,7 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
 
   function save(): void {
     setSubmitted(true);
-    if (!pin || !landmark.trim() || tooLong) return;
+    if (!pin || landmarkFault) return;
     const body = { lat: pin.lat, lng: pin.lng, landmark, phone };
     if (address) replace.mutate({ params: { id: address.id }, body }, { onSuccess });
     else add.mutate({ body }, { onSuccess });
@@ -52,11 +61,7 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
       spoken={t('places.spokenEditor')}
       dock={
         <>
-          <FieldError
-            error={
-              submitted && !pin ? t('places.districtMissing') : error && !phoneRefused && errorMessage(error)
-            }
-          />
+          <FieldError error={submitted && whyNotSaved()} />
           <Button icon="checkmark-circle" label={t('common.save')} busy={isPending} onPress={save} />
         </>
       }
@@ -69,11 +74,7 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
           hint={t('places.landmarkHint')}
           value={landmark}
           onChangeText={setLandmark}
-          error={
-            tooLong
-              ? t('errors.over_limit', { limit: LANDMARK_LENGTH })
-              : submitted && !landmark.trim() && t('places.landmarkMissing')
-          }
+          error={submitted && landmarkFault}
         />
         <Field
           label={t('places.phone')}
