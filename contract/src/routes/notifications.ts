@@ -3,7 +3,7 @@ import type { Received, RouteTable } from '../route';
 import { empty, id, instant, pageOf, pageQuery } from '../schemas';
 
 // `kind` stays open so that an installed app survives a kind added later.
-const notification = z.object({ id, kind: z.string(), subjectId: id, at: instant, read: z.boolean() });
+const notification = z.object({ id, kind: z.string(), subjectId: id, at: instant, delivered: z.boolean(), read: z.boolean() });
 export type Notification = Received<typeof notification>;
 
 export const notificationsRoutes = {

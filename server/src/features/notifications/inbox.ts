@@ -2,7 +2,7 @@ import { LIMITS } from '@furasira/contract/rules/limits';
 import { paginate } from '../../platform/database/paginate';
 import { action, endpoint } from '../../platform/http/endpoint';
 
-const COLUMNS = ['id', 'kind', 'subjectId', 'at', 'read'] as const;
+const COLUMNS = ['id', 'kind', 'subjectId', 'at', 'delivered', 'read'] as const;
 
 export const listNotifications = endpoint('GET /notifications', ({ db }, { caller, query }) =>
   paginate(

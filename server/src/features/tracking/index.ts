@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature';
+import { listTracking } from './list-tracking';
 
-export const tracking: Feature = {};
+export const tracking: Feature = { endpoints: [listTracking] };

@@ -1,0 +1,28 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ArtDisc, Column, Text, Touchable } from '../../../components';
+import { useNavigator } from '../../../hooks/navigation';
+import { colors, radii, space } from '../../../theme';
+
+/** Stands where the live card will, while nothing is under way. */
+export function InvitationCard(): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <Touchable label={t('home.invitation')} onPress={() => navigator.navigate('Capture')}>
+      <LinearGradient colors={[colors.blue, colors.deepBlue]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
+        <Column gap="xs" grow>
+          <Text variant="title" color={colors.white}>{t('home.invitation')}</Text>
+          <Text variant="small" color={colors.white}>{t('home.invitationText')}</Text>
+        </Column>
+        <ArtDisc picture="prescription" size={88} />
+      </LinearGradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.gutter, borderRadius: radii.card },
+});
