@@ -16,6 +16,6 @@ if (window.innerWidth >= WORKBENCH_FROM_WIDTH) {
 } else {
   enableScreens();
   linkPageLanguage();
-  prepareScanner();
+  prepareScanner(apiUrl);
   startApp(browserDevice, apiUrl);
 }

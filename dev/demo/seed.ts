@@ -3,6 +3,7 @@ import { seedConsultations } from './consultations';
 import { seedDeliveries } from './deliveries';
 import { seedFamilies } from './families';
 import { logins } from './logins';
+import { seedOrders } from './orders';
 import { addPerson, type Cast } from './people';
 import { seedPharmacies } from './pharmacies';
 import { seedSheets } from './sheets';
@@ -19,7 +20,14 @@ export function seedDemoOnce({ transact }: Services): Promise<void> {
       members.push([name, await addPerson(tx, person)] as const);
     const cast = Object.fromEntries(members) as Cast;
 
-    for (const seed of [seedSheets, seedDeliveries, seedFamilies, seedConsultations, seedWellness])
+    for (const seed of [
+      seedSheets,
+      seedOrders,
+      seedDeliveries,
+      seedFamilies,
+      seedConsultations,
+      seedWellness,
+    ])
       await seed(tx, cast);
   });
 }

@@ -13,6 +13,7 @@ import { readSettings, serverSettings } from '@furasira/server/platform/settings
 import { prepareDatabase } from '@furasira/server/prepare-database';
 import { createDemoStaff } from '../demo/staff/demo-staff';
 import { addDevRoutes, type DevParts } from './dev-routes';
+import { addScannerRoute } from './scanner-route';
 import { startCodeCatcher } from './stand-ins/code-catcher';
 import { createFakeGateway, type FakeGateway } from './stand-ins/fake-gateway';
 import { fakePurchases } from './stand-ins/fake-purchases';
@@ -83,6 +84,7 @@ export async function startDevServer({
     maxAge: 7200,
   });
   addDevRoutes(parts);
+  addScannerRoute(api);
   gateway.attach(api);
   await prepare?.(services);
   await api.listen({ host: settings.HOST, port: settings.PORT });

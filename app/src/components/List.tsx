@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { space } from '../theme';
+import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { sizes, space } from '../theme';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { usePageScroll } from './page-scroll';
 import { Pending, type PendingQuery } from './Pending';
@@ -19,6 +20,10 @@ interface Props<Item> {
   footer?: ReactElement | undefined;
 }
 
+const aboveKeyboard = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <KeyboardAwareScrollView bottomOffset={2 * sizes.button} {...props} />
+);
+
 /** A virtualised list with its loading, error and empty states. It goes in a `<Screen fill>`. */
 export function List<Item extends { id: string }>({
   query,
@@ -31,6 +36,7 @@ export function List<Item extends { id: string }>({
   return (
     <FlatList
       {...usePageScroll(() => query.refetch())}
+      renderScrollComponent={aboveKeyboard}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderItem(item, index)}

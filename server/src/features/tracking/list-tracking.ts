@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { endpoint, type Answer } from '../../platform/http/endpoint';
+import { isStandingQuote } from '../prescriptions/list-quotes';
 import { isOpenRequest } from '../prescriptions/request-status';
 import { awaitedParty, type OpenItem } from './awaited-party';
 
@@ -10,15 +11,17 @@ function urgency({ status, awaitedParty: awaited }: Row): number {
   return awaited === 'patient' && status !== 'confirmed' ? 1 : 0;
 }
 
-export const listTracking = endpoint('GET /tracking', async ({ db, clock }, { caller: { userId, profileId }, query: { limit, offset } }) => {
-  const now = clock.now();
-  const { rows } = await sql<OpenItem>`
+export const listTracking = endpoint(
+  'GET /tracking',
+  async ({ db, clock }, { caller: { userId, profileId }, query: { limit, offset } }) => {
+    const now = clock.now();
+    const { rows } = await sql<OpenItem>`
     select id, kind, status, at, quote_count, total_xof,
       (select name from profiles where profiles.id = item.profile_id) as patient_name,
       (select name from users where users.id = item.practitioner_id) as practitioner_name
     from (
       select id, 'quotes' as kind, status::text, sent_at as at, profile_id, null::uuid as practitioner_id, null::int as total_xof,
-        (select count(*) from quotes where request_id = prescription_requests.id and withdrawn_at is null) as quote_count
+        (select count(*) from quotes where request_id = prescription_requests.id and ${isStandingQuote}) as quote_count
       from prescription_requests where user_id = ${userId} and ${isOpenRequest(now)}
       union all
       select id, mode::text, status::text, updated_at, coalesce(profile_id, ${profileId}), null, total_xof, null
@@ -31,7 +34,13 @@ export const listTracking = endpoint('GET /tracking', async ({ db, clock }, { ca
       from visits where (user_id = ${userId} or profile_id = ${profileId}) and status not in ('done', 'cancelled')
     ) as item`.execute(db);
 
-  const distance = ({ at }: OpenItem): number => Math.abs(at.getTime() - now.getTime());
-  const items = rows.map((row) => ({ ...row, awaitedParty: awaitedParty(row, now) })).sort((a, b) => urgency(b) - urgency(a) || distance(a) - distance(b));
-  return { items: items.slice(offset, offset + limit), nextOffset: items.length > offset + limit ? offset + limit : null };
-});
+    const distance = ({ at }: OpenItem): number => Math.abs(at.getTime() - now.getTime());
+    const items = rows
+      .map((row) => ({ ...row, awaitedParty: awaitedParty(row, now) }))
+      .sort((a, b) => urgency(b) - urgency(a) || distance(a) - distance(b));
+    return {
+      items: items.slice(offset, offset + limit),
+      nextOffset: items.length > offset + limit ? offset + limit : null,
+    };
+  },
+);

@@ -1,12 +1,12 @@
 import { DAY, shift } from '@furasira/contract/rules/time';
 import { visitCanMove, type VisitStatus } from '@furasira/contract/rules/visits';
 import { sql } from 'kysely';
-import { action, type Call } from '../../platform/http/endpoint';
+import { action, type Endpoint } from '../../platform/http/endpoint';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 import { freeSlot } from '../slots/take-slot';
-import { readVisit, type VisitAnswer } from './read-visits';
+import { readVisit } from './read-visits';
 
 /** Everyone concerned sees the change; all but its author are notified. */
 export async function tellOfVisit(tx: Tx, { push }: Services, id: string, authorId?: string): Promise<void> {
@@ -20,30 +20,40 @@ export async function tellOfVisit(tx: Tx, { push }: Services, id: string, author
   for (const userId of new Set(Object.values(parties).filter((party) => party !== null))) {
     tx.announce('visits', `user:${userId}`);
     const isNews = status === 'requested' ? userId === parties.providerId : userId !== authorId;
-    if (isNews && status !== 'done') await push.schedule(tx, { userId, kind: `visit_${status}`, subjectId: id });
+    if (isNews && status !== 'done')
+      await push.schedule(tx, { userId, kind: `visit_${status}`, subjectId: id });
   }
 }
 
 async function moveVisit(tx: Tx, id: string, status: VisitStatus): Promise<void> {
-  const visit = await tx.db.selectFrom('visits').select(['status', 'slotId']).where('id', '=', id).forUpdate().executeTakeFirstOrThrow();
+  const visit = await tx.db
+    .selectFrom('visits')
+    .select(['status', 'slotId'])
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
   if (!visitCanMove(visit.status, status)) throw new Refusal('already_changed');
   const freed = status === 'cancelled' && visit.slotId;
-  await tx.db.updateTable('visits').set({ status, slotId: freed ? null : undefined }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('visits')
+    .set({ status, slotId: freed ? null : undefined })
+    .where('id', '=', id)
+    .execute();
   if (freed) await freeSlot(tx, freed);
 }
 
-function moveTo(status: VisitStatus): (tx: Tx, call: Call<'POST /visits/:id/cancel'>) => Promise<VisitAnswer> {
-  return async (tx, { caller, params: { id }, services }) => {
+function step(route: `POST /visits/:id/${'confirm' | 'finish' | 'cancel'}`, status: VisitStatus): Endpoint {
+  return action(route, async (tx, { caller, params: { id }, services }) => {
     const visit = await readVisit(tx.db, caller, id);
     await moveVisit(tx, id, status);
     await tellOfVisit(tx, services, id, caller.userId);
     return { ...visit, status };
-  };
+  });
 }
 
-export const confirmVisit = action('POST /visits/:id/confirm', moveTo('confirmed'));
-export const finishVisit = action('POST /visits/:id/finish', moveTo('done'));
-export const cancelVisit = action('POST /visits/:id/cancel', moveTo('cancelled'));
+export const confirmVisit = step('POST /visits/:id/confirm', 'confirmed');
+export const finishVisit = step('POST /visits/:id/finish', 'done');
+export const cancelVisit = step('POST /visits/:id/cancel', 'cancelled');
 
 /** One that was never confirmed lapses at its hour; a confirmed one counts as done the day after. */
 export function closePastVisits(services: Services): Promise<void> {

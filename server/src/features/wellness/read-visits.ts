@@ -8,22 +8,34 @@ import { endpoint, type Answer } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
 import { practitionerCard } from '../slots/practitioners';
 
-export type VisitAnswer = Answer<'GET /visits/:id'>;
+type VisitAnswer = Answer<'GET /visits/:id'>;
 
-function visitsOf(db: Db, { role, userId, profileId }: Caller): SelectQueryBuilder<DB, 'visits' | 'profiles', VisitAnswer> {
+function visitsOf(
+  db: Db,
+  { role, userId, profileId }: Caller,
+): SelectQueryBuilder<DB, 'visits' | 'profiles', VisitAnswer> {
   return db
     .selectFrom('visits')
     .innerJoin('profiles', 'profiles.id', 'visits.profileId')
     .select(['visits.id', 'status', 'startsAt', 'note', 'profiles.name as patientName'])
-    .select((eb) => [eb.ref('address').$castTo<Visit['address']>().as('address'), practitionerCard(eb.ref('visits.providerId')).as('provider')])
-    .where((eb) => (role === 'provider' ? eb('providerId', '=', userId) : eb('userId', '=', userId).or('profileId', '=', profileId)));
+    .select((eb) => [
+      eb.ref('address').$castTo<Visit['address']>().as('address'),
+      practitionerCard(eb.ref('visits.providerId')).as('provider'),
+    ])
+    .where((eb) =>
+      role === 'provider'
+        ? eb('providerId', '=', userId)
+        : eb('userId', '=', userId).or('profileId', '=', profileId),
+    );
 }
 
 export function readVisit(db: Db, caller: Caller, id: string): Promise<VisitAnswer> {
   return visitsOf(db, caller).where('visits.id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
-export const getVisit = endpoint('GET /visits/:id', ({ db }, { caller, params }) => readVisit(db, caller, params.id));
+export const getVisit = endpoint('GET /visits/:id', ({ db }, { caller, params }) =>
+  readVisit(db, caller, params.id),
+);
 
 export const listVisits = endpoint('GET /visits', ({ db }, { caller, query }) =>
   paginate(

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmergencyBanner, Screen, SectionLabel } from '../../../components';
 import { usePictureMode } from '../../../context/preferences';
+import { useResumeCapture } from '../../../hooks/useResumeCapture';
 import { useTracking } from '../../../services/tracking';
 import { describeRow } from '../tracking/describe-row';
 import { HomeHeader } from './HomeHeader';
@@ -13,11 +14,17 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const tracking = useTracking();
   const pictureMode = usePictureMode();
+  useResumeCapture();
   const urgent = tracking.data?.[0];
   const spoken = urgent ? t('home.spokenWithNews', { news: describeRow(urgent).title }) : t('home.spoken');
 
   return (
-    <Screen title={t('tabs.home')} spoken={spoken} header={<HomeHeader spoken={spoken} />} onRefresh={tracking.refetch}>
+    <Screen
+      title={t('tabs.home')}
+      spoken={spoken}
+      header={<HomeHeader spoken={spoken} />}
+      onRefresh={tracking.refetch}
+    >
       {urgent ? <LiveCard row={urgent} /> : !pictureMode && <InvitationCard />}
       {!pictureMode && <SectionLabel text={t('home.services')} />}
       <ServiceTiles />
