@@ -37,7 +37,8 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     realtime.engine.close();
     await Promise.all([api.close(), worker.stop()]);
     await Promise.all([realtime.close(), extractor.close()]);
-    await database.pool.end();
+    // The pool serves in order, so this returns once the events queued before it have their connection.
+    await database.pool.query('select').finally(() => database.pool.end());
   }
 
   return { services, api, worker, close };

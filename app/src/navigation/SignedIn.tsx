@@ -2,6 +2,7 @@ import type { Account } from '@furasira/contract/routes/me';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { TrayNotifications } from '../components/notifications/TrayNotifications';
 import { PlaceSheet } from '../components/places/PlaceSheet';
+import { RecordKeeper } from '../components/records/RecordKeeper';
 import { UpgradeSheet } from '../components/subscriptions/UpgradeSheet';
 import { usePreferences } from '../context/preferences';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
@@ -24,6 +25,7 @@ function AccountScreens({
       <TrayNotifications />
       {audience === 'patient' && (
         <>
+          <RecordKeeper />
           <PlaceSheet />
           <UpgradeSheet />
         </>

@@ -16,6 +16,17 @@ export interface Tx {
 
 export type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
+/** Each emit costs a NOTIFY, so rooms with the same news share one. */
+function emitChanges(realtime: Realtime, changes: Map<Room, Set<Topic>>): void {
+  const events = new Map<string, { topics: Topic[]; rooms: Room[] }>();
+  for (const [room, [...topics]] of changes) {
+    const event = events.get(topics.join()) ?? { topics, rooms: [] };
+    event.rooms.push(room);
+    events.set(topics.join(), event);
+  }
+  for (const { topics, rooms } of events.values()) realtime.to(rooms).emit('changed', topics);
+}
+
 export function createTransact(database: Db, clock: Clock, realtime: Realtime): Transact {
   return async (work) => {
     const changes = new Map<Room, Set<Topic>>();
@@ -37,7 +48,7 @@ export function createTransact(database: Db, clock: Clock, realtime: Realtime): 
       }),
     );
 
-    for (const [room, topics] of changes) realtime.to(room).emit('changed', [...topics]);
+    emitChanges(realtime, changes);
     for (const effect of effects) effect();
     return result;
   };

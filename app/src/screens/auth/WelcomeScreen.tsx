@@ -3,6 +3,7 @@ import { isPlausibleBirthDate } from '@furasira/contract/rules/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArtDisc, Button, Card, DateField, Field, Hero, Screen } from '../../components';
+import { JoinFamilyButton } from '../../components/family/JoinFamily';
 import { signOut } from '../../context/session';
 import { useNow } from '../../hooks/useNow';
 import { useUpdateAccount } from '../../services/account';
@@ -53,6 +54,7 @@ export function WelcomeScreen(): ReactNode {
           error={impossibleDate && t('errors.birth_date_invalid')}
         />
       </Card>
+      <JoinFamilyButton />
       <Button look="link" icon="log-out-outline" label={t('auth.signOut')} onPress={() => void signOut()} />
     </Screen>
   );

@@ -28,7 +28,7 @@ function BestQuote({ requestId }: { requestId: string }): ReactNode {
   if (!best) return <Column grow />;
   return (
     <Fact
-      caption={t(countLines(best, 'missing') > 0 ? 'home.partialQuote' : 'home.completeQuote')}
+      caption={t(countLines(best.lines, 'missing') > 0 ? 'home.partialQuote' : 'home.completeQuote')}
       value={t('home.fromPrice', { amount: formatFrancs(totalWithDelivery(best)) })}
     />
   );
