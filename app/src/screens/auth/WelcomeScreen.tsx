@@ -1,9 +1,9 @@
-import { LIMITS } from '@furasira/contract/rules/limits';
 import { isPlausibleBirthDate } from '@furasira/contract/rules/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArtDisc, Button, Card, DateField, Field, Hero, Screen } from '../../components';
+import { ArtDisc, Button, Card, DateField, Hero, Screen } from '../../components';
 import { JoinFamilyButton } from '../../components/family/JoinFamily';
+import { NameField } from '../../components/family/NameField';
 import { signOut } from '../../context/session';
 import { useNow } from '../../hooks/useNow';
 import { useUpdateAccount } from '../../services/account';
@@ -36,16 +36,7 @@ export function WelcomeScreen(): ReactNode {
         subtitle={t('auth.whyAge')}
       />
       <Card>
-        <Field
-          label={t('auth.name')}
-          icon="person-outline"
-          autoComplete="name"
-          autoCapitalize="words"
-          maxLength={LIMITS.nameLength}
-          value={name}
-          onChangeText={setName}
-          error={submitted && !name.trim() && t('auth.nameMissing')}
-        />
+        <NameField value={name} onChange={setName} required={submitted} />
         <DateField
           label={t('auth.birthDate')}
           value={birthDate}
