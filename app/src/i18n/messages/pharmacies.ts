@@ -74,7 +74,7 @@ export const pharmacies = {
     en: 'Add it to go on duty',
   },
   takings: { fr: 'Recettes', bm: 'Wari sɔrɔlen', en: 'Takings' },
-  takingsFact: { fr: 'Ce que vous avez vendu', bm: 'I ye min feere', en: 'What you have sold' },
+  takingsFact: { fr: 'Vos ventes', bm: 'I ye min feere', en: 'Your sales' },
   pin: { fr: 'Position', bm: 'Sigiyɔrɔ', en: 'Location' },
   pinMoved: {
     fr: 'À {{distance}} de l’ancienne position',
@@ -109,7 +109,7 @@ export const pharmacies = {
   },
 
   hours: { fr: 'Horaires', bm: 'Waatiw', en: 'Hours' },
-  todayHours: { fr: 'Aujourd’hui\u00a0: {{hours}}', bm: 'Bi: {{hours}}', en: 'Today: {{hours}}' },
+  todayHours: { fr: 'Aujourd’hui\n{{hours}}', bm: 'Bi\n{{hours}}', en: 'Today\n{{hours}}' },
   noHours: {
     fr: 'Sans horaires, les patients vous voient fermée.',
     bm: 'Ni waatiw ma sɛbɛn, banabaatɔw b’a ye ko faramasi datugulen don.',
@@ -233,9 +233,9 @@ export const pharmacies = {
 
   import: { fr: 'Importer', bm: 'Sɛbɛn don', en: 'Import' },
   importFact: {
-    fr: 'Votre fichier Excel ou CSV',
-    bm: 'Excel walima CSV sɛbɛn',
-    en: 'Your Excel or CSV file',
+    fr: 'Excel ou CSV',
+    bm: 'Excel walima CSV',
+    en: 'Excel or CSV',
   },
   importTitle: { fr: 'Importer un fichier', bm: 'Furaw sɛbɛn don', en: 'Import a file' },
   importPitch: {
@@ -249,9 +249,9 @@ export const pharmacies = {
     en: 'Take your Excel or CSV file as it is. Nothing changes until you agree.',
   },
   columns: {
-    fr: 'Les colonnes, dans tout ordre',
+    fr: 'Les colonnes à avoir',
     bm: 'Minnu ka kan ka sɔrɔ a kɔnɔ',
-    en: 'Columns, in any order',
+    en: 'The columns it needs',
   },
   column_name: { fr: 'Désignation', bm: 'Fura tɔgɔ («Désignation»)', en: 'Product' },
   example_name: {

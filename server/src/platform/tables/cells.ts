@@ -10,6 +10,6 @@ export function parseYesNo(cell: string): boolean | undefined {
 
 /** With a decimal point or comma. */
 export function parseDecimal(cell: string): number | undefined {
-  const figure = cell.replace(/\s/g, '').replace(/^[−–]/, '-').replace(',', '.');
-  return /^[+-]?\d+(\.\d+)?$/.test(figure) ? Number(figure) : undefined;
+  const figure = fold(cell).replaceAll(' ', '').replace(/^[−–]/, '-').replace(',', '.');
+  return /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/.test(figure) ? Number(figure) : undefined;
 }

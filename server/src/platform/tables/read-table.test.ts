@@ -51,9 +51,11 @@ test('a table reads the same in any encoding, separator, line ending and column 
   );
 });
 
-test('the selling price wins over other prices, and empty rows and repeated headers are passed over', async () => {
+test('the selling price wins over other prices, and empty rows, totals and repeated headers are passed over', async () => {
   const header = 'Prix;Désignation;prix_vente';
-  expect(await read(`${header}\n900;Advil;1200\n;;\n\n${header}\n700;Smecta;950\n`)).toMatchObject([
+  expect(
+    await read(`${header}\n900;Advil;1200\n;;\n\n${header}\n700;Smecta;950\n---\n;Total général :;2150`),
+  ).toMatchObject([
     { line: 2, price: '1200' },
     { line: 6, price: '950' },
   ]);

@@ -22,7 +22,7 @@ export function DayHoursForm({ weekday, week, onSaved }: Props): ReactNode {
   const setHours = useSetHours();
   const saved = week.find((day) => day.weekday === weekday);
   const initial = saved && openingOf(saved) === 'hours' ? saved : USUAL_HOURS;
-  const [opening, setOpening] = useState(openingOf(saved));
+  const [opening, setOpening] = useState(saved ? openingOf(saved) : 'hours');
   const [typed, setTyped] = useState({
     opens: formatMinutes(initial.opens),
     closes: formatMinutes(initial.closes),

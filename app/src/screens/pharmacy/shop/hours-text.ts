@@ -15,7 +15,7 @@ export function openingOf(hours: DayHours | undefined): (typeof OPENINGS)[number
 export function formatHours(hours: DayHours | undefined): string {
   const opening = openingOf(hours);
   return hours && opening === 'hours'
-    ? `${formatMinutes(hours.opens)} – ${formatMinutes(hours.closes)}`
+    ? `${formatMinutes(hours.opens)}\u00a0–\u00a0${formatMinutes(hours.closes)}`
     : i18n.t(`pharmacies.opening_${opening}`);
 }
 
