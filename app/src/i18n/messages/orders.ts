@@ -86,6 +86,12 @@ export const orders = {
     bm: 'Mototigi si tɛ baara la sisan. A bɛ se ka mɛn: i bɛ se ka taa a ta.',
     en: 'No courier is on shift. Delivery may be slow: consider pick-up.',
   },
+  giveAddress: { fr: 'Indiquer l’adresse', bm: 'Sigiyɔrɔ jira', en: 'Give the address' },
+  spokenAddress: {
+    fr: 'Touchez le bouton du bas pour nous dire où livrer.',
+    bm: 'Duguma butɔn digi k’i sigiyɔrɔ jira an na.',
+    en: 'Touch the bottom button to tell us where to deliver.',
+  },
   payWith: { fr: 'Payer avec', bm: 'Sara cogo', en: 'Pay with' },
   mobileMoneyHint: {
     fr: 'À valider sur votre téléphone',

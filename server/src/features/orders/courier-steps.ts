@@ -15,7 +15,12 @@ export function isOnOffer({ mode, status, courierId, scheduledFor }: OrderRow, n
   return mode === 'delivery' && status === 'ready' && !courierId && isDue(scheduledFor, now);
 }
 
-export async function tellCouriersOnShift(tx: Tx, { push }: Services, orderId: string): Promise<void> {
+export async function tellCouriersOnShift(
+  tx: Tx,
+  { push }: Services,
+  orderId: string,
+  except?: string,
+): Promise<void> {
   const shifts = await tx.db.selectFrom('courierShifts').select('courierId').execute();
   await push.schedule(
     tx,

@@ -36,6 +36,8 @@ export function OrderScreen({ route }: ScreenProps<'Order' | 'Payment'>): ReactN
     return <LiveDelivery order={order} onShowDetails={() => setMapPutAway(true)} />;
   return (
     <OrderDetails
+      // A cancellation or a switch starts the page again, so that its news is in sight.
+      key={order.cancelledBy ?? order.mode}
       order={order}
       savedAt={query.dataUpdatedAt}
       onRefresh={query.refetch}

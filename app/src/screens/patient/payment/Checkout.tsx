@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ConfirmSheet, Notice, Screen, SectionLabel, Text } from '../../../components';
 import { OrderLines } from '../../../components/orders/OrderLines';
 import { FlowSteps } from '../../../components/prescriptions/FlowSteps';
+import { useNavigator } from '../../../hooks/navigation';
 import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
 import { useCapabilities } from '../../../services/auth';
 import { useChangeFulfilment } from '../../../services/orders';
@@ -15,6 +16,7 @@ import { useCheckout } from './useCheckout';
 
 export function Checkout({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const navigator = useNavigator();
   const methods = useCapabilities().data?.paymentMethods ?? ['mobile_money'];
   const change = useChangeFulfilment();
   const { payer, busy, question, dismissQuestion, start, confirm } = useCheckout(order, methods);
@@ -22,24 +24,39 @@ export function Checkout({ order }: { order: Order }): ReactNode {
   const unavailable = methods.length === 0;
   const failed = order.payments.length > 0 && !busy;
   const warning = unavailable ? t('errors.payment_unavailable') : failed && t('orders.paymentFailed');
+  const addressNeeded = order.mode === 'delivery' && !order.address;
   const amount = formatFrancs((question ?? order).totalXof);
 
   return (
     <Screen
       title={t('orders.payment')}
-      spoken={warning || t(`orders.spokenPay_${order.mode}`, { amount: formatFrancs(order.totalXof) })}
+      spoken={
+        warning ||
+        t(addressNeeded ? 'orders.spokenAddress' : `orders.spokenPay_${order.mode}`, {
+          amount: formatFrancs(order.totalXof),
+        })
+      }
       pinned={warning ? <Notice tone="bad" text={warning} /> : order.requestId && <FlowSteps step="pay" />}
       dock={
         <>
           <Totals order={order} />
-          <Button
-            icon={failed ? 'refresh' : 'lock-closed'}
-            label={failed ? t('common.retry') : t('orders.pay', { amount })}
-            spoken={t('orders.pay', { amount })}
-            busy={busy || change.isPending}
-            disabled={unavailable}
-            onPress={start}
-          />
+          {addressNeeded ? (
+            <Button
+              icon="location"
+              label={t('orders.giveAddress')}
+              busy={change.isPending}
+              onPress={() => navigator.navigate('AddressEditor', {})}
+            />
+          ) : (
+            <Button
+              icon={failed ? 'refresh' : 'lock-closed'}
+              label={failed ? t('common.retry') : t('orders.pay', { amount })}
+              spoken={t('orders.pay', { amount })}
+              busy={busy || change.isPending}
+              disabled={unavailable}
+              onPress={start}
+            />
+          )}
         </>
       }
     >

@@ -1,12 +1,12 @@
 import type { Order } from '@furasira/contract/routes/orders';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { Button, EmptyState, Notice, Screen } from '../../../components';
 import { bankCard, walletPhone } from '../../../components/art/orders';
 import { formatFrancs, formatPhone } from '../../../i18n/format';
 import { useOnline } from '../../../services/online';
 import { usePaymentCheck } from '../../../services/orders';
-import { openLink } from '../../../utils/links';
 import { showToast } from '../../../utils/toast';
 import { CancelOrder } from '../orders/CancelOrder';
 import { pendingAttempt, type Attempt } from '../orders/order-state';
@@ -42,6 +42,11 @@ export function PaymentPending({
     if (!data || pendingAttempt(data)) showToast(t('orders.stillPending'), 'moving');
   }
 
+  // React Native's Linking leaves this screen open everywhere. In a browser, Expo's would replace it.
+  function openBesideApp(url: string): void {
+    Linking.openURL(url).catch(() => showToast(t('common.cannotOpen'), 'bad'));
+  }
+
   const amount = formatFrancs(order.totalXof);
   return (
     <Screen
@@ -50,7 +55,11 @@ export function PaymentPending({
       dock={
         <>
           {pageUrl ? (
-            <Button icon="open-outline" label={t('orders.openProvider')} onPress={() => openLink(pageUrl)} />
+            <Button
+              icon="open-outline"
+              label={t('orders.openProvider')}
+              onPress={() => openBesideApp(pageUrl)}
+            />
           ) : null}
           <Button
             look={pageUrl ? 'soft' : 'primary'}

@@ -55,8 +55,7 @@ export function useCheckout(order: Order, methods: PaymentMethod[]): Checkout {
   }
 
   function start(): void {
-    if (order.mode === 'delivery' && !order.address) onError(new ApiError('address_needed'));
-    else if (pictureMode) setQuestion({ totalXof: order.totalXof, changed: false });
+    if (pictureMode) setQuestion({ totalXof: order.totalXof, changed: false });
     else confirm();
   }
 
