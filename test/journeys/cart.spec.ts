@@ -85,3 +85,33 @@ test('a cart outlives a restart, tells what changed, and is ordered and paid', a
     lines: [{ name: 'Doliprane 500 mg', qty: 40, priceXof: 6000 }],
   });
 });
+
+test('with pictures on, another pharmacy’s offer asks before it replaces the cart', async ({
+  openPhone,
+  server,
+}) => {
+  const patient = await server.login('premium');
+  await patient.call('PATCH /me', { body: { pictureMode: true } });
+  const { id } = await medicineNamed(server, 'Smecta');
+  await server.db.deleteFrom('stock').where('medicineId', '=', id).execute();
+  const phone = await openPhone(patient);
+  await fillCart(phone, 'Doliprane 500 mg');
+  await phone.capture('patient-cart-pictures');
+  await phone.touch('Ajouter un médicament');
+  await phone.sees('Par famille');
+  await phone.capture('patient-medicine-search-start-pictures');
+  await phone.write('Nom du médicament', 'hydrochloro');
+  await phone.sees('Esidrex');
+  await phone.capture('patient-medicine-search-pictures');
+
+  await openMedicine(phone, 'Smecta 3 g');
+  await phone.sees('Pas en stock près d’ici');
+  await phone.capture('patient-medicine-empty');
+  await phone.touch('Diosmectite');
+  await phone.sees('Votre panier');
+  await phone.getByRole('radio').nth(1).click();
+  await phone.capture('patient-medicine-pictures');
+  await phone.touch(/^Ajouter au panier/);
+  await phone.touch('Oui, nouveau panier');
+  await expect(phone.button(/^Retirer : /)).toHaveAccessibleName(/Diosmectite/);
+});

@@ -4,7 +4,7 @@ import type { Phone } from './phone';
 export async function openMedicine(phone: Phone, title: string) {
   await phone.write('Nom du médicament', title);
   await phone
-    .button(new RegExp(`^${title},`))
+    .button(new RegExp(`^${title.replaceAll(' ', '\\s')},`))
     .first()
     .click();
 }

@@ -1,10 +1,10 @@
-import type { Medicine, PrescribedLine } from '@furasira/contract/routes/catalogue';
+import type { PrescribedLine } from '@furasira/contract/routes/catalogue';
 import { DOSE_LENGTH, MOST_PRESCRIBED } from '@furasira/contract/rules/medicines';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { i18n } from '../../i18n';
 import { Button, Field, Row, Sheet, Stepper, Text } from '../index';
 import { MedicineNameField } from './MedicineNameField';
+import { prescribedName } from './prescribed-name';
 
 interface Props {
   open: boolean;
@@ -14,12 +14,6 @@ interface Props {
   /** The sheet closes itself after either. */
   onSave: (line: PrescribedLine) => void;
   onRemove?: (() => void) | undefined;
-}
-
-/** As a prescriber writes it, in French: a bare name means tablets or capsules. */
-function prescribedName({ name, form }: Medicine): string {
-  if (['tablet', 'capsule', 'device', 'other'].includes(form)) return name;
-  return `${name} ${i18n.t(`catalogue.form_${form}`, { lng: 'fr' }).toLowerCase()}`;
 }
 
 function LineForm({ line, onSave, onRemove, onClose }: Omit<Props, 'open'>): ReactNode {

@@ -44,6 +44,11 @@ export const cart = {
 
   remove: { fr: 'Retirer : {{name}}', bm: 'A bɔ yen: {{name}}', en: 'Remove: {{name}}' },
   quantity: { fr: 'Quantité : {{qty}}', bm: 'Hakɛ: {{qty}}', en: 'Quantity: {{qty}}' },
+  mostReached: {
+    fr: '{{limit}} au plus, sauf commande en gros.',
+    bm: 'A dan ye {{limit}} ye, fo n’i bɛ caman san.',
+    en: '{{limit}} at most, except in a bulk order.',
+  },
   quantityRange: {
     fr: 'Écrivez un nombre de 1 à {{limit}}.',
     bm: 'Hakɛ sɛbɛn, k’a ta 1 na ka se {{limit}} ma.',

@@ -1,10 +1,9 @@
 import type { CheckedLine } from '@furasira/contract/routes/cart';
 import { mostPerLine } from '@furasira/contract/rules/cart';
-import { medicineTitle } from '@furasira/contract/rules/medicines';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconButton, ListRow, Notice, Row, Stepper, Text } from '../../../components';
-import { describePack } from '../../../components/medicines/describe-medicine';
+import { describePack, shownTitle } from '../../../components/medicines/describe-medicine';
 import { FormPicture } from '../../../components/medicines/FormPicture';
 import { setQuantity, type CartLine } from '../../../context/cart';
 import { useNavigator } from '../../../hooks/navigation';
@@ -17,7 +16,7 @@ export function CartLineCard({ line, bulk }: { line: PricedLine; bulk: boolean }
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { medicine, qty, state, priceXof, addedAtXof } = line;
-  const name = medicineTitle(medicine);
+  const name = shownTitle(medicine);
   const quantity = { label: name, value: qty, onChange: (value: number) => setQuantity(medicine.id, value) };
 
   return (
@@ -50,6 +49,9 @@ export function CartLineCard({ line, bulk }: { line: PricedLine; bulk: boolean }
             onPress={() => navigator.push('Medicine', { medicineId: medicine.id })}
           />
         </Notice>
+      )}
+      {!bulk && qty === mostPerLine(false) && (
+        <Text variant="small">{t('cart.mostReached', { limit: qty })}</Text>
       )}
       {priceXof !== undefined && addedAtXof !== undefined && priceXof !== addedAtXof && (
         <Notice

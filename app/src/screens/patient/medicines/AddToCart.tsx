@@ -3,11 +3,12 @@ import type { Offer } from '@furasira/contract/routes/pharmacies';
 import { LIMITS } from '@furasira/contract/rules/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, Notice } from '../../../components';
+import { Button, ConfirmSheet, Notice, Text } from '../../../components';
+import { describeOffer } from '../../../components/medicines/describe-offer';
 import { addToCart, emptyCart, useCart } from '../../../context/cart';
 import { usePerk } from '../../../context/upgrade';
 import { useNavigator } from '../../../hooks/navigation';
-import { formatFrancs, pharmacyName } from '../../../i18n/format';
+import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
 
 export function AddToCart({ medicine, offer }: { medicine: Medicine; offer: Offer }): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +39,9 @@ export function AddToCart({ medicine, offer }: { medicine: Medicine; offer: Offe
 
   return (
     <>
+      <Text variant="small" centered>
+        {joinFacts(pharmacyName(offer.pharmacy), describeOffer(offer))}
+      </Text>
       <Button
         icon="basket"
         label={

@@ -1,22 +1,21 @@
 import type { Medicine } from '@furasira/contract/routes/catalogue';
-import { medicineTitle } from '@furasira/contract/rules/medicines';
 import type { ReactNode } from 'react';
 import { Card, Column, Detail, Icon, Row, Text, WithSpeaker } from '../../../components';
-import { describePack, substanceOfBrand } from '../../../components/medicines/describe-medicine';
+import { describePack, shownTitle, substanceOfBrand } from '../../../components/medicines/describe-medicine';
 import { FormPicture } from '../../../components/medicines/FormPicture';
 import { SalePill } from '../../../components/medicines/MedicinePills';
 import { colors } from '../../../theme';
 
 export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPress: () => void }): ReactNode {
   const substance = substanceOfBrand(medicine);
-  const label = `${medicineTitle(medicine)}, ${describePack(medicine)}`;
+  const label = `${shownTitle(medicine)}, ${describePack(medicine)}`;
   return (
     <WithSpeaker label={label}>
       <Card label={label} onPress={onPress}>
         <Row>
           <FormPicture form={medicine.form} />
           <Column grow gap="xs" align="flex-start">
-            <Text variant="strong">{medicineTitle(medicine)}</Text>
+            <Text variant="strong">{shownTitle(medicine)}</Text>
             {substance ? (
               <Detail variant="label" color={colors.blue}>
                 {substance}

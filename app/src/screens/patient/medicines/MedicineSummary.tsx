@@ -1,5 +1,4 @@
 import type { ResponseOf } from '@furasira/contract/api';
-import { medicineTitle } from '@furasira/contract/rules/medicines';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +15,12 @@ import {
   Text,
   WithSpeaker,
 } from '../../../components';
-import { describePack, spokenSheet, substanceOfBrand } from '../../../components/medicines/describe-medicine';
+import {
+  describePack,
+  shownTitle,
+  spokenSheet,
+  substanceOfBrand,
+} from '../../../components/medicines/describe-medicine';
 import { FormPicture } from '../../../components/medicines/FormPicture';
 import { ReviewedPill, SalePill } from '../../../components/medicines/MedicinePills';
 import { SheetText } from '../../../components/medicines/SheetText';
@@ -37,7 +41,7 @@ export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medic
       <Hero
         leading={<FormPicture form={medicine.form} size={64} />}
         overline={t(`catalogue.family_${medicine.family}`)}
-        title={medicineTitle(medicine)}
+        title={shownTitle(medicine)}
         subtitle={describePack(medicine)}
       >
         <Row wrap gap="sm">
