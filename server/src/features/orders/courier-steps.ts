@@ -22,10 +22,8 @@ export async function tellCouriersOnShift(
   except?: string,
 ): Promise<void> {
   const shifts = await tx.db.selectFrom('courierShifts').select('courierId').execute();
-  await push.schedule(
-    tx,
-    ...notices('delivery_offered', orderId, ...shifts.map(({ courierId }) => courierId)),
-  );
+  const couriers = shifts.map(({ courierId }) => courierId).filter((id) => id !== except);
+  await push.schedule(tx, ...notices('delivery_offered', orderId, ...couriers));
 }
 
 export async function assignCourier(tx: Tx, { id, courierId }: Run): Promise<void> {

@@ -2,17 +2,7 @@ import type { Order } from '@furasira/contract/routes/orders';
 import { maySwitchToPickup, patientMayCancel } from '@furasira/contract/rules/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  Divider,
-  ListRow,
-  Notice,
-  RowsCard,
-  Screen,
-  SectionLabel,
-  Steps,
-} from '../../../components';
+import { Button, Card, Divider, ListRow, Notice, RowsCard, Screen, SectionLabel } from '../../../components';
 import { CancellationNotice } from '../../../components/orders/CancellationNotice';
 import { HandoverCode } from '../../../components/orders/HandoverCode';
 import { OrderLines } from '../../../components/orders/OrderLines';
@@ -28,11 +18,6 @@ import { Receipt } from './Receipt';
 import { SwitchToPickup } from './SwitchToPickup';
 import { Totals } from './Totals';
 
-const WAYS: Record<Order['mode'], Order['status'][]> = {
-  delivery: ['paid', 'preparing', 'ready', 'out_for_delivery', 'delivered'],
-  pickup: ['paid', 'preparing', 'ready', 'picked_up'],
-};
-
 interface Props {
   order: Order;
   savedAt: number;
@@ -45,7 +30,6 @@ export function OrderDetails({ order, onShowMap, ...loading }: Props): ReactNode
   const navigator = useNavigator();
   const now = useNow();
   const { status, requestId } = order;
-  const way = WAYS[order.mode];
   const refund = refundNews(order);
   const wasPaid = order.steps.some(({ kind }) => kind === 'paid');
 
@@ -54,7 +38,6 @@ export function OrderDetails({ order, onShowMap, ...loading }: Props): ReactNode
       {...loading}
       title={t('orders.order')}
       spoken={spokenOrder(order, now)}
-      pinned={way.includes(status) && <Steps steps={way.length} reached={way.indexOf(status) + 1} />}
       dock={
         status === 'out_for_delivery' && (
           <Button icon="map" label={t('orders.followCourier')} onPress={onShowMap} />
