@@ -105,7 +105,7 @@ test('a courier who refuses location is told so, and can still report nobody hom
   await phone.sees('Le client ne voit pas où vous êtes');
   await phone.capture('courier-job-location-denied');
 
-  await phone.touch('Personne sur place');
+  await phone.touch('Client absent');
   await phone.sees('rapportez le paquet à Pharmacie du Marché');
   await phone.capture('courier-job-nobody-home');
   await phone.touch('Rapporter le paquet');

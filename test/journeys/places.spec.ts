@@ -1,4 +1,5 @@
 import { expect, test } from '../support/journey';
+import { addOrder } from '../support/orders';
 import type { Phone } from '../support/phone';
 
 async function openAddresses(phone: Phone) {
@@ -60,4 +61,26 @@ test('someone abroad is asked for a district once, until they use their position
   await phone.context().setGeolocation({ latitude: 12.6035, longitude: -7.965 });
   await phone.touch('Utiliser ma position');
   await phone.sees('Sogoniko');
+});
+
+test('an order moves to a new address, then back to a saved one, and its fee follows', async ({
+  openPhone,
+  server,
+}) => {
+  const { patient } = await addOrder(server);
+  const phone = await openPhone(patient);
+  await phone.openTab('Suivi');
+  await phone.touch(/^Commande à payer/);
+  await phone.touch(/Porte bleue/);
+  await phone.touch('Ajouter une adresse');
+  await phone.sees('Touchez la carte');
+  await phone.write('Point de repère', 'À la boutique');
+  await phone.touch('Enregistrer');
+  await phone.sees('4 900 F');
+
+  await phone.touch(/À la boutique/);
+  await expect(phone.getByRole('dialog').getByRole('radio')).toHaveCount(2);
+  await phone.capture('patient-address-picker');
+  await phone.text('Porte bleue').click();
+  await phone.sees('5 050 F');
 });

@@ -17,7 +17,7 @@ export interface MapFrame extends Viewport {
 const MARKER_ROOM = 44;
 const LONE_MARKER_ZOOM = 14;
 
-/** The closest view that has every point clear of the edges. */
+/** The closest view that has every point clear of the edges, at a whole zoom, where tiles are sharp. */
 export function frameAround(points: readonly Point[], viewport: Viewport): MapFrame {
   const { width, height, covered } = viewport;
   const spots = points.map((point) => project(point, 0));
@@ -30,7 +30,7 @@ export function frameAround(points: readonly Point[], viewport: Viewport): MapFr
     scaleToFit(height - covered.top - covered.bottom, bottom - top),
   );
   const closest = points.length === 1 ? LONE_MARKER_ZOOM : TILED_AREA.maxZoom;
-  const zoom = Math.max(TILED_AREA.minZoom, Math.min(closest, Math.log2(scale)));
+  const zoom = Math.max(TILED_AREA.minZoom, Math.min(closest, Math.floor(Math.log2(scale))));
 
   const middle = {
     x: ((left + right) / 2) * 2 ** zoom,

@@ -20,7 +20,6 @@ function Surface({ frame, onPress, children }: MapSurfaceProps): ReactNode {
       minZoom,
       maxZoom,
       maxBounds: bounds.pad(0.25),
-      zoomSnap: 0,
       zoomControl: false,
       attributionControl: false,
       keyboard: false,

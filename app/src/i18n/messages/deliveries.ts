@@ -8,7 +8,6 @@ export const deliveries = {
   onTheWay: { fr: 'En route', bm: 'A bɛ sira la', en: 'On the way' },
   onTheWayAt: { fr: 'En route, à {{distance}}', bm: 'A bɛ sira la, {{distance}}', en: '{{distance}} away' },
   arriving: { fr: 'Il arrive', bm: 'A surunyana', en: 'Almost there' },
-  courierAwaited: { fr: 'Livreur attendu', bm: 'Mototigi makɔnɔ', en: 'Waiting for courier' },
   number: { fr: 'n° {{number}}', bm: 'nimɔrɔ {{number}}', en: 'no. {{number}}' },
   yourCourier: { fr: 'Votre livreur', bm: 'I ka mototigi', en: 'Your courier' },
   paid: { fr: '{{total}} payés', bm: '{{total}} sarala', en: '{{total}} paid' },
@@ -92,7 +91,7 @@ export const deliveries = {
     bm: 'Segin ni foroko ye {{pharmacy}} la fɔlɔ. Mototigi wɛrɛ bɛna a ta yen.',
     en: 'First take the parcel back to {{pharmacy}}. Another courier will collect it there.',
   },
-  nobodyHome: { fr: 'Personne sur place', bm: 'Mɔgɔ tɛ so', en: 'Nobody home' },
+  nobodyHome: { fr: 'Client absent', bm: 'Mɔgɔ tɛ so', en: 'Nobody home' },
   nobodyHomeQuestion: { fr: 'Personne ne répond ?', bm: 'Mɔgɔ tɛ jaabi wa?', en: 'Is nobody answering?' },
   nobodyHomeText: {
     fr: 'Appelez d’abord. Sans réponse, rapportez le paquet à {{pharmacy}} : nous prévenons le client.',

@@ -64,7 +64,11 @@ export function CourierDayScreen(): ReactNode {
             leading={<ArtDisc picture="tracking" size={64} />}
             overline={formatDay(day, now)}
             title={t('deliveries.dayDelivered', { count: totals.delivered })}
-            subtitle={t('deliveries.dayDistance', { distance: formatKm(totals.distanceKm) })}
+            subtitle={
+              totals.delivered > 0
+                ? t('deliveries.dayDistance', { distance: formatKm(totals.distanceKm) })
+                : undefined
+            }
           />
         )
       }

@@ -2,7 +2,7 @@ import type { DeliveryJob } from '@furasira/contract/routes/deliveries';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Headline, Notice, Screen } from '../../components';
+import { Button, Headline, Notice, Row, Screen } from '../../components';
 import { CityMap, useHasMap } from '../../components/map/CityMap';
 import { formatKm, spellOut } from '../../i18n/format';
 import { useJobStep } from '../../services/deliveries';
@@ -81,8 +81,10 @@ export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
           ]}
         />
       )}
-      {collected && <EndJobEarly job={job} reason="nobodyHome" />}
-      <EndJobEarly job={job} reason="giveBack" />
+      <Row wrap gap="none" justify="center">
+        {collected && <EndJobEarly job={job} reason="nobodyHome" />}
+        <EndJobEarly job={job} reason="giveBack" />
+      </Row>
       <HandoverSheet
         open={askingCode}
         onClose={() => setAskingCode(false)}

@@ -5,6 +5,7 @@ import {
   collectParcel,
   handOverParcel,
   reportNobodyHome,
+  tellCouriersOnShift,
   unassignCourier,
 } from '../orders/courier-steps';
 import { endRun } from './runs';
@@ -29,10 +30,11 @@ export const collect = action('POST /deliveries/:id/collect', async (tx, { calle
   return {};
 });
 
-export const giveBack = action('POST /deliveries/:id/give-back', async (tx, { caller, params }) => {
+export const giveBack = action('POST /deliveries/:id/give-back', async (tx, { caller, params, services }) => {
   const run = { ...params, courierId: caller.userId };
   await unassignCourier(tx, run);
   await endRun(tx, run, 'given_back');
+  await tellCouriersOnShift(tx, services, run.id, run.courierId);
   return {};
 });
 
@@ -42,6 +44,7 @@ export const nobodyHome = action(
     const run = { ...params, courierId: caller.userId };
     await reportNobodyHome(tx, services, run);
     await endRun(tx, run, 'nobody_home');
+    await tellCouriersOnShift(tx, services, run.id, run.courierId);
     return {};
   },
 );

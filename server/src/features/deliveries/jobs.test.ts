@@ -144,7 +144,9 @@ describe('a job', () => {
   ] as const)('%s from %s offers the order again', async (step, status, outcome) => {
     const courier = await addCourierOnShift(server);
     const { params, read } = await addOrder(server, { status, courier });
+    const colleague = await addCourierOnShift(server);
     await courier.call(`POST /deliveries/:id/${step}`, { params });
+    expect((await colleague.call('GET /notifications')).items).toMatchObject([{ kind: 'delivery_offered' }]);
     expect(await read()).toMatchObject({ status: 'ready', courier: null });
     expect(await offeredIds(courier)).toContain(params.id);
     expect(await outcomesOf(courier)).toEqual([outcome]);

@@ -10,7 +10,6 @@ import {
   Icon,
   ListRow,
   Notice,
-  Pill,
   Row,
   Steps,
   Text,
@@ -21,6 +20,7 @@ import { useNavigator } from '../../../hooks/navigation';
 import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
 import { colors } from '../../../theme';
 import { callPhone } from '../../../utils/links';
+import { AwaitedPill } from '../tracking/AwaitedPill';
 
 /** Paid, preparing, ready, on the way, delivered. */
 const PROGRESS = { steps: 5, reached: 4 };
@@ -43,7 +43,7 @@ export function DeliveryPanel({ order, headline, spokenCode, onShowDetails }: Pr
           <Text variant="title" role="heading">
             {headline}
           </Text>
-          <Pill tone="moving" icon="bicycle" label={t('deliveries.courierAwaited')} />
+          <AwaitedPill party="courier" />
         </Row>
         <Text variant="small">
           {joinFacts(pharmacyName(order.pharmacy), t('deliveries.number', { number: order.number }))}
