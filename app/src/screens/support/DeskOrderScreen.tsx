@@ -1,54 +1,17 @@
 import { isClosed } from '@furasira/contract/rules/orders';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Headline,
-  IconButton,
-  ListRow,
-  Notice,
-  PendingScreen,
-  RowsCard,
-  Screen,
-  SectionLabel,
-  type IconName,
-} from '../../components';
+import { Button, Headline, Notice, PendingScreen, RowsCard, Screen, SectionLabel } from '../../components';
 import { CancelWithReasonSheet } from '../../components/orders/CancelWithReasonSheet';
+import { CancellationNotice } from '../../components/orders/CancellationNotice';
+import { ContactRow } from '../../components/orders/ContactRow';
+import { CourierRow } from '../../components/orders/CourierRow';
 import { PaymentsList } from '../../components/orders/PaymentsList';
 import { StepHistory } from '../../components/orders/StepHistory';
 import type { ScreenProps } from '../../hooks/navigation';
-import { formatFrancs, formatPhone, joinFacts } from '../../i18n/format';
+import { formatFrancs } from '../../i18n/format';
 import { useDeskOrder, useReleaseHandover } from '../../services/complaints';
-import { callPhone } from '../../utils/links';
 import { showToast } from '../../utils/toast';
-
-interface Party {
-  icon: IconName;
-  part: string;
-  name: string | null;
-  phone: string | null;
-}
-
-function PartyRow({ icon, part, name, phone }: Party): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      icon={icon}
-      title={name ?? part}
-      subtitle={joinFacts(part, phone && formatPhone(phone))}
-      trailing={
-        phone !== null && (
-          <IconButton
-            look="tint"
-            icon="call"
-            label={t('common.callNumber', { number: formatPhone(phone) })}
-            onPress={() => callPhone(phone)}
-          />
-        )
-      }
-    />
-  );
-}
 
 export function DeskOrderScreen({ route }: ScreenProps<'DeskOrder'>): ReactNode {
   const { orderId } = route.params;
@@ -94,21 +57,18 @@ export function DeskOrderScreen({ route }: ScreenProps<'DeskOrder'>): ReactNode 
           />
         </Notice>
       )}
-      {order.cancelReason !== null && <Notice tone="neutral" icon="close-circle" text={order.cancelReason} />}
+      <CancellationNotice order={order} />
       <RowsCard>
-        <PartyRow
-          icon="person"
-          part={t('complaints.patient')}
-          name={order.patientName}
-          phone={order.patientPhone}
-        />
-        <PartyRow
-          icon="storefront"
-          part={t('account.role_pharmacy')}
-          name={order.pharmacyName}
-          phone={order.pharmacyPhone}
-        />
-        {order.courier && <PartyRow icon="bicycle" part={t('account.role_courier')} {...order.courier} />}
+        {order.patientName !== null && (
+          <ContactRow
+            icon="person"
+            title={order.patientName}
+            subtitle={t('complaints.patient')}
+            phone={order.patientPhone}
+          />
+        )}
+        <ContactRow icon="storefront" tone="good" title={order.pharmacyName} phone={order.pharmacyPhone} />
+        {order.courier && <CourierRow {...order.courier} />}
       </RowsCard>
       {order.payments.length > 0 && <SectionLabel text={t('complaints.payments')} />}
       <PaymentsList payments={order.payments} refunds={order.refunds} />

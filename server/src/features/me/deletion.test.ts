@@ -1,0 +1,77 @@
+import { addDependant, addNewcomer, addReport, invite, titlesIn } from '@furasira/test/family';
+import { addOrder } from '@furasira/test/orders';
+import { sendRequest } from '@furasira/test/prescriptions';
+import { useServer } from '@furasira/test/use-server';
+import { expect, test } from 'vitest';
+
+const server = useServer();
+
+test('deletion names the dependants, erases their health data and spares one with a sign-in', async () => {
+  const parent = await server.addUser({ tier: 'freemium' });
+  const baby = await addDependant(parent, { name: 'Aïcha' });
+  const profileId = await addDependant(parent, { name: 'Sékou' });
+  const sekou = await addNewcomer(server);
+  await invite(parent, sekou, { profileId });
+  const erased = [await addReport(parent, parent.profileId), await addReport(parent, baby)];
+  const kept = await addReport(parent, profileId);
+  const { order } = await addOrder(server, { patient: parent, status: 'delivered' });
+  const request = await sendRequest(parent);
+
+  expect(await parent.call('GET /me/deletion')).toMatchObject({
+    waitsFor: null,
+    erasedNames: ['Aïcha'],
+    keptNames: ['Sékou'],
+  });
+  await parent.call('DELETE /me');
+  await server.advance();
+
+  expect((await parent.attempt('GET /me')).error).toBe('signed_out');
+  for (const fileRef of [...erased.map((report) => report.fileRef), ...request.fileRefs])
+    await expect(server.services.files.read(fileRef)).rejects.toThrow('ENOENT');
+  expect(await server.db.selectFrom('recordItems').select('id').execute()).toEqual([{ id: kept.id }]);
+  expect((await sekou.fetch('GET /media/:fileRef', { params: kept })).status).toBe(200);
+  expect(await server.db.selectFrom('orders').selectAll().where('id', '=', order.id).execute()).toMatchObject(
+    [{ userId: null, profileId: null, lines: [], address: null, totalXof: order.totalXof }],
+  );
+});
+
+test('deletion waits for an open order, then for its refund', async () => {
+  const { patient, params } = await addOrder(server, { status: 'paid' });
+  expect((await patient.attempt('DELETE /me')).error).toBe('open_orders');
+  await patient.call('POST /orders/:id/cancel', { params });
+  expect((await patient.call('GET /me/deletion')).waitsFor).toBe('open_orders');
+  await server.advance();
+  expect((await patient.attempt('DELETE /me')).status).toBe(200);
+});
+
+test('a courier cannot leave with a parcel', async () => {
+  const { courier } = await addOrder(server, { status: 'out_for_delivery' });
+  expect((await courier.attempt('DELETE /me')).error).toBe('open_orders');
+});
+
+test('a minor who leaves does so without the record; a linked adult takes theirs along', async () => {
+  const parent = await server.addUser({ tier: 'freemium' });
+  const profileId = await addDependant(parent);
+  const [minor, spouse] = [await addNewcomer(server), await server.addUser()];
+  await invite(parent, minor, { profileId });
+  await invite(parent, spouse, { relation: 'spouse' });
+  await addReport(minor, profileId);
+
+  expect((await minor.call('GET /me/deletion')).staysWithGuardian).toBe(true);
+  await minor.call('DELETE /me');
+  await spouse.call('DELETE /me');
+  expect((await parent.call('GET /family')).relatives).toMatchObject([{ profileId, hasSignIn: false }]);
+  expect(await titlesIn(parent, profileId)).toEqual(['Analyse de sang']);
+});
+
+test('a dependant is removed once their order is closed', async () => {
+  const patient = await server.addUser({ tier: 'freemium' });
+  const profileId = await addDependant(patient);
+  const { params } = await addOrder(server, { patient, profileId });
+  const remove = () => patient.attempt('DELETE /family/:id', { params: { id: profileId } });
+
+  expect((await remove()).error).toBe('open_orders');
+  await patient.call('POST /orders/:id/cancel', { params });
+  await remove();
+  expect((await patient.call('GET /family')).relatives).toEqual([]);
+});
