@@ -82,7 +82,7 @@ export const account = {
     bm: 'Furasansɛbɛnw, sɛgɛsɛgɛliw, bolociw ani u fotow.',
     en: 'Prescriptions, reports, vaccines and their photos.',
   },
-  recordOf: { fr: 'Le carnet de {{name}}', bm: '{{name}} ka kɛnɛya sɛbɛn', en: 'The record of {{name}}' },
+  recordOf: { fr: 'Carnet : {{name}}', bm: '{{name}} ka kɛnɛya sɛbɛn', en: 'The record of {{name}}' },
   goesDependantText: {
     fr: 'Pour le garder, donnez-lui d’abord son propre accès dans Famille.',
     bm: 'Walasa a ka to, a yɛrɛ ka konti di a ma fɔlɔ, Denbaya kɔnɔ.',
@@ -107,9 +107,9 @@ export const account = {
     en: 'Your account will be erased. This cannot be undone.',
   },
   deleteFamilyText: {
-    fr: 'Votre compte sera effacé, avec le carnet de : {{names}}. On ne pourra pas revenir en arrière.',
+    fr: 'Votre compte sera effacé, avec ces carnets : {{names}}. On ne pourra pas revenir en arrière.',
     bm: 'I ka konti bɛ jɔsi, ani ninnu ka kɛnɛya sɛbɛn: {{names}}. Kɔsegin t’a la.',
-    en: 'Your account will be erased, with the record of: {{names}}. This cannot be undone.',
+    en: 'Your account will be erased, with these records: {{names}}. This cannot be undone.',
   },
   deleteForGood: { fr: 'Oui, tout effacer', bm: 'Ɔwɔ, a bɛɛ jɔsi', en: 'Yes, erase it all' },
   deleted: { fr: 'Votre compte est supprimé.', bm: 'I ka konti jɔsira.', en: 'Your account is deleted.' },

@@ -59,7 +59,7 @@ export const family = {
     en: 'Check the date: afterwards only support can correct it.',
   },
   active: { fr: 'Patient choisi', bm: 'Sugandilen', en: 'Chosen patient' },
-  ownSignIn: { fr: 'A son compte', bm: 'A ka konti b’a bolo', en: 'Has an account' },
+  ownSignIn: { fr: 'Possède son propre accès', bm: 'A ka konti b’a bolo', en: 'Has their own sign-in' },
   comingOfAge: {
     fr: '{{name}} aura 18 ans le {{date}}. Son carnet vous sera alors fermé.',
     bm: '{{name}} bɛ san 18 sɔrɔ {{date}}. O kɔ, i tɛ se k’a ka kɛnɛya sɛbɛn lajɛ.',
@@ -192,7 +192,7 @@ export const family = {
     en: 'The code has {{length}} digits.',
   },
   joinAsDependant: {
-    fr: '{{inviterName}} vous confie le profil de {{profileName}}, avec son carnet. Est-ce bien vous ?',
+    fr: '{{inviterName}} vous confie le profil « {{profileName}} », avec son carnet. Est-ce bien vous ?',
     bm: '{{inviterName}} bɛ {{profileName}} ka kɛnɛya sɛbɛn di i ma. I yɛrɛ don wa?',
     en: '{{inviterName}} is handing you the profile of {{profileName}}, with its record. Is that you?',
   },
@@ -203,9 +203,9 @@ export const family = {
   },
   join: { fr: 'Oui, rejoindre la famille', bm: 'Ɔwɔ, ka don denbaya la', en: 'Yes, join the family' },
   joined: {
-    fr: 'Vous êtes dans la famille de {{inviterName}}.',
+    fr: 'Vous avez rejoint {{inviterName}}.',
     bm: 'I donna {{inviterName}} ka denbaya la.',
-    en: 'You are in the family of {{inviterName}}.',
+    en: 'You have joined {{inviterName}}.',
   },
 } satisfies Messages;
 

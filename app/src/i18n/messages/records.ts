@@ -53,6 +53,16 @@ export const records = {
   fromDoctor: { fr: 'De votre médecin', bm: 'Ka bɔ i ka dɔgɔtɔrɔ yɔrɔ', en: 'From your doctor' },
   usePrescription: { fr: 'Code et devis', bm: 'Kɔdi ni sɔngɔw', en: 'Code and quotes' },
   askQuotes: { fr: 'Demander des devis', bm: 'Sɔngɔw ɲini', en: 'Ask for quotes' },
+  addPhoto: {
+    fr: 'Ajouter la photo pour des devis',
+    bm: 'Foto ta ka sɔngɔw ɲini',
+    en: 'Add the photo to get quotes',
+  },
+  spokenAddPhoto: {
+    fr: 'Pour demander les prix, il faut la photo de l’ordonnance. Touchez le bouton bleu pour l’ajouter.',
+    bm: 'Walasa ka sɔngɔw ɲini, fo furasansɛbɛn foto. Digi butɔn bulaman kan k’a ta.',
+    en: 'To ask for prices, a photo of the prescription is needed. Touch the blue button to add it.',
+  },
   medicines: { fr: 'Médicaments', bm: 'Furaw', en: 'Medicines' },
   files: { fr: 'Photos et PDF', bm: 'Fotow ni PDF', en: 'Photos and PDFs' },
   file_photo: { fr: 'Photo {{number}}', bm: 'Foto {{number}}', en: 'Photo {{number}}' },
@@ -134,11 +144,7 @@ export const records = {
   visit_done: { fr: 'Fait', bm: 'A kɛra', en: 'Done' },
   visit_due: { fr: 'À faire', bm: 'A waati sera', en: 'Due' },
   visit_ahead: { fr: 'À venir', bm: 'A bɛ na', en: 'Ahead' },
-  whichDoses: {
-    fr: 'Quels vaccins ont été faits ?',
-    bm: 'Boloci jumɛnw kɛra?',
-    en: 'Which vaccines were given?',
-  },
+  whichDoses: { fr: 'Vaccins faits', bm: 'Boloci kɛlenw', en: 'Doses given' },
   spokenWhichDoses: {
     fr: 'Laissez allumés les vaccins qui ont été faits, vérifiez la date, puis touchez le bouton bleu.',
     bm: 'Boloci minnu kɛra, olu to sugandilen, ka don sɛgɛsɛgɛ, ka digi butɔn bulaman kan.',

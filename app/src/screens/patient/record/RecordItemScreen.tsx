@@ -16,13 +16,14 @@ import {
   Text,
 } from '../../../components';
 import { recordDrawings } from '../../../components/art/records';
+import { PrescribedRow } from '../../../components/consultations/PrescriptionBody';
 import { useNavigator, type ScreenParams, type ScreenProps } from '../../../hooks/navigation';
 import { formatDate } from '../../../i18n/format';
 import { useDeleteRecordItem, useRecord } from '../../../services/records';
 import { FileRows } from './FileRows';
 import { protectionOf, titleOf } from './item-words';
-import { LineRow } from './LineRow';
 import { RecordGate } from './RecordGate';
+import { usePrescriptionStep } from './usePrescriptionStep';
 
 function Contents({ item }: { item: RecordItem }): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ function Contents({ item }: { item: RecordItem }): ReactNode {
           <SectionLabel text={t('records.medicines')} />
           <RowsCard>
             {item.lines.map((line, index) => (
-              <LineRow key={index} line={line} />
+              <PrescribedRow key={index} line={line} />
             ))}
           </RowsCard>
         </>
@@ -58,25 +59,6 @@ function Contents({ item }: { item: RecordItem }): ReactNode {
   );
 }
 
-/** A doctor's prescription has a code and a status, which its own screen shows before any quote. */
-function NextStep({ item: { id, doctorPrescriptionId } }: { item: RecordItem }): ReactNode {
-  const { t } = useTranslation();
-  const navigator = useNavigator();
-  return doctorPrescriptionId ? (
-    <Button
-      icon="qr-code"
-      label={t('records.usePrescription')}
-      onPress={() => navigator.navigate('DoctorPrescription', { prescriptionId: doctorPrescriptionId })}
-    />
-  ) : (
-    <Button
-      icon="pricetags"
-      label={t('records.askQuotes')}
-      onPress={() => navigator.navigate('Capture', { recordItemId: id })}
-    />
-  );
-}
-
 function OpenItem({ profileId, itemId }: ScreenParams['RecordItem']): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
@@ -85,6 +67,7 @@ function OpenItem({ profileId, itemId }: ScreenParams['RecordItem']): ReactNode 
   const [deleting, setDeleting] = useState(false);
 
   const item = record.data?.find(({ id }) => id === itemId);
+  const step = usePrescriptionStep(item);
   if (!item) {
     return record.data && remove.isIdle ? (
       <Screen title={t('records.title')} spoken={t('records.goneTitle')}>
@@ -95,16 +78,14 @@ function OpenItem({ profileId, itemId }: ScreenParams['RecordItem']): ReactNode 
     );
   }
 
-  const { type, lines, files } = item;
-  const quotable =
-    type === 'prescription' && (lines.length > 0 || files.some(({ kind }) => kind === 'photo'));
+  const { type } = item;
   const about = t('records.spokenItem', { title: titleOf(item), date: formatDate(item.date) });
   return (
     <Screen
       title={t(`records.one_${type}`)}
-      spoken={quotable ? `${about} ${t('records.spokenAskQuotes')}` : about}
+      spoken={step ? `${about} ${step.spoken}` : about}
       savedAt={record.dataUpdatedAt}
-      dock={quotable && <NextStep item={item} />}
+      dock={step && <Button {...step} />}
     >
       <Contents item={item} />
       <Row wrap>

@@ -3,8 +3,8 @@ import { LIMITS } from '@furasira/contract/rules/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, RowsCard, SectionLabel } from '../../../../components';
+import { PrescribedRow } from '../../../../components/consultations/PrescriptionBody';
 import { LineSheet } from '../../../../components/medicines/LineSheet';
-import { LineRow } from '../LineRow';
 
 interface Props {
   lines: PrescribedLine[];
@@ -20,7 +20,7 @@ export function LinesEditor({ lines, onChange }: Props): ReactNode {
       <SectionLabel text={t('records.medicines')} />
       <RowsCard>
         {lines.map((line, index) => (
-          <LineRow key={index} line={line} onPress={() => setSheet({ open: true, edited: line })} />
+          <PrescribedRow key={index} line={line} onPress={() => setSheet({ open: true, edited: line })} />
         ))}
         {lines.length < LIMITS.lines && (
           <Button
