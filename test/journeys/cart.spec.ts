@@ -103,6 +103,10 @@ test('with pictures on, another pharmacy’s offer asks before it replaces the c
   await phone.write('Nom du médicament', 'hydrochloro');
   await phone.sees('Esidrex');
   await phone.capture('patient-medicine-search-pictures');
+  await openMedicine(phone, 'Acide acétylsalicylique 500 mg');
+  await phone.sees('Relu par un pharmacien');
+  await phone.capture('patient-medicine-long-name');
+  await phone.touch('Retour');
 
   await openMedicine(phone, 'Smecta 3 g');
   await phone.sees('Pas en stock près d’ici');

@@ -17,6 +17,9 @@ export function describePack({ form, pack }: Pick<Medicine, 'form' | 'pack'>): s
   return joinFacts(form !== 'other' && !fold(pack).startsWith(fold(formName)) && formName, keptWhole(pack));
 }
 
+/** "Hydrochlorothiazide" needs the whole width of a small phone. */
+export const fitsBesidePicture = (name: string): boolean => !/[^\s-]{15}/.test(name);
+
 /** What a brand is made of. A generic's name says so itself. */
 export function substanceOfBrand({ name, substance }: Medicine): string | undefined {
   return fold(name) === fold(substance) ? undefined : substance;

@@ -8,6 +8,7 @@ import { DayStrip, RowsCard, SectionLabel, Toggle } from '../../../components';
 import { PatientPicker } from '../../../components/family/PatientPicker';
 import { ModePicker } from '../../../components/orders/ModePicker';
 import { changeCart, type Cart } from '../../../context/cart';
+import { usePictureMode } from '../../../context/preferences';
 import { usePerk } from '../../../context/upgrade';
 import { useNow } from '../../../hooks/useNow';
 
@@ -15,20 +16,20 @@ import { useNow } from '../../../hooks/useNow';
 function PerkToggle({
   perk,
   icon,
-  subtitle,
+  detail,
   onChange,
   ...toggle
 }: ComponentProps<typeof Toggle> & { perk: Perk }): ReactNode {
   const { t } = useTranslation();
   const { has, unlock } = usePerk(perk);
+  // Picture mode's speaker takes the room of the tile.
+  const tile = usePictureMode() ? undefined : icon;
   return (
     <Toggle
       {...toggle}
-      icon={has ? icon : 'lock-closed'}
+      icon={tile && (has ? tile : 'lock-closed')}
       tone={has ? 'brand' : 'neutral'}
-      subtitle={
-        has ? subtitle : t('subscriptions.comesWith', { tier: t(`subscriptions.${PERK_TIERS[perk]}`) })
-      }
+      detail={has ? detail : t('subscriptions.comesWith', { tier: t(`subscriptions.${PERK_TIERS[perk]}`) })}
       onChange={(on) => (on ? unlock(() => onChange(true)) : onChange(false))}
     />
   );
@@ -54,7 +55,7 @@ export function CartOptions({ cart: { mode, bulk, scheduledFor } }: { cart: Cart
           perk="bulkOrders"
           icon="cube"
           title={t('cart.bulk')}
-          subtitle={t('cart.bulkText', { limit: mostPerLine(true) })}
+          detail={t('cart.bulkText', { limit: mostPerLine(true) })}
           value={bulk}
           onChange={(on) => changeCart({ bulk: on })}
         />
@@ -63,7 +64,7 @@ export function CartOptions({ cart: { mode, bulk, scheduledFor } }: { cart: Cart
             perk="scheduledDelivery"
             icon="calendar"
             title={t('cart.schedule')}
-            subtitle={t('cart.scheduleText')}
+            detail={t('cart.scheduleText')}
             value={scheduledFor !== undefined}
             onChange={(on) => changeCart({ scheduledFor: on ? days[0] : undefined })}
           />

@@ -4,17 +4,20 @@ import { Card, Column, Detail, Icon, Row, Text, WithSpeaker } from '../../../com
 import { describePack, shownTitle, substanceOfBrand } from '../../../components/medicines/describe-medicine';
 import { FormPicture } from '../../../components/medicines/FormPicture';
 import { SalePill } from '../../../components/medicines/MedicinePills';
+import { usePictureMode } from '../../../context/preferences';
 import { colors } from '../../../theme';
 
 export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPress: () => void }): ReactNode {
+  const large = usePictureMode();
+  const Layout = large ? Column : Row;
   const substance = substanceOfBrand(medicine);
   const label = `${shownTitle(medicine)}, ${describePack(medicine)}`;
   return (
     <WithSpeaker label={label}>
       <Card label={label} onPress={onPress}>
-        <Row>
-          <FormPicture form={medicine.form} />
-          <Column grow gap="xs" align="flex-start">
+        <Layout>
+          <FormPicture form={medicine.form} size={large ? 84 : 56} />
+          <Column grow gap="xs">
             <Text variant="strong">{shownTitle(medicine)}</Text>
             {substance ? (
               <Detail variant="label" color={colors.blue}>
@@ -22,10 +25,14 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
               </Detail>
             ) : null}
             <Text variant="small">{describePack(medicine)}</Text>
-            {medicine.prescriptionOnly && <SalePill prescriptionOnly />}
+            {medicine.prescriptionOnly && (
+              <Row>
+                <SalePill prescriptionOnly />
+              </Row>
+            )}
           </Column>
-          <Icon name="chevron-forward" size={18} color={colors.faint} />
-        </Row>
+          {!large && <Icon name="chevron-forward" size={18} color={colors.faint} />}
+        </Layout>
       </Card>
     </WithSpeaker>
   );

@@ -12,6 +12,7 @@ import {
   SectionLabel,
 } from '../../../components';
 import { useCart } from '../../../context/cart';
+import { usePictureMode } from '../../../context/preferences';
 import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useMedicineSearch } from '../../../services/catalogue';
@@ -21,16 +22,19 @@ import { MedicineCard } from './MedicineCard';
 function SearchStart(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const pictureMode = usePictureMode();
   return (
     <>
-      <RowsCard>
-        <ListRow
-          leading={<ArtDisc picture="prescription" size={48} />}
-          title={t('catalogue.havePrescription')}
-          detail={t('catalogue.havePrescriptionText')}
-          onPress={() => navigator.navigate('Capture')}
-        />
-      </RowsCard>
+      {!pictureMode && (
+        <RowsCard>
+          <ListRow
+            leading={<ArtDisc picture="prescription" size={48} />}
+            title={t('catalogue.havePrescription')}
+            detail={t('catalogue.havePrescriptionText')}
+            onPress={() => navigator.navigate('Capture')}
+          />
+        </RowsCard>
+      )}
       <SectionLabel text={t('catalogue.byFamily')} />
       <FamilyGrid onPick={(family) => navigator.push('MedicineSearch', { family })} />
       <Button

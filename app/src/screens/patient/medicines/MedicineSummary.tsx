@@ -17,6 +17,7 @@ import {
 } from '../../../components';
 import {
   describePack,
+  fitsBesidePicture,
   shownTitle,
   spokenSheet,
   substanceOfBrand,
@@ -24,6 +25,7 @@ import {
 import { FormPicture } from '../../../components/medicines/FormPicture';
 import { ReviewedPill, SalePill } from '../../../components/medicines/MedicinePills';
 import { SheetText } from '../../../components/medicines/SheetText';
+import { usePictureMode } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
 import { joinFacts } from '../../../i18n/format';
 import { colors } from '../../../theme';
@@ -31,6 +33,7 @@ import { colors } from '../../../theme';
 export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medicines/:id'> }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const pictureMode = usePictureMode();
   const [reading, setReading] = useState(false);
   const { sheet, equivalents } = medicine;
   const isShared = (name: string): boolean =>
@@ -39,7 +42,7 @@ export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medic
   return (
     <>
       <Hero
-        leading={<FormPicture form={medicine.form} size={64} />}
+        leading={fitsBesidePicture(medicine.name) && <FormPicture form={medicine.form} size={64} />}
         overline={t(`catalogue.family_${medicine.family}`)}
         title={shownTitle(medicine)}
         subtitle={describePack(medicine)}
@@ -57,7 +60,7 @@ export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medic
           <WithSpeaker label={t('catalogue.readSheet')}>
             <Card label={t('catalogue.readSheet')} onPress={() => setReading(true)}>
               <Row>
-                <IconTile name="book" />
+                {!pictureMode && <IconTile name="book" />}
                 <Column grow gap="xs" align="flex-start">
                   <Text variant="strong">{t('catalogue.readSheet')}</Text>
                   <ReviewedPill />

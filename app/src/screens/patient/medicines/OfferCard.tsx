@@ -13,6 +13,7 @@ import {
   type PillProps,
 } from '../../../components';
 import { describeOffer, spokenOffer } from '../../../components/medicines/describe-offer';
+import { usePictureMode } from '../../../context/preferences';
 import { formatFrancs, pharmacyName } from '../../../i18n/format';
 import { colors } from '../../../theme';
 
@@ -26,6 +27,13 @@ interface Props {
 
 export function OfferCard({ offer, pill, selected, onSelect }: Props): ReactNode {
   const name = pharmacyName(offer.pharmacy);
+  const large = usePictureMode();
+  const price =
+    offer.priceXof === undefined ? (
+      <Icon name="lock-closed" size={18} color={colors.faint} />
+    ) : (
+      <Text variant={large ? 'display' : 'heading'}>{formatFrancs(offer.priceXof)}</Text>
+    );
   const content = (
     <Row>
       {onSelect && <RadioMark selected={selected} />}
@@ -33,12 +41,9 @@ export function OfferCard({ offer, pill, selected, onSelect }: Props): ReactNode
         {pill && <Pill {...pill} />}
         <Text variant="strong">{name}</Text>
         <Text variant="small">{describeOffer(offer)}</Text>
+        {large && price}
       </Column>
-      {offer.priceXof === undefined ? (
-        <Icon name="lock-closed" size={18} color={colors.faint} />
-      ) : (
-        <Text variant="heading">{formatFrancs(offer.priceXof)}</Text>
-      )}
+      {!large && price}
     </Row>
   );
 

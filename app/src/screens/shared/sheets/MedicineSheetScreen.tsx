@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArtDisc, Button, Hero, PendingScreen, Screen } from '../../../components';
 import { familyDrawings } from '../../../components/art/families';
-import { spokenSheet } from '../../../components/medicines/describe-medicine';
+import { fitsBesidePicture, spokenSheet } from '../../../components/medicines/describe-medicine';
 import { SheetText } from '../../../components/medicines/SheetText';
 import { usePreferences } from '../../../context/preferences';
 import { useSession } from '../../../context/session';
@@ -35,7 +35,7 @@ export function MedicineSheetScreen({ navigation, route }: ScreenProps<'Medicine
       }
     >
       <Hero
-        leading={<ArtDisc picture={familyDrawings[family]} size={56} />}
+        leading={fitsBesidePicture(name) && <ArtDisc picture={familyDrawings[family]} size={56} />}
         overline={t(`catalogue.family_${family}`)}
         title={name}
         subtitle={brands.join(', ')}
