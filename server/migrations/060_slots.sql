@@ -26,6 +26,7 @@ create table slots (
   constraint no_overlap_within_a_mode
     exclude using gist (practitioner_id with =, tstzrange(starts_at, ends_at) with &&, mode with =)
 );
-create index on slots (practitioner_id, starts_at);
+create index on slots (practitioner_id, mode, starts_at);
+create index on slots (practitioner_id, starts_at) where booked_by is not null;
 create index on slots (starts_at) where booked_by is null;
 create index on slots (booked_by) where booked_by is not null;

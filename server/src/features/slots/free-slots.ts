@@ -7,17 +7,19 @@ import { practitionerCard } from './practitioners';
 
 type Slots = SelectQueryBuilder<DB, 'slots', object>;
 
-/** The practitioner has a booking at this slot's time, in this mode or another. */
-export const isEngaged: RawBuilder<boolean> = sql`exists (
-  select from slots as booking
+/**
+ * The practitioner has a booking at this slot's time, in this mode or another. Bookings never overlap, so only the
+ * last one to start before this slot ends can: one index probe.
+ */
+export const isEngaged: RawBuilder<boolean> = sql`coalesce((
+  select booking.ends_at > slots.starts_at
+  from slots as booking
   where booking.booked_by is not null
     and booking.practitioner_id = slots.practitioner_id
-    and tstzrange(booking.starts_at, booking.ends_at) && tstzrange(slots.starts_at, slots.ends_at)
-)`;
-
-// The operator may have revoked the role since the slot was published.
-const isStillOffered = sql<boolean>`(select role from users where users.id = slots.practitioner_id)
-  = (case slots.mode when 'wellness' then 'provider' else 'doctor' end)::user_role`;
+    and booking.starts_at < slots.ends_at
+  order by booking.starts_at desc
+  limit 1
+), false)`;
 
 /** The one definition of a slot that can be booked. */
 export function freeSlots(db: Db, now: Date): Slots {
@@ -25,8 +27,7 @@ export function freeSlots(db: Db, now: Date): Slots {
     .selectFrom('slots')
     .where('slots.bookedBy', 'is', null)
     .where('slots.startsAt', '>', now)
-    .where((eb) => eb.not(isEngaged))
-    .where(isStillOffered);
+    .where((eb) => eb.not(isEngaged));
 }
 
 export async function daysOf(slots: Slots): Promise<string[]> {
