@@ -1,9 +1,5 @@
-import {
-  MINUTES_IN_A_DAY,
-  MODES_BY_ROLE,
-  type PractitionerRole,
-  type Specialty,
-} from '@furasira/contract/rules/slots';
+import { MINUTES_A_DAY } from '@furasira/contract/rules/opening-hours';
+import { MODES_BY_ROLE, type PractitionerRole, type Specialty } from '@furasira/contract/rules/slots';
 import { enrolPractitioner } from '@furasira/server/features/slots/practitioners';
 import { publishPattern } from '@furasira/server/features/slots/publish-slots';
 import type { BodyOf } from '@furasira/server/platform/http/endpoint';
@@ -24,7 +20,7 @@ const DOCTORS: [name: string, specialty: Specialty, place: string][] = [
 export function demoPattern(role: PractitionerRole, place?: string): BodyOf<'POST /practice/slots'> {
   const everyDay = { weekdays: [0, 1, 2, 3, 4, 5, 6], weeks: 2 };
   if (place === ROUND_THE_CLOCK_PLACE)
-    return { ...everyDay, modes: ['video'], periods: [{ from: 0, to: MINUTES_IN_A_DAY }], slotMinutes: 15 };
+    return { ...everyDay, modes: ['video'], periods: [{ from: 0, to: MINUTES_A_DAY }], slotMinutes: 15 };
   return {
     ...everyDay,
     modes: [...MODES_BY_ROLE[role]],

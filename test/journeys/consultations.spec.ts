@@ -1,8 +1,16 @@
 import { photographQrCode, showToCamera } from '../support/camera';
-import { addConsultation, addDoctor, addDoctorPrescription, PRESCRIBED_LINES } from '../support/consultations';
+import {
+  addConsultation,
+  addDoctor,
+  addDoctorPrescription,
+  PRESCRIBED_LINES,
+} from '../support/consultations';
 import { expect, test } from '../support/journey';
 
-test('check 8: with free slots at 10:00 and 11:00, "When?" proposes 10:00, then 11:00 once that is taken', async ({ openPhone, server }) => {
+test('check 8: with free slots at 10:00 and 11:00, "When?" proposes 10:00, then 11:00 once that is taken', async ({
+  openPhone,
+  server,
+}) => {
   const doctor = await addDoctor(server, 'Bréhima Dicko', 'diabetology');
   const [office, phone] = await Promise.all([openPhone(doctor), openPhone('freemium')]);
 
@@ -16,7 +24,7 @@ test('check 8: with free slots at 10:00 and 11:00, "When?" proposes 10:00, then 
   await office.capture('doctor-practice');
   await office.touch('Enregistrer');
   await office.touch('Publier des créneaux');
-  await office.getByRole('checkbox', { name: /^60/ }).click();
+  await office.getByRole('radio', { name: '60' }).click();
   await office.capture('doctor-slots-publish');
   await office.touch('Publier 78 créneaux');
   await office.sees('10:00 – 11:00');
@@ -86,8 +94,14 @@ test('check 7: a prescription’s QR code scans as valid, then as used', async (
   await phone.capture('patient-doctor-prescription-used');
 });
 
-test('a prescription written in person and then revoked shows red at the counter', async ({ openPhone, server }) => {
-  const { doctor, params } = await addConsultation(server, await server.login('free'), { status: 'waiting', mode: 'in_person' });
+test('a prescription written in person and then revoked shows red at the counter', async ({
+  openPhone,
+  server,
+}) => {
+  const { doctor, params } = await addConsultation(server, await server.login('free'), {
+    status: 'waiting',
+    mode: 'in_person',
+  });
   const [office, counter] = await Promise.all([openPhone(doctor), openPhone('pharmacy')]);
 
   await office.getByRole('switch', { name: 'De garde' }).click();
@@ -95,7 +109,10 @@ test('a prescription written in person and then revoked shows red at the counter
   await office.touch(/^Awa Traoré/);
   await office.touch('Faire entrer');
   await office.sees('En cours');
-  const { verifyCode } = await doctor.call('POST /consultations/:id/prescription', { params, body: { lines: PRESCRIBED_LINES } });
+  const { verifyCode } = await doctor.call('POST /consultations/:id/prescription', {
+    params,
+    body: { lines: PRESCRIBED_LINES },
+  });
   await office.sees('Amoxicilline');
   await office.capture('doctor-consultation-prescribed');
   await office.touch('Révoquer l’ordonnance');
@@ -110,7 +127,6 @@ test('a prescription written in person and then revoked shows red at the counter
   await typeCode('ABCD 12');
   await counter.sees('Aucune ordonnance n’a ce code');
   await counter.capture('pharmacy-verify-unknown');
-  await counter.touch('Retour');
   await typeCode(verifyCode.toLowerCase());
   await expect(counter.text('Révoquée')).toHaveCSS('color', 'rgb(185, 28, 28)');
   await counter.capture('pharmacy-verify-revoked');

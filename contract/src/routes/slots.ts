@@ -1,18 +1,12 @@
 import { z } from 'zod';
 import type { ErrorTable, Received, RouteTable } from '../route';
-import {
-  MINUTES_IN_A_DAY,
-  PATTERN_LIMITS,
-  PRACTITIONER_ROLES,
-  SLOT_MINUTES,
-  SLOT_MODES,
-  SPECIALTIES,
-} from '../rules/slots';
+import { MINUTES_A_DAY } from '../rules/opening-hours';
+import { PATTERN_LIMITS, PRACTITIONER_ROLES, SLOT_MINUTES, SLOT_MODES, SPECIALTIES } from '../rules/slots';
 import { byId, day, id, instant, pageOf, pageQuery, shortText } from '../schemas';
 
 const mode = z.enum(SLOT_MODES);
 const specialty = z.enum(SPECIALTIES);
-const minuteOfDay = z.int().min(0).max(MINUTES_IN_A_DAY);
+const minuteOfDay = z.int().min(0).max(MINUTES_A_DAY);
 
 export const practitioner = z.object({ id, name: z.string(), specialty, place: z.string() });
 export type Practitioner = Received<typeof practitioner>;

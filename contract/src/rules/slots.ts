@@ -23,9 +23,8 @@ export const MODES_BY_ROLE = { doctor: ['video', 'in_person'], provider: ['welln
 export const SLOT_MODES = [...MODES_BY_ROLE.doctor, ...MODES_BY_ROLE.provider] as const;
 export type SlotMode = (typeof SLOT_MODES)[number];
 
-export const SLOT_MINUTES = [15, 20, 30, 45, 60] as const;
+export const SLOT_MINUTES = [15, 20, 30, 45, 60];
 export const PATTERN_LIMITS = { weeks: 12, periods: 3 } as const;
-export const MINUTES_IN_A_DAY = DAY / MINUTE;
 
 export interface WeeklyPattern {
   /** Counted from Sunday, as `getUTCDay` does. */

@@ -2,6 +2,8 @@ import type { Consultation } from '@furasira/contract/routes/consultations';
 import type { ConsultationStatus } from '@furasira/contract/rules/consultations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/useNow';
+import { formatDuration } from '../../i18n/format';
 import { Card, Detail, ListRow, Pill, Row, type PillProps } from '../index';
 import type { RowContent } from '../ListRow';
 import { MODE_ICONS } from '../slots/slot-icons';
@@ -16,15 +18,16 @@ const LOOKS: Record<ConsultationStatus | 'missed', Omit<PillProps, 'label'>> = {
 };
 
 export function ConsultationPills({
-  consultation: { status, cancellation, mode },
+  consultation: { status, statusAt, cancellation, mode },
 }: {
   consultation: Consultation;
 }): ReactNode {
   const { t } = useTranslation();
+  const duration = formatDuration(useNow().getTime() - new Date(statusAt).getTime());
   const state = cancellation === 'missed' ? cancellation : status;
   return (
     <Row wrap gap="sm">
-      <Pill {...LOOKS[state]} label={t(`consultations.status_${state}`)} />
+      <Pill {...LOOKS[state]} label={t(`consultations.status_${state}`, { duration })} />
       <Pill tone="brand" icon={MODE_ICONS[mode]} label={t(`slots.${mode}`)} />
     </Row>
   );

@@ -43,7 +43,6 @@ export const consultations = {
     bm: 'Dɔgɔtɔrɔ bɛ tɔgɔ, si ani nin kun ye. A tɛ kɛnɛya sɛbɛn ye.',
     en: 'The doctor sees the name, the age and this reason, never the record.',
   },
-  bookedToast: { fr: 'Rendez-vous réservé', bm: 'Waati minɛna', en: 'Appointment booked' },
 
   mine: { fr: 'Mes rendez-vous', bm: 'N ka lajɛliw', en: 'My appointments' },
   mineSpoken: {
@@ -61,16 +60,20 @@ export const consultations = {
 
   title: { fr: 'Consultation', bm: 'Lajɛli', en: 'Consultation' },
   status_booked: { fr: 'Réservée', bm: 'A bolodalen', en: 'Booked' },
-  status_waiting: { fr: 'En salle d’attente', bm: 'Makɔnɔli la', en: 'In the waiting room' },
+  status_waiting: {
+    fr: 'Attend depuis {{duration}}',
+    bm: 'Makɔnɔli: {{duration}}',
+    en: 'Waiting for {{duration}}',
+  },
   status_live: { fr: 'En cours', bm: 'A bɛ sen na', en: 'Under way' },
   status_done: { fr: 'Terminée', bm: 'A banna', en: 'Finished' },
   status_cancelled: { fr: 'Annulée', bm: 'A dankarila', en: 'Cancelled' },
   status_missed: { fr: 'Manquée', bm: 'Waati tɛmɛna', en: 'Missed' },
   title_early: { fr: 'C’est réservé', bm: 'Waati minɛna', en: 'You are booked' },
   text_early: {
-    fr: 'Revenez ici le jour venu, dès {{opensAt}}, pour prévenir le médecin.',
-    bm: 'Ni don sera, segin yan kabini {{opensAt}} ka dɔgɔtɔrɔ ladɔnniya.',
-    en: 'Come back here on the day, from {{opensAt}}, to let the doctor know.',
+    fr: 'Revenez ici {{minutes}} minutes avant l’heure pour prévenir le médecin.',
+    bm: 'Segin yan miniti {{minutes}} ka kɔn waati ɲɛ ka dɔgɔtɔrɔ ladɔnniya.',
+    en: 'Come back here {{minutes}} minutes before the time to let the doctor know.',
   },
   title_open: { fr: 'C’est bientôt à vous', bm: 'I ka waati surunyana', en: 'It is nearly your turn' },
   text_open: {
@@ -172,7 +175,7 @@ export const consultations = {
   },
   cancelConfirm: { fr: 'Oui, annuler', bm: 'Ɔwɔ, a dankari', en: 'Yes, cancel' },
 
-  call_connecting: { fr: 'Connexion en cours…', bm: 'Weleli bɛ ka daminɛ…', en: 'Connecting…' },
+  call_connecting: { fr: 'Nous appelons {{name}}…', bm: 'An bɛ ka {{name}} wele…', en: 'Calling {{name}}…' },
   call_connected: {
     fr: 'En ligne, sans image',
     bm: 'Kumakan dɔrɔn, ja tɛ yen',
@@ -238,7 +241,7 @@ export const consultations = {
   },
   advice: { fr: 'Posologie et conseils', bm: 'Fura tacogo ni ladilikan', en: 'Dosage and advice' },
   showCode: {
-    fr: 'À montrer à la pharmacie. Ce code ne sert qu’une fois.',
+    fr: 'À montrer en pharmacie. Il ne sert qu’une fois.',
     bm: 'A jira faramasi la. Nin kɔdi bɛ baara kɛ siɲɛ kelen dɔrɔn.',
     en: 'Show this at the pharmacy. The code works only once.',
   },
@@ -280,11 +283,6 @@ export const consultations = {
     fr: ['{{count}} patient attend', '{{count}} patients attendent'],
     bm: 'Banabaatɔ {{count}} bɛ makɔnɔli la',
     en: ['{{count}} patient is waiting', '{{count}} patients are waiting'],
-  },
-  waitingFor: {
-    fr: 'Attend depuis {{duration}}',
-    bm: 'A bɛ makɔnɔli la kabini {{duration}}',
-    en: 'Waiting for {{duration}}',
   },
   emptyAgendaText: {
     fr: 'Les réservations de ce jour apparaîtront ici.',

@@ -69,7 +69,7 @@ export const slots = {
   hours: { fr: 'Heures', bm: 'Waatiw', en: 'Hours' },
   from: { fr: 'De', bm: 'K’a ta', en: 'From' },
   to: { fr: 'À', bm: 'Fo', en: 'To' },
-  length: { fr: 'Durée d’un créneau', bm: 'Waati kelen kuntaala', en: 'Length of a slot' },
+  length: { fr: 'Minutes par créneau', bm: 'Waati kelen miniti hakɛ', en: 'Minutes per slot' },
   modes: { fr: 'Type de consultation', bm: 'Lajɛli suguya', en: 'Kind of consultation' },
   weeks: { fr: 'Nombre de semaines', bm: 'Dɔgɔkun hakɛ', en: 'Number of weeks' },
   patternIncomplete: {

@@ -9,7 +9,6 @@ import { useNow } from '../../hooks/useNow';
 import { formatDay, formatTime } from '../../i18n/format';
 import { useAgenda, useAgendaDays } from '../../services/consultations';
 import { usePractice, useUpdatePractice } from '../../services/slots';
-import { describePatient } from './describe-patient';
 
 function OnCallSwitch(): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +60,7 @@ export function AgendaScreen(): ReactNode {
             consultation={consultation}
             leading={<Avatar name={consultation.patient.name} />}
             title={consultation.patient.name}
-            subtitle={describePatient(consultation, now)}
+            subtitle={t('common.years', { count: consultation.patient.age })}
             trailing={<Text variant="heading">{formatTime(consultation.startsAt)}</Text>}
             onPress={() => navigator.navigate('DoctorConsultation', { consultationId: consultation.id })}
           />

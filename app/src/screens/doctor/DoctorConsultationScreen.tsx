@@ -12,7 +12,6 @@ import { useNavigator, type ScreenProps } from '../../hooks/navigation';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../i18n/format';
 import { useConsultation, useConsultationStep } from '../../services/consultations';
-import { describePatient } from './describe-patient';
 import { IssuedPrescription } from './IssuedPrescription';
 
 function ConsultingRoom({ consultation }: { consultation: Consultation }): ReactNode {
@@ -71,7 +70,7 @@ function ConsultingRoom({ consultation }: { consultation: Consultation }): React
           leading={<Avatar name={patient.name} size={64} />}
           overline={formatDayAndTime(startsAt, now)}
           title={patient.name}
-          subtitle={describePatient(consultation, now)}
+          subtitle={t('common.years', { count: patient.age })}
         />
       }
       dock={acts()}

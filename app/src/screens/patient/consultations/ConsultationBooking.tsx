@@ -8,7 +8,6 @@ import { useActivePatient } from '../../../context/active-patient';
 import { usePictureMode } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
 import { useBookConsultation } from '../../../services/consultations';
-import { showToast } from '../../../utils/toast';
 
 export function ConsultationBooking({
   request,
@@ -27,7 +26,6 @@ export function ConsultationBooking({
   function openBooked({ id }: { id: string }): void {
     setReason('');
     onClose();
-    showToast(t('consultations.bookedToast'));
     navigator.navigate('Consultation', { consultationId: id });
   }
 

@@ -1,5 +1,5 @@
 import type { Consultation } from '@furasira/contract/routes/consultations';
-import { waitingRoomOpensAt } from '@furasira/contract/rules/consultations';
+import { WAITING_ROOM_MINUTES } from '@furasira/contract/rules/consultations';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +16,10 @@ import {
 } from '../../../components';
 import { CallStage } from '../../../components/calls/CallStage';
 import { CancelConsultation } from '../../../components/consultations/CancelConsultation';
-import { ConsultationPills } from '../../../components/consultations/ConsultationCard';
 import { doctorName } from '../../../components/slots/doctor-name';
 import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
 import { useNow } from '../../../hooks/useNow';
-import { formatDayAndTime, formatTime } from '../../../i18n/format';
+import { formatDayAndTime, joinFacts } from '../../../i18n/format';
 import { useConsultation, useConsultationStep } from '../../../services/consultations';
 import { STAGE_ART, stageOf } from './consultation-stage';
 
@@ -66,7 +65,7 @@ function ConsultationProgress({ consultation }: { consultation: Consultation }):
   const name = doctorName(doctor.name);
   const when = formatDayAndTime(startsAt, now);
   const title = t(`consultations.title_${stage}`);
-  const text = t(`consultations.text_${stage}`, { name, opensAt: formatTime(waitingRoomOpensAt(startsAt)) });
+  const text = t(`consultations.text_${stage}`, { name, minutes: WAITING_ROOM_MINUTES });
 
   return (
     <Screen
@@ -78,10 +77,8 @@ function ConsultationProgress({ consultation }: { consultation: Consultation }):
         leading={<Avatar name={doctor.name} size={56} />}
         overline={when}
         title={name}
-        subtitle={t(`slots.${doctor.specialty}`)}
-      >
-        <ConsultationPills consultation={consultation} />
-      </Hero>
+        subtitle={joinFacts(t(`slots.${doctor.specialty}`), t(`slots.${mode}`))}
+      />
       <EmptyState art={STAGE_ART[stage]} title={title} text={text} />
       <RowsCard>
         <ListRow icon="person" title={t('family.for', { name: patient.name })} detail={reason} />

@@ -1,7 +1,7 @@
 import type { DoctorPrescription } from '@furasira/contract/routes/consultations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Detail, Hero, Notice, PendingScreen, Row, Screen } from '../../../components';
+import { Button, Card, Detail, Hero, Notice, PendingScreen, Screen } from '../../../components';
 import { CodeDigits } from '../../../components/codes/CodeDigits';
 import { QrCode } from '../../../components/codes/QrCode';
 import {
@@ -65,11 +65,7 @@ export function DoctorPrescriptionScreen({
         overline={formatDate(prescription.issuedAt)}
         title={doctorName(prescription.doctorName)}
         subtitle={joinFacts(patient.name, t('common.years', { count: patient.age }))}
-      >
-        <Row>
-          <PrescriptionPill status={status} />
-        </Row>
-      </Hero>
+      />
       {unusable ? (
         <Notice {...PRESCRIPTION_LOOKS[status]} text={unusable} />
       ) : (
@@ -79,7 +75,7 @@ export function DoctorPrescriptionScreen({
           <Detail centered>{t('consultations.showCode')}</Detail>
         </Card>
       )}
-      <PrescriptionBody {...prescription} />
+      <PrescriptionBody {...prescription} badge={<PrescriptionPill status={status} />} />
     </Screen>
   );
 }

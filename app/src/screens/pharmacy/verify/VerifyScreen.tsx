@@ -12,17 +12,24 @@ import { Verdict } from './Verdict';
 function Unverified({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const unknown = errorCodeOf(error) === 'prescription_code_unknown';
+  const text = errorMessage(error);
+  if (errorCodeOf(error) === 'prescription_code_unknown') {
+    return (
+      <EmptyState
+        art="search"
+        title={t('consultations.unknownCodeTitle')}
+        text={text}
+        action={{ icon: 'scan', label: t('tabs.scan'), onPress: () => navigator.replace('Scan') }}
+      />
+    );
+  }
+  if (!isUnanswered(error)) return <Notice tone="bad" text={text} />;
   return (
     <EmptyState
-      art={isUnanswered(error) ? 'offline' : 'search'}
-      title={t(unknown ? 'consultations.unknownCodeTitle' : 'common.loadFailed')}
-      text={errorMessage(error)}
-      action={
-        isUnanswered(error)
-          ? { icon: 'refresh', label: t('common.retry'), onPress: onRetry }
-          : { icon: 'arrow-undo', label: t('common.back'), onPress: () => navigator.goBack() }
-      }
+      art="offline"
+      title={t('common.loadFailed')}
+      text={text}
+      action={{ icon: 'refresh', label: t('common.retry'), onPress: onRetry }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { MINUTES_IN_A_DAY } from '@furasira/contract/rules/slots';
+import { MINUTES_A_DAY } from '@furasira/contract/rules/opening-hours';
 import { MINUTE } from '@furasira/contract/rules/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function PeriodEditor({
   const name = t(`slots.${period.part}`);
   const bounds = {
     from: { min: 0, max: period.to / STEP_MINUTES - 1 },
-    to: { min: period.from / STEP_MINUTES + 1, max: MINUTES_IN_A_DAY / STEP_MINUTES },
+    to: { min: period.from / STEP_MINUTES + 1, max: MINUTES_A_DAY / STEP_MINUTES },
   };
 
   return (

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@furasira/contract/rules/opening-hours';
 import {
   MODES_BY_ROLE,
   PATTERN_LIMITS,
@@ -16,6 +17,7 @@ import {
   RowsCard,
   Screen,
   SectionLabel,
+  Segmented,
   Stepper,
 } from '../../../components';
 import { MODE_ICONS } from '../../../components/slots/slot-icons';
@@ -27,7 +29,6 @@ import { showToast } from '../../../utils/toast';
 import { PeriodEditor, type Period } from './PeriodEditor';
 import { usePractitionerRole } from './usePractitionerRole';
 
-const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
 const USUAL_PERIODS: Period[] = [
   { part: 'morning', worked: true, from: 8 * 60, to: 12 * 60 },
   { part: 'afternoon', worked: false, from: 14 * 60, to: 17 * 60 },
@@ -44,9 +45,9 @@ export function PublishSlotsScreen({ navigation }: ScreenProps<'PublishSlots'>):
   const now = useNow();
   const publish = usePublishSlots();
   const [modes, setModes] = useState([...ownModes]);
-  const [weekdays, setWeekdays] = useState(MONDAY_TO_SUNDAY.slice(0, 5));
+  const [weekdays, setWeekdays] = useState(WEEKDAYS.slice(0, 5));
   const [periods, setPeriods] = useState(USUAL_PERIODS);
-  const [slotMinutes, setSlotMinutes] = useState<(typeof SLOT_MINUTES)[number]>(30);
+  const [slotMinutes, setSlotMinutes] = useState(30);
   const [weeks, setWeeks] = useState(4);
   const pattern = { weekdays, periods: periods.filter(({ worked }) => worked), slotMinutes, weeks };
   const count = modes.length > 0 ? timesOf(pattern, now).length : 0;
@@ -91,7 +92,7 @@ export function PublishSlotsScreen({ navigation }: ScreenProps<'PublishSlots'>):
       )}
       <SectionLabel text={t('slots.days')} />
       <Row wrap gap="sm">
-        {MONDAY_TO_SUNDAY.map((weekday) => (
+        {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
             label={weekdayName(weekday)}
@@ -111,16 +112,12 @@ export function PublishSlotsScreen({ navigation }: ScreenProps<'PublishSlots'>):
         ))}
       </RowsCard>
       <SectionLabel text={t('slots.length')} />
-      <Row wrap gap="sm">
-        {SLOT_MINUTES.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={t('common.minutes', { count: minutes })}
-            selected={minutes === slotMinutes}
-            onPress={() => setSlotMinutes(minutes)}
-          />
-        ))}
-      </Row>
+      <Segmented
+        label={t('slots.length')}
+        options={SLOT_MINUTES.map(String).map((minutes) => ({ value: minutes, label: minutes }))}
+        value={String(slotMinutes)}
+        onChange={(minutes) => setSlotMinutes(Number(minutes))}
+      />
       <RowsCard>
         <ListRow
           title={t('slots.weeks')}
