@@ -18,6 +18,7 @@ create table stock_import_lines (
   outcome import_outcome not null,
   -- For a line left out: the value that was not understood, or what the catalogue has instead.
   hint text,
+  candidate_ids uuid[],
   medicine_id uuid references medicines on delete cascade,
   price_xof integer,
   previous_price_xof integer,

@@ -63,9 +63,10 @@ const ownPharmacy = point.extend({
 });
 export type OwnPharmacy = Received<typeof ownPharmacy>;
 
-const stockItem = medicine
-  .pick({ id: true, name: true, strength: true, form: true, pack: true })
-  .extend({ priceXof: z.number(), available: z.boolean() });
+const product = medicine.pick({ id: true, name: true, strength: true, form: true, pack: true });
+export type Product = Received<typeof product>;
+
+const stockItem = product.extend({ priceXof: z.number(), available: z.boolean() });
 export type StockItem = Received<typeof stockItem>;
 
 const importPreview = z.object({
@@ -84,6 +85,7 @@ const importLine = z.object({
   hint: z.string().nullable(),
   previousPriceXof: z.number().nullable(),
   match: stockItem.nullable(),
+  candidates: z.array(product),
 });
 export type ImportLine = Received<typeof importLine>;
 

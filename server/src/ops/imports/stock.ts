@@ -1,7 +1,8 @@
+import { medicineTitle } from '@furasira/contract/rules/medicines';
 import type { ImportFault } from '@furasira/contract/rules/pharmacies';
 import { loadMatcher } from '../../features/catalogue/match-medicine';
 import { saveStock } from '../../features/pharmacies/save-stock';
-import { countOutcomes, planImport } from '../../features/pharmacies/stock-import/plan-import';
+import { countOutcomes, planImport, type LeftOut } from '../../features/pharmacies/stock-import/plan-import';
 import { STOCK_COLUMNS, type StockRow } from '../../features/pharmacies/stock-import/stock-table';
 import type { Db } from '../../platform/database/connect';
 import type { Columns } from '../../platform/tables/header';
@@ -25,6 +26,13 @@ const REASONS: Record<ImportFault, (hint: string) => string> = {
   repeated: (hint) => `repeats line ${hint}`,
   conflicting: () => 'is listed again at another price',
 };
+
+function explain({ line, text, outcome, hint, candidates = [] }: LeftOut): { line: number; reason: string } {
+  const known = candidates.map((medicine) =>
+    `${medicineTitle(medicine)} (${medicine.form}) ${medicine.pack}`.trim(),
+  );
+  return { line, reason: `"${text}" ${REASONS[outcome](hint ?? known.join('; '))}` };
+}
 
 async function byPharmacy(
   db: Db,
@@ -60,10 +68,7 @@ export function importStockFile(path: string, options: ImportOptions & { pharmac
     const leftOut = plans.flatMap((plan) => plan.leftOut);
     return {
       ...countOutcomes({ matched: plans.flatMap((plan) => plan.matched), leftOut }),
-      leftOut: leftOut.map(({ line, text, outcome, hint }) => ({
-        line,
-        reason: `"${text}" ${REASONS[outcome](hint)}`,
-      })),
+      leftOut: leftOut.map(explain),
     };
   });
 }

@@ -18,6 +18,7 @@ export function ImportLineCard({
   text,
   outcome,
   hint,
+  candidates,
   match,
   previousPriceXof,
 }: ImportLine): ReactNode {
@@ -32,6 +33,9 @@ export function ImportLineCard({
         <Text variant="small" color={tones.waiting.text}>
           {verdict}
         </Text>
+        {candidates.map((candidate) => (
+          <ProductRow key={candidate.id} product={candidate} />
+        ))}
       </Card>
     );
   }

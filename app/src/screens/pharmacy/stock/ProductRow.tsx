@@ -1,4 +1,4 @@
-import type { Medicine } from '@furasira/contract/routes/catalogue';
+import type { Product } from '@furasira/contract/routes/pharmacies';
 import { medicineTitle } from '@furasira/contract/rules/medicines';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { FormPicture } from '../../../components/medicines/FormPicture';
 import { joinFacts } from '../../../i18n/format';
 
 interface Props {
-  product: Pick<Medicine, 'name' | 'strength' | 'form' | 'pack'>;
+  product: Product;
   trailing?: ReactNode;
   onPress?: () => void;
 }

@@ -1,5 +1,5 @@
 import type { NotNull } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { pharmacyOf } from '../../../platform/caller';
 import { paginate } from '../../../platform/database/paginate';
 import { endpoint } from '../../../platform/http/endpoint';
@@ -17,15 +17,15 @@ export const listImportLines = endpoint(
     const lines = db
       .selectFrom('stockImportLines')
       .select(['line', 'text', 'outcome', 'hint', 'previousPriceXof'])
-      .select((eb) =>
-        jsonObjectFrom(
-          eb
-            .selectFrom('medicines')
-            .select(['id', 'name', 'strength', 'form', 'pack', 'priceXof', 'available'])
-            .whereRef('id', '=', 'medicineId')
-            .$narrowType<{ priceXof: NotNull; available: NotNull }>(),
-        ).as('match'),
-      )
+      .select((eb) => {
+        const products = eb.selectFrom('medicines').select(['id', 'name', 'strength', 'form', 'pack']);
+        const match = products.select(['priceXof', 'available']).whereRef('id', '=', 'medicineId');
+        const candidates = products.where('id', '=', eb.fn.any('candidateIds')).orderBy('sortName');
+        return [
+          jsonObjectFrom(match.$narrowType<{ priceXof: NotNull; available: NotNull }>()).as('match'),
+          jsonArrayFrom(candidates).as('candidates'),
+        ];
+      })
       .where('importId', '=', params.id)
       .where('medicineId', query.show === 'matched' ? 'is not' : 'is', null);
     // Outcomes are declared in the order in which they deserve a look.

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { medicineTitle } from '@furasira/contract/rules/medicines';
+import type { Medicine } from '@furasira/contract/routes/catalogue';
 import { parseFrancs } from '@furasira/contract/rules/money';
 import type { ImportEffect, ImportFault } from '@furasira/contract/rules/pharmacies';
 import type { Db } from '../../../platform/database/connect';
@@ -15,7 +15,7 @@ interface Source {
   text: string;
 }
 type Matched = Source & StockLine & { outcome: ImportEffect; previousPriceXof: number | undefined };
-type LeftOut = Source & { outcome: ImportFault; hint: string };
+export type LeftOut = Source & { outcome: ImportFault; hint?: string; candidates?: Medicine[] };
 
 export interface ImportPlan {
   matched: Matched[];
@@ -33,10 +33,7 @@ function planRow(row: StockRow, match: Match, stock: Map<string, StockLine>): Ma
     text: [row.name, row.strength, row.form, row.pack].filter(Boolean).join(' '),
   };
   if (match.outcome !== 'matched') {
-    const names = match.candidates
-      .slice(0, MOST_CANDIDATES)
-      .map((medicine) => [medicineTitle(medicine), medicine.pack].filter(Boolean).join(', '));
-    return { ...source, outcome: match.outcome, hint: [...new Set(names)].join(' ; ') };
+    return { ...source, outcome: match.outcome, candidates: match.candidates.slice(0, MOST_CANDIDATES) };
   }
 
   const available = parseAvailability(row.availability);
@@ -66,7 +63,7 @@ function settleRepeats(rows: Matched[]): ImportPlan {
   for (const row of rows) {
     const { line, text, medicineId } = row;
     const keptLine = kept.get(medicineId)?.line;
-    if (disputed.has(medicineId)) plan.leftOut.push({ line, text, outcome: 'conflicting', hint: '' });
+    if (disputed.has(medicineId)) plan.leftOut.push({ line, text, outcome: 'conflicting' });
     else if (line !== keptLine)
       plan.leftOut.push({ line, text, outcome: 'repeated', hint: String(keptLine) });
     else plan.matched.push(row);
@@ -95,7 +92,9 @@ export async function planImport(
   const { matched, leftOut } = settleRepeats(planned.filter((row) => 'medicineId' in row));
   return {
     matched,
-    leftOut: [...planned.filter((row) => 'hint' in row), ...leftOut].sort((a, b) => a.line - b.line),
+    leftOut: [...planned.filter((row): row is LeftOut => !('medicineId' in row)), ...leftOut].sort(
+      (a, b) => a.line - b.line,
+    ),
   };
 }
 

@@ -19,11 +19,15 @@ async function keepPreview(tx: Tx, pharmacyId: string, { matched, leftOut }: Imp
     .values({ pharmacyId, createdAt: tx.now })
     .returning('id')
     .executeTakeFirstOrThrow();
+  const lines = [
+    ...matched,
+    ...leftOut.map((line) => ({ ...line, candidates: line.candidates?.map(({ id }) => id) })),
+  ];
   await sql`
     insert into stock_import_lines
-      (import_id, line, text, outcome, hint, medicine_id, price_xof, previous_price_xof, available)
-    select ${id}, planned.* from json_to_recordset(${JSON.stringify([...matched, ...leftOut])}) as planned (
-      line integer, text text, outcome import_outcome, hint text,
+      (import_id, line, text, outcome, hint, candidate_ids, medicine_id, price_xof, previous_price_xof, available)
+    select ${id}, planned.* from json_to_recordset(${JSON.stringify(lines)}) as planned (
+      line integer, text text, outcome import_outcome, hint text, candidates uuid[],
       "medicineId" uuid, "priceXof" integer, "previousPriceXof" integer, available boolean)
   `.execute(tx.db);
   return id;

@@ -6,7 +6,8 @@ import { workbookOf } from '@furasira/test/workbooks';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-const server = useServer();
+// One test breaks a write on purpose.
+const server = useServer({ environment: { LOG_LEVEL: 'silent' } });
 const csv = (...rows: string[]) => Buffer.from(['Désignation;Prix;Stock', ...rows].join('\r\n'), 'latin1');
 
 async function preview(staff: TestUser, file: Buffer) {
@@ -49,7 +50,7 @@ test('a preview says what matched and why the rest did not, and changes nothing 
   );
   expect(shown.map(({ outcome }) => outcome)).toEqual(rows.map(([, outcome]) => outcome));
   expect(shown[0]).toMatchObject({ line: 2, match: { name: 'Doliprane', strength: '1 g', priceXof: 1500 } });
-  expect(shown[4]?.hint).toContain('Doliprane 500 mg');
+  expect(shown[4]?.candidates.map(medicineTitle)).toContain('Doliprane 500 mg');
   expect(counts).toEqual({ added: 3, changed: 0, unchanged: 0, leftOut: 10 });
   expect(await stockOf(staff)).toEqual([]);
 
