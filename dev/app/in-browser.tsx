@@ -2,6 +2,7 @@ import { startApp } from '@furasira/app/src/start-app';
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 import { browserDevice } from './browser';
+import { holdClippedViewsStill } from './browser/clipped-views';
 import { linkPageLanguage } from './browser/page-language';
 import { prepareScanner } from './browser/scanner';
 import { Workbench } from './panel/Workbench';
@@ -15,6 +16,7 @@ if (window.innerWidth >= WORKBENCH_FROM_WIDTH) {
   registerRootComponent(() => <Workbench apiUrl={apiUrl} />);
 } else {
   enableScreens();
+  holdClippedViewsStill();
   linkPageLanguage();
   prepareScanner(apiUrl);
   startApp(browserDevice, apiUrl);

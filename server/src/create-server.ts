@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createAuthenticator } from './features/auth/sessions';
 import { features } from './features/index';
+import { disconnect } from './platform/database/disconnect';
 import { createApi } from './platform/http/create-api';
 import { createWorker, type Worker } from './platform/jobs';
 import { admitSockets } from './platform/realtime';
@@ -37,8 +38,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     realtime.engine.close();
     await Promise.all([api.close(), worker.stop()]);
     await Promise.all([realtime.close(), extractor.close()]);
-    // The pool serves in order, so this returns once the events queued before it have their connection.
-    await database.pool.query('select').finally(() => database.pool.end());
+    await disconnect(database);
   }
 
   return { services, api, worker, close };

@@ -6,7 +6,8 @@ import { Text } from './Text';
 const TONES: Tone[] = ['waiting', 'moving', 'good', 'violet', 'orange'];
 
 export function Avatar({ name, size = sizes.touch }: { name: string; size?: number }): ReactNode {
-  const { text, fill } = tones[TONES[name.length % TONES.length] ?? 'brand'];
+  const letterSum = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  const { text, fill } = tones[TONES[letterSum % TONES.length] ?? 'brand'];
   const initials = name
     .trim()
     .split(/\s+/, 2)

@@ -48,10 +48,4 @@ export const pastels = {
 } as const;
 export type Pastel = keyof typeof pastels;
 
-export const mapColors = {
-  land: '#EEF2F6',
-  water: '#A8E1F1',
-  mainRoad: '#FFE3A1',
-  street: colors.white,
-  label: colors.quiet,
-} as const;
+export const mapColors = { land: '#EEF2F6' } as const;

@@ -1,5 +1,5 @@
 import { DAY, shift } from '@furasira/contract/rules/time';
-import { visitCanMove, type VisitStatus } from '@furasira/contract/rules/visits';
+import { OPEN_VISIT_STATUSES, visitCanMove, type VisitStatus } from '@furasira/contract/rules/visits';
 import { sql } from 'kysely';
 import { action, type Endpoint } from '../../platform/http/endpoint';
 import { Refusal } from '../../platform/refusal';
@@ -9,7 +9,12 @@ import { freeSlot } from '../slots/take-slot';
 import { readVisit } from './read-visits';
 
 /** Everyone concerned sees the change; all but its author are notified. */
-export async function tellOfVisit(tx: Tx, { push }: Services, id: string, authorId?: string): Promise<void> {
+export async function tellOfVisit(
+  tx: Tx,
+  { push }: Pick<Services, 'push'>,
+  id: string,
+  authorId?: string,
+): Promise<void> {
   const { status, ...parties } = await tx.db
     .selectFrom('visits')
     .leftJoin('users as patient', 'patient.profileId', 'visits.profileId')
@@ -75,4 +80,22 @@ export function closePastVisits(services: Services): Promise<void> {
       await tellOfVisit(tx, services, id);
     }
   });
+}
+
+export async function cancelVisitsOf(
+  tx: Tx,
+  services: Pick<Services, 'push'>,
+  providerId: string,
+): Promise<void> {
+  const open = await tx.db
+    .selectFrom('visits')
+    .select('id')
+    .where('providerId', '=', providerId)
+    .where('status', 'in', OPEN_VISIT_STATUSES)
+    .forUpdate()
+    .execute();
+  for (const { id } of open) {
+    await moveVisit(tx, id, 'cancelled');
+    await tellOfVisit(tx, services, id, providerId);
+  }
 }

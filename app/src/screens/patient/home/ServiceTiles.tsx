@@ -5,7 +5,7 @@ import { Art, ArtDisc, Row, Speaker, Text, Touchable } from '../../../components
 import { drawingOf } from '../../../components/art/Art';
 import { usePictureMode } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
-import { pastels, radii, space } from '../../../theme';
+import { colors, pastels, radii, space } from '../../../theme';
 
 const SERVICES = [
   { picture: 'medicines', screen: 'MedicineSearch' },
@@ -25,7 +25,7 @@ export function ServiceTiles(): ReactNode {
   const navigator = useNavigator();
   const pictureMode = usePictureMode();
   const { width, fontScale } = useWindowDimensions();
-  const smallWidth = width / fontScale >= WIDTH_FOR_FOUR ? '25%' : '33.3%';
+  const roomy = width / fontScale >= WIDTH_FOR_FOUR;
 
   return (
     <Row wrap gap="none" align="stretch" style={pictureMode ? styles.largeGrid : styles.grid}>
@@ -33,18 +33,27 @@ export function ServiceTiles(): ReactNode {
         const tile = { label: t(`home.${picture}`), onPress: () => navigator.navigate(screen) };
         return pictureMode ? (
           <View key={picture} style={styles.largeCell}>
-            <Touchable {...tile} style={[styles.large, { backgroundColor: pastels[drawingOf(picture).ground] }]}>
-              <Art picture={picture} size={92} />
-              <Text variant={smallWidth === '25%' ? 'heading' : 'strong'} centered>{tile.label}</Text>
+            <Touchable
+              {...tile}
+              style={[styles.large, { backgroundColor: pastels[drawingOf(picture).ground] }]}
+            >
+              <View style={styles.picture}>
+                <Art picture={picture} size={roomy ? 92 : 76} />
+              </View>
+              <Text variant={roomy ? 'heading' : 'strong'} centered>
+                {tile.label}
+              </Text>
             </Touchable>
             <View style={styles.speaker}>
               <Speaker look="bare" about={tile.label} text={t(`home.${picture}Spoken`)} />
             </View>
           </View>
         ) : (
-          <Touchable key={picture} {...tile} style={[styles.small, { width: smallWidth }]}>
+          <Touchable key={picture} {...tile} style={[styles.small, { width: roomy ? '25%' : '33.3%' }]}>
             <ArtDisc picture={picture} size={76} />
-            <Text variant="caption" centered maxFontSizeMultiplier={1.1}>{tile.label}</Text>
+            <Text variant="caption" centered maxFontSizeMultiplier={1.1}>
+              {tile.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -53,10 +62,23 @@ export function ServiceTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -space.md, rowGap: space.md },
+  grid: { marginHorizontal: -space.md, rowGap: space.lg, marginBottom: space.sm },
   small: { alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
   largeGrid: { margin: -6 },
   largeCell: { width: '50%', padding: 6 },
-  large: { flexGrow: 1, alignItems: 'center', paddingVertical: space.md, paddingHorizontal: space.xs, borderRadius: radii.card },
-  speaker: { position: 'absolute', top: 6, right: 6 },
+  large: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+    borderRadius: radii.card,
+  },
+  picture: { marginRight: space.xl },
+  speaker: {
+    position: 'absolute',
+    top: 10,
+    right: 10,
+    borderRadius: radii.round,
+    backgroundColor: colors.white,
+  },
 });
