@@ -1,7 +1,7 @@
-import { respellForFrenchVoice } from '../../app/src/i18n/speech/respell';
+import sharp from 'sharp';
 import { expect, test } from '../support/journey';
 import type { Phone } from '../support/phone';
-import { photograph, sendQuote } from '../support/prescriptions';
+import { FIXED_READING, photograph, samplePhoto, sendQuote } from '../support/prescriptions';
 
 const AT_FANTAS_HOME = { latitude: 12.6112, longitude: -8.0058 };
 const DIGITS = ['fu', 'kelen', 'fila', 'saba', 'naani', 'duuru', 'wɔɔrɔ', 'wolonfila', 'segin', 'kɔnɔntɔn'];
@@ -13,6 +13,17 @@ async function countTaps(phone: Phone) {
     return counter;
   });
   return () => taps.evaluate(({ count }) => count);
+}
+
+async function giveBambaraVoice(phone: Phone) {
+  let lastSaid = '';
+  await phone.exposeFunction('onSpeech', (text: string) => (lastSaid = text));
+  await phone.addInitScript(`
+    speechSynthesis.getVoices = () => [{ lang: 'bm-ML' }];
+    speechSynthesis.speak = ({ text }) => onSpeech(text);
+  `);
+  await phone.reload();
+  return (words: string) => expect.poll(() => lastSaid).toContain(words);
 }
 
 function countBytes(phone: Phone, apiUrl: string) {
@@ -40,9 +51,11 @@ test('patient, pharmacy and courier take a photo all the way to the door', async
   const bytes = countBytes(patient, server.url);
 
   await patient.touch('Photographier une ordonnance');
-  await photograph(patient, 'Prendre une photo');
+  const fullSize = await sharp(samplePhoto('printed')).resize(2100).jpeg({ quality: 100 }).toBuffer();
+  expect(fullSize.length).toBeGreaterThan(1_000_000);
+  await photograph(patient, 'Prendre une photo', fullSize);
   await patient.getByRole('switch', { name: 'Lire ma photo' }).click();
-  await patient.sees('4 médicaments lus', 40_000);
+  await patient.sees('4 médicaments lus', 30_000);
   await patient.touch('Demander des devis');
 
   await pharmacy.touch(/^Adulte, 36 ans/);
@@ -61,11 +74,10 @@ test('patient, pharmacy and courier take a photo all the way to the door', async
   await patient.touch(/^Payer/);
   await patient.sees('C’est payé');
   expect(await taps()).toBeLessThanOrEqual(8);
-  console.log('BYTES', await bytes(), await taps());
   expect(await bytes()).toBeLessThan(450_000);
   await patient.touch('Suivre ma commande');
 
-  await pharmacy.openTab('Commandes');
+  await pharmacy.openTab('Ventes');
   await pharmacy.touch('Commencer la préparation');
   await pharmacy.touch('La commande est prête');
   await courier.touch('Accepter la course');
@@ -78,63 +90,61 @@ test('patient, pharmacy and courier take a photo all the way to the door', async
   await patient.sees('Commande livrée');
 });
 
-test('picture mode leads from photo to handover in Bambara, saying the price in dɔrɔmɛ', async ({
-  openPhone,
-  server,
-}) => {
-  const [patient, pharmacy, courier] = await Promise.all([
-    server.login('freemium'),
-    server.login('pharmacy'),
-    server.login('courier'),
-  ]);
-  await patient.call('PATCH /me', { body: { language: 'bm', pictureMode: true } });
-  const phone = await openPhone(patient, { geolocation: AT_FANTAS_HOME });
-  const voice = await phone.evaluateHandle(() => {
-    const said: string[] = [];
-    speechSynthesis.speak = ({ text }) => void said.push(text);
-    return said;
+test.describe(() => {
+  test.use({ serverOptions: FIXED_READING });
+
+  test('picture mode leads from photo to handover in Bambara, saying the price in dɔrɔmɛ', async ({
+    openPhone,
+    server,
+  }) => {
+    const [patient, pharmacy, courier] = await Promise.all([
+      server.login('freemium'),
+      server.login('pharmacy'),
+      server.login('courier'),
+    ]);
+    await patient.call('PATCH /me', { body: { language: 'bm', pictureMode: true } });
+    const phone = await openPhone(patient, { geolocation: AT_FANTAS_HOME });
+    const hears = await giveBambaraVoice(phone);
+    const taps = await countTaps(phone);
+
+    await phone.touch('Furasansɛbɛn foto ta');
+    await hears('Furasansɛbɛn da yeelen na');
+    await phone.capture('patient-capture-pictures');
+    await photograph(phone, 'Foto ta');
+    await hears('mara i ka kɛnɛya sɛbɛn kɔnɔ');
+    await phone.touch('A lamɛn: N ka foto kalan');
+    await hears('Furaw bɛ kalan');
+    await expect(phone.getByRole('switch')).not.toBeChecked();
+    await phone.getByRole('switch').click();
+    await hears('furafeerela b’o kalan foto la');
+    await phone.capture('patient-check-pictures');
+    await phone.touch('Sɔngɔw ɲini');
+    await hears('I ka furasansɛbɛn cira');
+
+    // 4 050 F, and 950 F to bring it: 5 000 F, which is a thousand dɔrɔmɛ.
+    const { id } = (await pharmacy.call('GET /quote-requests')).items[0]!;
+    await sendQuote(pharmacy, id, ...[1000, 1000, 1000, 1050].map((priceXof) => ({ priceXof, qty: 1 })));
+    await sendQuote(await server.login('secondPharmacy'), id, { availability: 'missing' });
+    await phone.sees('Sɔngɔ 2 sera');
+    for (const fact of ['I ka furaw bɛɛ bɛ yen', 'kilomɛtɛrɛ saba', 'dɔrɔmɛ waa kelen ye']) await hears(fact);
+    await phone.capture('patient-quotes-pictures');
+    await phone.touch(/^A sugandi/);
+    await phone.touch(/^5\s000\sF sara/);
+    await hears('dɔrɔmɛ waa kelen');
+    await phone.touch('Ɔwɔ, a sara');
+    await phone.sees('A sarala, i ni ce');
+    expect(await taps()).toBeLessThanOrEqual(8);
+    await phone.touch('N ka sanni lajɛ');
+
+    const params = (await patient.call('GET /prescriptions/:id', { params: { id } })).order!;
+    await pharmacy.call('POST /pharmacy/orders/:id/prepare', { params });
+    await pharmacy.call('POST /pharmacy/orders/:id/ready', { params });
+    await courier.call('PUT /courier/shift', { body: { onShift: true } });
+    await courier.call('POST /deliveries/:id/accept', { params });
+    await courier.call('POST /deliveries/:id/collect', { params });
+    const code = (await patient.call('GET /orders/:id', { params })).handoverCode!;
+    await hears([...code].map((digit) => DIGITS[Number(digit)]).join(', '));
+    await courier.call('POST /deliveries/:id/hand-over', { params, body: { code } });
+    await hears('Furaw sera');
   });
-  const hears = (words: string) =>
-    expect.poll(() => voice.evaluate((said) => said.at(-1))).toContain(respellForFrenchVoice(words));
-  const taps = await countTaps(phone);
-
-  await phone.touch('Furasansɛbɛn foto ta');
-  await hears('Furasansɛbɛn da yeelen na');
-  await phone.capture('patient-capture-pictures');
-  await photograph(phone, 'Foto ta');
-  await hears('mara i ka kɛnɛya sɛbɛn kɔnɔ');
-  await phone.touch('A lamɛn: N ka foto kalan');
-  await hears('Furaw bɛ kalan');
-  await expect(phone.getByRole('switch')).not.toBeChecked();
-  await phone.getByRole('switch').click();
-  await phone.sees('Fura 4 kalanna', 40_000);
-  await phone.capture('patient-check-pictures');
-  await phone.touch('Sɔngɔw ɲini');
-  await hears('I ka furasansɛbɛn cira');
-
-  // 4 050 F, and 950 F to bring it: 5 000 F, which is a thousand dɔrɔmɛ.
-  const { id } = (await pharmacy.call('GET /quote-requests')).items[0]!;
-  await sendQuote(pharmacy, id, ...[1000, 1000, 1000, 1050].map((priceXof) => ({ priceXof, qty: 1 })));
-  await sendQuote(await server.login('secondPharmacy'), id, { availability: 'missing' });
-  await phone.sees('Sɔngɔ 2 sera');
-  for (const fact of ['I ka furaw bɛɛ bɛ yen', 'kilomɛtɛrɛ saba', 'dɔrɔmɛ waa kelen ye']) await hears(fact);
-  await phone.capture('patient-quotes-pictures');
-  await phone.touch(/^A sugandi/);
-  await phone.touch(/^5\s000\sF sara/);
-  await hears('dɔrɔmɛ waa kelen');
-  await phone.touch('Ɔwɔ, a sara');
-  await phone.sees('A sarala, i ni ce');
-  expect(await taps()).toBeLessThanOrEqual(8);
-  await phone.touch('N ka sanni lajɛ');
-
-  const params = (await patient.call('GET /prescriptions/:id', { params: { id } })).order!;
-  await pharmacy.call('POST /pharmacy/orders/:id/prepare', { params });
-  await pharmacy.call('POST /pharmacy/orders/:id/ready', { params });
-  await courier.call('PUT /courier/shift', { body: { onShift: true } });
-  await courier.call('POST /deliveries/:id/accept', { params });
-  await courier.call('POST /deliveries/:id/collect', { params });
-  const code = (await patient.call('GET /orders/:id', { params })).handoverCode!;
-  await hears([...code].map((digit) => DIGITS[Number(digit)]).join(', '));
-  await courier.call('POST /deliveries/:id/hand-over', { params, body: { code } });
-  await hears('Furaw sera');
 });

@@ -1,19 +1,15 @@
 import sharp from 'sharp';
+import { addDoctorPrescription } from '../support/consultations';
 import { expect, test } from '../support/journey';
-import { photograph, samplePhoto } from '../support/prescriptions';
+import { FIXED_READING, photograph, samplePhoto } from '../support/prescriptions';
+import { openRecord } from '../support/records';
 
-const sure = (name: string, dose: string, qty: number) => ({ name, dose, qty, sure: true, suggestions: [] });
-const READ = [
-  sure('Ciprofloxacine', '500 mg', 2),
-  sure('Oméprazole', '20 mg', 1),
-  sure('Kétoconazole', '2 %', 2),
-  { name: 'Balemho sirop', dose: '', qty: 1, sure: false, suggestions: ['Balembo'] },
-];
+test.use({ serverOptions: FIXED_READING });
 
-// The real reader is in the whole flow's journey. This one is sure to doubt a line.
-test.use({ serverOptions: { replace: { extractor: { read: async () => READ, close: async () => undefined } } } });
-
-test('the draft, patient and consent survive a kill behind the camera; an unsure line is the patient’s to settle', async ({ openPhone, server }) => {
+test('the draft, patient and consent survive a kill behind the camera; an unsure line is the patient’s to settle', async ({
+  openPhone,
+  server,
+}) => {
   const phone = await openPhone('freemium');
   await phone.touch('Photographier une ordonnance');
   await phone.sees('Photographiez votre ordonnance');
@@ -44,6 +40,7 @@ test('the draft, patient and consent survive a kill behind the camera; an unsure
   await phone.touch('Continuer');
   await expect(consent).toBeChecked();
   await phone.sees('4 médicaments lus');
+  await phone.capture('patient-check-for-relative');
   await phone.touch('Demander des devis');
   await phone.sees('Votre ordonnance est partie');
   await phone.capture('patient-quotes-waiting');
@@ -57,7 +54,10 @@ test('the draft, patient and consent survive a kill behind the camera; an unsure
   });
 });
 
-test('with the camera denied the gallery remains; an upload is tried twice; a dark photo can still be sent', async ({ openPhone, server }) => {
+test('with the camera denied the gallery remains; an upload is tried twice; a dark photo can still be sent', async ({
+  openPhone,
+  server,
+}) => {
   const phone = await openPhone('free', { permissions: ['geolocation'] });
   await phone.touch('Photographier une ordonnance');
   await phone.sees('L’appareil photo n’est pas autorisé');
@@ -69,7 +69,11 @@ test('with the camera denied the gallery remains; an upload is tried twice; a da
     tries += 1;
     return route.abort();
   });
-  await photograph(phone, 'Choisir dans la galerie', await sharp(samplePhoto('printed')).resize(600).linear(0.15, 0).toBuffer());
+  await photograph(
+    phone,
+    'Choisir dans la galerie',
+    await sharp(samplePhoto('printed')).resize(600).linear(0.15, 0).toBuffer(),
+  );
   await expect(phone.getByRole('alert')).toContainText('Pas de connexion');
   expect(tries).toBe(2);
   await phone.capture('patient-capture-failed');
@@ -92,4 +96,76 @@ test('with the camera denied the gallery remains; an upload is tried twice; a da
   await phone.capture('patient-quotes-cancelled');
   await phone.touch('Renvoyer la demande');
   await phone.sees('Votre ordonnance est partie');
+});
+
+test('a photo sent with consent shows in the record with its lines; one without does not', async ({
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone(await server.addUser());
+  async function sendPhoto(prepare: () => Promise<unknown>) {
+    await phone.touch('Photographier une ordonnance');
+    await photograph(phone, 'Choisir dans la galerie');
+    await prepare();
+    await phone.touch('Demander des devis');
+    await phone.sees('Votre ordonnance est partie');
+    await phone.touch('Retour');
+  }
+
+  await sendPhoto(async () => {
+    await phone.getByRole('switch').click();
+    await phone.touch('Laisser au pharmacien');
+  });
+  await sendPhoto(async () => {
+    await expect(phone.getByRole('switch')).not.toBeChecked();
+    await phone.getByRole('switch').click();
+    await phone.sees('Ciprofloxacine');
+    await phone.getByRole('switch').click();
+    await expect(phone.text('Ciprofloxacine')).toBeHidden();
+    await phone.touch('Ajouter un médicament');
+    await phone.getByRole('dialog').getByRole('textbox').first().fill('Coartem');
+    await phone.touch('Enregistrer');
+  });
+
+  await openRecord(phone);
+  await expect(phone.button(/^Ordonnance/)).toHaveCount(1);
+  await phone.touch(/^Ordonnance/);
+  for (const name of ['Ciprofloxacine', 'Oméprazole', 'Kétoconazole crème']) await phone.sees(name);
+  await expect(phone.text(/Coartem|Balemho/)).toBeHidden();
+
+  await phone.touch('Demander des devis');
+  await phone.sees('De votre carnet');
+  await phone.capture('patient-check-from-record');
+  await phone.touch('Demander des devis');
+  await phone.sees('Votre ordonnance est partie');
+});
+
+test('a doctor’s prescription is sent as written, from a typed district when location is denied', async ({
+  openPhone,
+  server,
+}) => {
+  const patient = await server.addUser();
+  await addDoctorPrescription(server, patient);
+  const phone = await openPhone(patient, { permissions: [] });
+  await phone.touch('Notifications');
+  await phone
+    .getByRole('button', { name: /ordonnance/i })
+    .first()
+    .click();
+  await phone.touch('Demander des devis');
+  await phone.getByRole('dialog').locator('input').fill('hamdalaye');
+  await phone
+    .getByRole('button', { name: /^Hamdallaye/ })
+    .first()
+    .click();
+  await expect(phone.getByRole('dialog')).toBeHidden();
+  await expect(phone.button(/^Modifier/)).toBeHidden();
+  await phone.capture('patient-check-from-doctor');
+  await phone.touch('Demander des devis');
+  await phone.sees('Votre ordonnance est partie');
+
+  const { items } = await (await server.login('pharmacy')).call('GET /quote-requests');
+  expect(items).toMatchObject([
+    { district: 'Hamdallaye', lines: [{ name: 'Amoxicilline' }, { name: 'Paracétamol' }] },
+  ]);
 });

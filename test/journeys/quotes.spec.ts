@@ -2,13 +2,19 @@ import { HOUR } from '@furasira/contract/rules/time';
 import { expect, test } from '../support/journey';
 import { PRESCRIBED, sendQuote, sendRequest } from '../support/prescriptions';
 
-test('a pharmacy offers an equivalent, marks a line missing, writes one of its own, then withdraws and declines', async ({ openPhone, server }) => {
+test('a pharmacy offers an equivalent, marks a line missing, writes one of its own, then withdraws and declines', async ({
+  openPhone,
+  server,
+}) => {
   const patient = await server.login('free');
   const desk = await openPhone('pharmacy');
   await desk.sees('Aucune demande en attente');
   await desk.capture('pharmacy-inbox-empty');
 
-  const params = await sendRequest(patient, { lines: [...PRESCRIBED, { name: 'Balemho', dose: '', qty: 1, sure: false }], note: 'Je suis enceinte.' });
+  const params = await sendRequest(patient, {
+    lines: [...PRESCRIBED, { name: 'Balemho', dose: '', qty: 1, sure: false }],
+    note: 'Je suis enceinte.',
+  });
   const quotes = async () => (await patient.call('GET /prescriptions/:id/quotes', { params })).items;
   await desk.sees('Adulte, 57 ans');
   await desk.capture('pharmacy-inbox');
@@ -35,6 +41,8 @@ test('a pharmacy offers an equivalent, marks a line missing, writes one of its o
   await desk.getByRole('dialog').getByRole('textbox').first().fill('Tisane de kinkéliba');
   await desk.touch('Enregistrer');
   await desk.getByLabel(/^Prix unitaire.*Tisane/).fill('1.250 f');
+  await desk.touch('Retour');
+  await desk.touch('Non, revenir');
   await desk.touch('Envoyer le devis');
   await desk.sees('Aucune demande en attente');
   expect(await quotes()).toMatchObject([
@@ -72,7 +80,10 @@ test('a pharmacy offers an equivalent, marks a line missing, writes one of its o
   await desk.capture('pharmacy-quote-closed');
 });
 
-test('check 4: a waiting quote brings exactly three reminders, at 1, 3 and 6 h; one sent while the socket is down still shows', async ({ openPhone, server }) => {
+test('check 4: a waiting quote brings exactly three reminders, at 1, 3 and 6 h; one sent while the socket is down still shows', async ({
+  openPhone,
+  server,
+}) => {
   const patient = await server.login('free');
   const { id } = await sendRequest(patient);
   const phone = await openPhone('free');
@@ -81,14 +92,21 @@ test('check 4: a waiting quote brings exactly three reminders, at 1, 3 and 6 h; 
 
   await phone.touch(/^Notifications/);
   await expect(phone.button(/^Un devis attend votre choix/)).toHaveCount(3);
-  const [first, ...reminders] = (await patient.call('GET /notifications')).items.filter(({ subjectId }) => subjectId === id).toReversed();
+  const [first, ...reminders] = (await patient.call('GET /notifications')).items
+    .filter(({ subjectId }) => subjectId === id)
+    .toReversed();
   expect(reminders.map(({ at }) => (Date.parse(at) - Date.parse(first!.at)) / HOUR)).toEqual([1, 3, 6]);
 
   await phone.touch(/^Un devis attend votre choix/);
   await phone.sees('1 devis reçu');
   await phone.setReachable(false);
   await phone.sees('Hors ligne');
-  await sendQuote(await server.login('secondPharmacy'), id, { availability: 'equivalent', name: 'Paracétamol' }, { availability: 'missing' });
+  await sendQuote(
+    await server.login('secondPharmacy'),
+    id,
+    { availability: 'equivalent', name: 'Paracétamol' },
+    { availability: 'missing' },
+  );
   await phone.setReachable(true);
   await phone.sees('2 devis reçus');
 

@@ -16,25 +16,42 @@ export const samplePhoto = (name: 'printed' | 'handwritten' | 'shadowed') =>
   fileURLToPath(new URL(`../../dev/public/samples/${name}.jpg`, import.meta.url));
 
 /** Touches a button that opens the camera or gallery, and answers with a photo's path or bytes. */
-export async function photograph(phone: Phone, button: string, photo: string | Buffer = samplePhoto('printed')) {
+export async function photograph(
+  phone: Phone,
+  button: string,
+  photo: string | Buffer = samplePhoto('printed'),
+) {
   const [chooser] = await Promise.all([phone.waitForEvent('filechooser'), phone.touch(button)]);
-  await chooser.setFiles(typeof photo === 'string' ? photo : { name: 'page.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await chooser.setFiles(
+    typeof photo === 'string' ? photo : { name: 'page.jpg', mimeType: 'image/jpeg', buffer: photo },
+  );
 }
 
 export async function uploadPage(patient: TestUser) {
-  const { data } = await patient.upload('POST /media', await sharp(samplePhoto('printed')).resize(300).toBuffer());
+  const { data } = await patient.upload(
+    'POST /media',
+    await sharp(samplePhoto('printed')).resize(300).toBuffer(),
+  );
   return data!.fileRef;
 }
 
 export async function draftRequest(patient: TestUser, extractConsent = false) {
   const fileRefs = [await uploadPage(patient)];
-  return patient.call('POST /prescriptions', { body: { profileId: patient.profileId, fileRefs, extractConsent } });
+  return patient.call('POST /prescriptions', {
+    body: { profileId: patient.profileId, fileRefs, extractConsent },
+  });
 }
 
 /** A photo and two lines, sent from Badalabougou, unless told otherwise. */
-export async function sendRequest(patient: TestUser, body: Partial<RequestOf<'POST /prescriptions/:id/send'>['body']> = {}) {
+export async function sendRequest(
+  patient: TestUser,
+  body: Partial<RequestOf<'POST /prescriptions/:id/send'>['body']> = {},
+) {
   const { id } = await draftRequest(patient);
-  return patient.call('POST /prescriptions/:id/send', { params: { id }, body: { ...SENT_FROM, lines: PRESCRIBED, ...body } });
+  return patient.call('POST /prescriptions/:id/send', {
+    params: { id },
+    body: { ...SENT_FROM, lines: PRESCRIBED, ...body },
+  });
 }
 
 /** Supplies every line at its stock price, or else 1 000 F, with `changes` laid over the first lines. */
@@ -48,3 +65,16 @@ export async function sendQuote(staff: TestUser, id: string, ...changes: Partial
   }));
   return staff.call('PUT /quote-requests/:id/quote', { params: { id }, body: { lines } });
 }
+
+const sure = (name: string, dose: string, qty: number) => ({ name, dose, qty, sure: true, suggestions: [] });
+const READ = [
+  sure('Ciprofloxacine', '500 mg', 2),
+  sure('Oméprazole', '20 mg', 1),
+  sure('Kétoconazole', '2 %', 2),
+  { name: 'Balemho sirop', dose: '', qty: 1, sure: false, suggestions: ['Balembo'] },
+];
+
+/** A server whose reader sees the same three lines, and doubts a fourth, on any photo. */
+export const FIXED_READING = {
+  replace: { extractor: { read: async () => READ, close: async () => undefined } },
+};

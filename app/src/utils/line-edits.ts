@@ -15,8 +15,13 @@ export interface ShownLine extends ReadLine {
 export type LineEdits = Record<string, ReadLine | null>;
 
 export function applyEdits(read: readonly ReadLine[], edits: LineEdits): ShownLine[] {
-  const written = new Set(Object.values(edits).map((line) => line && fold(lineTitle(line))));
-  const unedited = read.map((line) => [lineKey(line), written.has(fold(lineTitle(line))) ? null : line] as const);
+  const readKeys = new Set(read.map(lineKey));
+  const typed = new Set(
+    Object.entries(edits).map(([key, line]) => line && !readKeys.has(key) && fold(lineTitle(line))),
+  );
+  const unedited = read.map(
+    (line) => [lineKey(line), typed.has(fold(lineTitle(line))) ? null : line] as const,
+  );
   return [...new Map([...unedited, ...Object.entries(edits)])].flatMap(([key, line]) =>
     line ? [{ ...line, key, settled: line.sure || key in edits }] : [],
   );

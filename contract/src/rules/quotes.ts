@@ -43,8 +43,18 @@ export function totalWithDelivery(quote: { totalXof: number; deliveryFeeXof: num
 }
 
 /** The same for two readings of one line. */
-export function lineKey({ name, dose, qty }: { name: string; dose: string; qty: number }): string {
-  return [name, dose, qty].join('|');
+export function lineKey({
+  name,
+  dose,
+  qty,
+  form,
+}: {
+  name: string;
+  dose: string;
+  qty: number;
+  form?: string | undefined;
+}): string {
+  return [name, dose, qty, form].join('|');
 }
 
 export function lineTitle({ name, dose }: { name: string; dose: string }): string {

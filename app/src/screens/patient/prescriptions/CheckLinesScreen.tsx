@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../../hooks/navigation';
 import { errorCodeOf } from '../../../services/api-error';
 import { useSendDraft } from '../../../services/prescriptions';
 import { applyEdits } from '../../../utils/line-edits';
+import { asWritten } from './as-written';
 import { ConsentCard } from './ConsentCard';
 import { LinesEditor } from './LinesEditor';
 import { SendDock } from './SendDock';
@@ -26,7 +27,7 @@ function forgetIfEnded(error: Error): void {
 export function CheckLinesScreen({ navigation }: ScreenProps<'CheckLines'>): ReactNode {
   const { t } = useTranslation();
   const draft = useDraft();
-  const { profileId } = useActivePatient();
+  const { profileId, name, isSelf } = useActivePatient();
   const { reading, lines: read, creating, setConsent, withId } = useServerDraft(profileId);
   const sending = useSendDraft();
   const lines = applyEdits(read, draft.edits);
@@ -39,15 +40,19 @@ export function CheckLinesScreen({ navigation }: ScreenProps<'CheckLines'>): Rea
   }
 
   function send(from: Point): void {
-    const body = { ...from, profileId, lines, note: draft.note };
-    withId((id) => sending.mutate({ params: { id }, body }, { onSuccess: showQuotes, onError: forgetIfEnded }));
+    const body = { ...from, profileId, lines: lines.map(asWritten), note: draft.note };
+    withId((id) =>
+      sending.mutate({ params: { id }, body }, { onSuccess: showQuotes, onError: forgetIfEnded }),
+    );
   }
 
   function spoken(): string {
     if (!draft.consent) return t('prescriptions.consentSpoken');
     if (reading === 'pending') return t('prescriptions.reading');
     if (nothingRead) return t('prescriptions.nothingRead');
-    const advice = lines.every(({ settled }) => settled) ? 'prescriptions.sendSpoken' : 'prescriptions.unsureSpoken';
+    const advice = lines.every(({ settled }) => settled)
+      ? 'prescriptions.sendSpoken'
+      : 'prescriptions.unsureSpoken';
     return `${t('prescriptions.medicines', { count: lines.length })}. ${t(advice)}`;
   }
 
@@ -56,9 +61,21 @@ export function CheckLinesScreen({ navigation }: ScreenProps<'CheckLines'>): Rea
       title={t('prescriptions.title')}
       spoken={spoken()}
       pinned={<FlowSteps step="check" />}
-      dock={<SendDock onSend={send} busy={creating || sending.isPending} early={reading === 'pending'} />}
+      dock={
+        <SendDock
+          forName={isSelf ? undefined : name}
+          onSend={send}
+          busy={creating || sending.isPending}
+          early={reading === 'pending'}
+        />
+      }
     >
-      <ConsentCard fileRefs={fileRefsOf(draft)} value={draft.consent} disabled={creating || sending.isPending} onChange={setConsent} />
+      <ConsentCard
+        fileRefs={fileRefsOf(draft)}
+        value={draft.consent}
+        disabled={creating || sending.isPending}
+        onChange={setConsent}
+      />
       {reading === 'pending' && (
         <>
           <SectionLabel text={t('prescriptions.reading')} />
@@ -66,16 +83,25 @@ export function CheckLinesScreen({ navigation }: ScreenProps<'CheckLines'>): Rea
         </>
       )}
       {nothingRead && <Notice tone="brand" text={t('prescriptions.nothingRead')} />}
-      {!draft.consent && lines.length === 0 && <Notice tone="brand" text={t('prescriptions.photoIsEnough')} />}
+      {!draft.consent && lines.length === 0 && (
+        <Notice tone="brand" text={t('prescriptions.photoIsEnough')} />
+      )}
       <LinesEditor
-        heading={t(read.length >= lines.length ? 'prescriptions.medicinesRead' : 'prescriptions.medicines', { count: lines.length })}
+        heading={t(read.length >= lines.length ? 'prescriptions.medicinesRead' : 'prescriptions.medicines', {
+          count: lines.length,
+        })}
         lines={lines}
         onEdit={(key, line) => void changeDraft({ edits: { ...draft.edits, [key]: line } })}
       />
       <PatientPicker />
       <SendOptions note={draft.note} onNote={(note) => void changeDraft({ note })} />
       {draft.pages.length < REQUEST_RULES.pages && (
-        <Button look="link" icon="camera-outline" label={t('prescriptions.addPage')} onPress={() => navigation.goBack()} />
+        <Button
+          look="link"
+          icon="camera-outline"
+          label={t('prescriptions.addPage')}
+          onPress={() => navigation.goBack()}
+        />
       )}
     </Screen>
   );

@@ -8,47 +8,65 @@ import { joinFacts } from '../../../i18n/format';
 import { space } from '../../../theme';
 import type { ShownLine } from '../../../utils/line-edits';
 
-export function LineRow({ line, onEdit }: { line: ShownLine; onEdit?: () => void }): ReactNode {
+interface Props {
+  line: ShownLine;
+  onEdit?: (() => void) | undefined;
+}
+
+function Quantity({ line: { name, qty }, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
-  const { name, dose, qty, form, sure } = line;
+  return (
+    <Row gap="sm" style={onEdit && styles.toEdge}>
+      <Text variant="heading">× {qty}</Text>
+      {onEdit && (
+        <IconButton
+          look="bare"
+          icon="create-outline"
+          label={t('prescriptions.editLine', { name })}
+          onPress={onEdit}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function LineRow({ line, onEdit }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { name, dose, form, sure } = line;
   return (
     <ListRow
       leading={<LineMark mark={sure ? 'available' : 'unsure'} />}
       title={sure ? name : t('prescriptions.asRead', { text: name })}
-      subtitle={joinFacts(dose, form && t(`catalogue.form_${form}`).toLowerCase(), !sure && t('prescriptions.leftToPharmacist'))}
-      trailing={
-        <Row gap="sm" style={onEdit && styles.toEdge}>
-          <Text variant="heading">× {qty}</Text>
-          {onEdit && <IconButton look="bare" icon="create-outline" label={t('prescriptions.editLine', { name })} onPress={onEdit} />}
-        </Row>
-      }
+      subtitle={joinFacts(
+        dose,
+        form && t(`catalogue.form_${form}`).toLowerCase(),
+        !sure && t('prescriptions.leftToPharmacist'),
+      )}
+      trailing={<Quantity line={line} onEdit={onEdit} />}
     />
   );
 }
 
-interface UnsureProps {
-  line: ShownLine;
+interface UnsureProps extends Props {
   onPick: (name: string) => void;
   onLeave: () => void;
-  onEdit: () => void;
 }
 
 export function UnsureLineCard({ line, onPick, onLeave, onEdit }: UnsureProps): ReactNode {
   const { t } = useTranslation();
-  const { qty, suggestions = [] } = line;
+  const { suggestions = [] } = line;
   return (
     <Card attention style={styles.unsure}>
       <ListRow
         leading={<LineMark mark="unsure" />}
         title={t('prescriptions.asRead', { text: lineTitle(line) })}
         subtitle={t(suggestions.length > 0 ? 'prescriptions.unsureIsIt' : 'prescriptions.unsure')}
-        trailing={<Text variant="heading">× {qty}</Text>}
+        trailing={<Quantity line={line} onEdit={onEdit} />}
       />
       <Row gap="sm" wrap>
         {suggestions.map((name) => (
           <Button key={name} compact grow look="soft" label={name} onPress={() => onPick(name)} />
         ))}
-        {suggestions.length === 0 && <Button compact grow look="soft" label={t('prescriptions.correct')} onPress={onEdit} />}
         <Button compact grow look="outline" label={t('prescriptions.leaveToPharmacist')} onPress={onLeave} />
       </Row>
     </Card>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Pill, RowsCard, SectionLabel } from '../../../components';
 import { LineSheet } from '../../../components/medicines/LineSheet';
 import type { ShownLine } from '../../../utils/line-edits';
+import { asWritten } from './as-written';
 import { LineRow, UnsureLineCard } from './LineRow';
 
 interface Props {
@@ -16,7 +17,10 @@ interface Props {
 
 export function LinesEditor({ heading, lines, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<{ open: boolean; key: string; line?: ShownLine }>({ open: false, key: '' });
+  const [sheet, setSheet] = useState<{ open: boolean; key: string; line?: ShownLine }>({
+    open: false,
+    key: '',
+  });
   const settled = lines.filter((line) => line.settled);
   const unsure = lines.filter((line) => !line.settled);
   const edit = (line: ShownLine): void => setSheet({ open: true, key: line.key, line });
@@ -25,7 +29,13 @@ export function LinesEditor({ heading, lines, onEdit }: Props): ReactNode {
     <>
       {lines.length > 0 && (
         <SectionLabel text={heading}>
-          {unsure.length > 0 && <Pill tone="waiting" icon="alert-circle" label={t('prescriptions.toCheck', { count: unsure.length })} />}
+          {unsure.length > 0 && (
+            <Pill
+              tone="waiting"
+              icon="alert-circle"
+              label={t('prescriptions.toCheck', { count: unsure.length })}
+            />
+          )}
         </SectionLabel>
       )}
       {settled.length > 0 && (
@@ -45,13 +55,18 @@ export function LinesEditor({ heading, lines, onEdit }: Props): ReactNode {
         />
       ))}
       {lines.length < LIMITS.lines ? (
-        <Button look="link" icon="add-circle-outline" label={t('prescriptions.addMedicine')} onPress={() => setSheet({ open: true, key: randomUUID() })} />
+        <Button
+          look="link"
+          icon="add-circle-outline"
+          label={t('prescriptions.addMedicine')}
+          onPress={() => setSheet({ open: true, key: randomUUID() })}
+        />
       ) : (
         <Notice tone="neutral" text={t('prescriptions.mostLines', { limit: LIMITS.lines })} />
       )}
       <LineSheet
         open={sheet.open}
-        line={sheet.line}
+        line={sheet.line && asWritten(sheet.line)}
         onClose={() => setSheet({ ...sheet, open: false })}
         onSave={(line) => onEdit(sheet.key, { ...line, sure: true })}
         onRemove={() => onEdit(sheet.key, null)}

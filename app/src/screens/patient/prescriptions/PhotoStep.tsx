@@ -37,17 +37,33 @@ export function PhotoStep(): ReactNode {
         dock: sourceButtons((rank) => ({ look: rank === 0 ? 'primary' : 'soft' })),
       };
     }
-    if (error) return { spoken: errorMessage(error), dock: <Button {...next} icon="refresh" label={t('common.retry')} /> };
+    if (error)
+      return {
+        spoken: errorMessage(error),
+        dock: <Button {...next} icon="refresh" label={t('common.retry')} />,
+      };
     return flaw
-      ? { spoken: t(`prescriptions.advice_${flaw}`), dock: <Button {...next} look="soft" label={t('prescriptions.continueAnyway')} /> }
-      : { spoken: t(busy ? 'prescriptions.uploadingSpoken' : 'prescriptions.pagesSpoken'), dock: <Button {...next} label={t('common.continue')} /> };
+      ? {
+          spoken: t(`prescriptions.advice_${flaw}`),
+          dock: <Button {...next} look="soft" label={t('prescriptions.continueAnyway')} />,
+        }
+      : {
+          spoken: t(busy ? 'prescriptions.uploadingSpoken' : 'prescriptions.pagesSpoken'),
+          dock: <Button {...next} label={t('common.continue')} />,
+        };
   }
 
   return (
     <Screen title={t('prescriptions.title')} pinned={<FlowSteps step="photo" />} {...nextStep()}>
-      {camera.denied && (
+      {camera.denied && pages.length === 0 && (
         <Notice icon="videocam-off" text={t('prescriptions.cameraDenied')}>
-          <Button compact look="outline" icon="camera" label={t('prescriptions.allowCamera')} onPress={camera.allow} />
+          <Button
+            compact
+            look="outline"
+            icon="camera"
+            label={t('prescriptions.allowCamera')}
+            onPress={camera.allow}
+          />
         </Notice>
       )}
       {error && <Notice tone="bad" text={errorMessage(error)} />}

@@ -3,6 +3,7 @@ import type { Point } from '@furasira/contract/rules/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Hero, PendingScreen, RowsCard, Screen } from '../../../components';
+import { LeaveGuard } from '../../../components/forms/LeaveGuard';
 import { FlowSteps } from '../../../components/prescriptions/FlowSteps';
 import { RequestPhoto } from '../../../components/prescriptions/RequestPhoto';
 import { useNavigator } from '../../../hooks/navigation';
@@ -30,7 +31,11 @@ export function SendHeld(params: HeldPrescription): ReactNode {
           art="prescription"
           title={t('prescriptions.cannotSend')}
           text={errorMessage(held.error)}
-          action={{ icon: 'camera', label: t('prescriptions.from_camera'), onPress: () => navigator.replace('Capture') }}
+          action={{
+            icon: 'camera',
+            label: t('prescriptions.from_camera'),
+            onPress: () => navigator.replace('Capture'),
+          }}
         />
       </Screen>
     );
@@ -39,6 +44,7 @@ export function SendHeld(params: HeldPrescription): ReactNode {
 
   const { fileRefs, fromDoctor } = held.data;
   const lines = applyEdits(held.data.lines, edits);
+  const written = note !== '' || Object.keys(edits).length > 0;
   const send = (from: Point): void =>
     sending.mutate(
       { params, body: { ...from, lines, note } },
@@ -71,6 +77,7 @@ export function SendHeld(params: HeldPrescription): ReactNode {
         />
       )}
       <SendOptions note={note} onNote={setNote} />
+      <LeaveGuard unsaved={written && (sending.isIdle || sending.isError)} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { LIMITS } from '@furasira/contract/rules/limits';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, ListRow, RowsCard, Sheet } from '../../../components';
+import { Button, Field, Icon, ListRow, RowsCard, Sheet } from '../../../components';
 import { choosePlace, ensurePlace, usePlace } from '../../../context/place';
+import { colors } from '../../../theme';
 
 /** Where the request is sent from, and a word for the pharmacist. */
 export function SendOptions({ note, onNote }: { note: string; onNote: (note: string) => void }): ReactNode {
@@ -15,13 +16,24 @@ export function SendOptions({ note, onNote }: { note: string; onNote: (note: str
     <>
       <RowsCard>
         <ListRow
-          icon="location"
-          title={place ? t('prescriptions.around', { place: place.name }) : t('prescriptions.whereAreYou')}
+          leading={<Icon name="location" size={28} color={colors.blue} />}
+          title={t('prescriptions.around')}
+          subtitle={place?.name ?? t('prescriptions.whereAreYou')}
           onPress={() => void choosePlace()}
         />
-        <ListRow icon="chatbubble-ellipses" title={t('prescriptions.note')} subtitle={note.trim()} onPress={() => setWriting(true)} />
+        <ListRow
+          leading={<Icon name="chatbubble-ellipses" size={28} color={colors.blue} />}
+          title={t('prescriptions.note')}
+          subtitle={note.trim()}
+          onPress={() => setWriting(true)}
+        />
       </RowsCard>
-      <Sheet open={writing} onClose={() => setWriting(false)} title={t('prescriptions.note')} spoken={t('prescriptions.noteHint')}>
+      <Sheet
+        open={writing}
+        onClose={() => setWriting(false)}
+        title={t('prescriptions.note')}
+        spoken={t('prescriptions.noteHint')}
+      >
         <Field
           multiline
           label={t('prescriptions.noteLabel')}

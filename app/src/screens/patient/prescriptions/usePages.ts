@@ -1,9 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changeDraft, clearDraft, currentDraft, useDraft, type DraftPage } from '../../../context/prescription-draft';
+import {
+  changeDraft,
+  clearDraft,
+  currentDraft,
+  useDraft,
+  type DraftPage,
+} from '../../../context/prescription-draft';
 import { useNavigator } from '../../../hooks/navigation';
 import { useUpload } from '../../../services/media';
-import { fetchPhotoQuality } from '../../../services/prescriptions';
+import { fetchPhotoQuality, type PhotoQuality } from '../../../services/prescriptions';
 import { pickPhoto, recoverPhoto, type PhotoSource, type PickedPhoto } from '../../../utils/pick-photo';
 import { showToast } from '../../../utils/toast';
 
@@ -25,17 +31,21 @@ export function usePages(onDenied: () => void): Pages {
   const upload = useUpload();
   const [uploading, setUploading] = useState(false);
 
-  async function uploadPage({ uri }: DraftPage): Promise<void> {
+  async function uploadPage({ uri }: DraftPage): Promise<PhotoQuality> {
     const { fileRef } = await upload.mutateAsync(uri);
     const uploaded = { uri, fileRef, quality: await fetchPhotoQuality(fileRef) };
     await changeDraft({ pages: currentDraft().pages.map((page) => (page.uri === uri ? uploaded : page)) });
+    return uploaded.quality;
   }
 
-  async function uploadThenCheckIf(isReady: (pages: DraftPage[]) => boolean): Promise<void> {
+  /** It never moves on past a flaw that the patient has not been shown. */
+  async function uploadPages({ thenCheck }: { thenCheck: boolean }): Promise<void> {
     setUploading(true);
     try {
-      for (const page of currentDraft().pages) if (!page.fileRef) await uploadPage(page);
-      if (isReady(currentDraft().pages) && navigator.isFocused()) navigator.navigate('CheckLines');
+      const qualities = [];
+      for (const page of currentDraft().pages) if (!page.fileRef) qualities.push(await uploadPage(page));
+      const flawless = qualities.every((quality) => quality === 'good');
+      if (thenCheck && flawless && navigator.isFocused()) navigator.navigate('CheckLines');
     } catch {
       // The screen shows `upload.error`, and the page waits in the draft.
     }
@@ -50,7 +60,7 @@ export function usePages(onDenied: () => void): Pages {
     if (photo.outcome === 'denied') onDenied();
     if (photo.outcome === 'unreadable') showToast(t('prescriptions.photoFailed'), 'bad');
     // Most prescriptions are one page, so a good first photo goes straight on.
-    if (photo.outcome === 'picked') await uploadThenCheckIf(([first, second]) => first?.quality === 'good' && !second);
+    if (photo.outcome === 'picked') await uploadPages({ thenCheck: next.length === 1 });
   }
 
   async function take(source: PhotoSource, place: number): Promise<void> {
@@ -75,6 +85,6 @@ export function usePages(onDenied: () => void): Pages {
       // Consent and lines belong to that paper, not to the next one.
       void (left.length > 0 ? changeDraft({ pages: left }) : clearDraft());
     },
-    proceed: () => void uploadThenCheckIf(() => true),
+    proceed: () => void uploadPages({ thenCheck: true }),
   };
 }

@@ -3,7 +3,18 @@ import { lineTitle, totalWithDelivery } from '@furasira/contract/rules/quotes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AmountRow, Card, Column, Divider, Pill, RadioMark, Row, Text, Touchable, WithSpeaker } from '../../../components';
+import {
+  AmountRow,
+  Card,
+  Column,
+  Divider,
+  Pill,
+  RadioMark,
+  Row,
+  Text,
+  Touchable,
+  WithSpeaker,
+} from '../../../components';
 import { usePictureMode } from '../../../context/preferences';
 import { formatFrancs, formatKm, joinFacts, pharmacyName } from '../../../i18n/format';
 import { tones } from '../../../theme';
@@ -52,22 +63,27 @@ export function QuoteCard({ quote, among, selected, onSelect }: Props): ReactNod
       <WithSpeaker label={name} spoken={spoken}>
         <Touchable role="radio" aria-checked={selected} label={spoken} onPress={onSelect}>
           <Column gap="sm">
-            <Row align="flex-start">
-              <Row gap="xs" wrap grow>
-                {quoteMarks(quote).map((mark) => (
-                  <Pill key={mark.icon} {...mark} />
-                ))}
+            {pictureMode ? (
+              <QuotePictures quote={quote} among={among} selected={selected} />
+            ) : (
+              <Row align="flex-start">
+                <Row gap="xs" wrap grow>
+                  {quoteMarks(quote).map((mark) => (
+                    <Pill key={mark.icon} {...mark} />
+                  ))}
+                </Row>
+                <RadioMark selected={selected} />
               </Row>
-              <RadioMark selected={selected} />
-            </Row>
+            )}
             <Row wrap={pictureMode} justify="space-between" gap="sm">
               <Column gap="none" style={styles.name}>
                 <Text variant="heading">{name}</Text>
-                <Text variant="small">{joinFacts(formatKm(quote.pharmacy.distanceKm), openState(quote))}</Text>
+                <Text variant="small">
+                  {joinFacts(formatKm(quote.pharmacy.distanceKm), openState(quote))}
+                </Text>
               </Column>
               <Text variant="title">{formatFrancs(totalWithDelivery(quote))}</Text>
             </Row>
-            {pictureMode && <QuotePictures quote={quote} among={among} />}
           </Column>
         </Touchable>
       </WithSpeaker>

@@ -1,7 +1,7 @@
 import type { Quote } from '@furasira/contract/routes/prescriptions';
 import { totalWithDelivery } from '@furasira/contract/rules/quotes';
 import type { ReactNode } from 'react';
-import { Art, Column, Icon, Row } from '../../../components';
+import { Art, Column, Icon, RadioMark, Row } from '../../../components';
 import { Gauge } from '../../../components/prescriptions/Gauge';
 import { LineMark } from '../../../components/prescriptions/LineMark';
 import { colors } from '../../../theme';
@@ -11,8 +11,14 @@ const PICTURE = 40;
 // So that a few hundred metres never look like a long way.
 const LEAST_SCALE_KM = 3;
 
+interface Props {
+  quote: Quote;
+  among: readonly Quote[];
+  selected: boolean;
+}
+
 /** A quote without words: a mark for each medicine, then its distance and price beside the other quotes'. */
-export function QuotePictures({ quote, among }: { quote: Quote; among: readonly Quote[] }): ReactNode {
+export function QuotePictures({ quote, among, selected }: Props): ReactNode {
   const farthest = Math.max(LEAST_SCALE_KM, ...among.map(({ pharmacy }) => pharmacy.distanceKm));
   const dearest = Math.max(...among.map(totalWithDelivery));
   return (
@@ -24,6 +30,7 @@ export function QuotePictures({ quote, among }: { quote: Quote; among: readonly 
             <LineMark key={index} mark={availability} size={34} />
           ))}
         </Row>
+        <RadioMark selected={selected} />
       </Row>
       <Row>
         <Art picture="tracking" size={PICTURE} />

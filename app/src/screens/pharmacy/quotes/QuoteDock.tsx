@@ -1,27 +1,30 @@
-import type { QuoteLine, RequestToQuote } from '@furasira/contract/routes/prescriptions';
+import type { RequestToQuote } from '@furasira/contract/routes/prescriptions';
 import { quoteTotal } from '@furasira/contract/rules/quotes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Button, ConfirmSheet, Row } from '../../../components';
+import { LeaveGuard } from '../../../components/forms/LeaveGuard';
 import { useNavigator } from '../../../hooks/navigation';
 import { useDeclineRequest, useSaveQuote, useWithdrawQuote } from '../../../services/quote-requests';
 import { showToast } from '../../../utils/toast';
 import { lacksPrice } from './answers';
+import type { Worksheet } from './useWorksheet';
 
 interface Props {
   request: RequestToQuote;
-  lines: QuoteLine[];
-  lookingUp: boolean;
+  worksheet: Worksheet;
   onUnpriced: () => void;
 }
 
-export function QuoteDock({ request: { id, quotedXof }, lines, lookingUp, onUnpriced }: Props): ReactNode {
+export function QuoteDock({ request: { id, quotedXof }, worksheet, onUnpriced }: Props): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const save = useSaveQuote();
   const exits = { decline: useDeclineRequest(), withdraw: useWithdrawQuote() };
   const [asking, setAsking] = useState(false);
   const exit = quotedXof === null ? 'decline' : 'withdraw';
+  const lines = worksheet.lines.map(({ answer }) => answer);
+  const leaving = [save, ...Object.values(exits)].some(({ isPending, isSuccess }) => isPending || isSuccess);
 
   // Not `onSuccess`, which is dropped if the socket's news unmounts this dock before the answer comes.
   function leaveAfter(act: Promise<unknown>, done: string): void {
@@ -35,23 +38,32 @@ export function QuoteDock({ request: { id, quotedXof }, lines, lookingUp, onUnpr
   }
 
   function send(): void {
-    if (lines.some(lacksPrice)) return onUnpriced();
-    leaveAfter(save.mutateAsync({ params: { id }, body: { lines } }), t('prescriptions.quoteSent'));
+    const unpriced = lines.findIndex(lacksPrice);
+    if (unpriced < 0)
+      return leaveAfter(save.mutateAsync({ params: { id }, body: { lines } }), t('prescriptions.quoteSent'));
+    showToast(t('errors.quote_unanswered_line', { line: unpriced + 1 }), 'bad');
+    onUnpriced();
   }
 
   return (
     <>
       <AmountRow total label={t('common.total')} amount={quoteTotal(lines)} />
       <Row gap="sm">
-        <Button look="neutral" label={t(`prescriptions.${exit}`)} busy={exits[exit].isPending} onPress={() => setAsking(true)} />
+        <Button
+          look="neutral"
+          label={t(`prescriptions.${exit}`)}
+          busy={exits[exit].isPending}
+          onPress={() => setAsking(true)}
+        />
         <Button
           grow
           label={t(quotedXof === null ? 'prescriptions.sendQuote' : 'prescriptions.reviseQuote')}
           busy={save.isPending}
-          disabled={lookingUp}
+          disabled={worksheet.lookingUp}
           onPress={send}
         />
       </Row>
+      <LeaveGuard unsaved={worksheet.edited && !leaving} />
       <ConfirmSheet
         open={asking}
         onClose={() => setAsking(false)}

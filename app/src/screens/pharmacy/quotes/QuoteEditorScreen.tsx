@@ -1,30 +1,42 @@
 import type { RequestToQuote } from '@furasira/contract/routes/prescriptions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState, Notice, PendingScreen, Pill, Screen, SectionLabel } from '../../../components';
+import { Photo } from '../../../components/photos/Photo';
+import { useAccent } from '../../../context/preferences';
 import type { ScreenProps } from '../../../hooks/navigation';
 import { isUnanswered } from '../../../services/api-error';
 import { useRequestToQuote } from '../../../services/quote-requests';
+import { colors, radii, space } from '../../../theme';
 import { QuoteDock } from './QuoteDock';
 import { QuoteLines } from './QuoteLines';
 import { RequestSummary } from './RequestSummary';
 import { useWorksheet } from './useWorksheet';
 
+// On a shorter phone, a pinned summary and the dock would leave no room for the lines.
+const TALL_PHONE = 720;
+
 function QuoteForm({ request }: { request: RequestToQuote }): ReactNode {
   const { t } = useTranslation();
+  const tall = useWindowDimensions().height >= TALL_PHONE;
+  const { strong } = useAccent();
   const worksheet = useWorksheet(request.worksheet);
   const [checked, setChecked] = useState(false);
   const lines = worksheet.lines.map(({ answer }) => answer);
   const priced = lines.filter(({ priceXof }) => priceXof > 0).length;
   const complete = priced === lines.length;
   const quoted = request.quotedXof !== null;
+  const [photo] = request.fileRefs;
+  const summary = <RequestSummary request={request} />;
 
   return (
     <Screen
       title={t(quoted ? 'prescriptions.yourQuote' : 'prescriptions.makeQuote')}
-      pinned={<RequestSummary request={request} />}
-      dock={<QuoteDock request={request} lines={lines} lookingUp={worksheet.lookingUp} onUnpriced={() => setChecked(true)} />}
+      pinned={tall && summary}
+      dock={<QuoteDock request={request} worksheet={worksheet} onUnpriced={() => setChecked(true)} />}
     >
+      {!tall && <View style={[styles.summary, { backgroundColor: strong }]}>{summary}</View>}
       {request.note ? <Notice tone="violet" icon="chatbubble-ellipses" text={request.note} /> : null}
       {lines.length > 0 ? (
         <SectionLabel text={t(quoted ? 'prescriptions.awaitingChoice' : 'prescriptions.filledFromStock')}>
@@ -38,6 +50,11 @@ function QuoteForm({ request }: { request: RequestToQuote }): ReactNode {
         <Notice icon="image" text={t('prescriptions.readThePhoto')} />
       )}
       <QuoteLines worksheet={worksheet} prescribedCount={request.lines.length} checked={checked} />
+      {photo && request.lines.length === 0 && (
+        <View style={styles.page}>
+          <Photo fileRef={photo} size="full" />
+        </View>
+      )}
     </Screen>
   );
 }
@@ -54,10 +71,22 @@ export function QuoteEditorScreen({ route, navigation }: ScreenProps<'QuoteEdito
           art="lock"
           title={t('prescriptions.closedTitle')}
           text={t('prescriptions.closedText')}
-          action={{ label: t('prescriptions.backToInbox'), onPress: () => navigation.popTo('Tabs', { screen: 'QuoteInbox' }) }}
+          action={{
+            label: t('prescriptions.backToInbox'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'QuoteInbox' }),
+          }}
         />
       </Screen>
     );
   }
-  return request.data ? <QuoteForm key={request.data.id} request={request.data} /> : <PendingScreen title={title} query={request} />;
+  return request.data ? (
+    <QuoteForm key={request.data.id} request={request.data} />
+  ) : (
+    <PendingScreen title={title} query={request} />
+  );
 }
+
+const styles = StyleSheet.create({
+  summary: { padding: space.md, borderRadius: radii.card },
+  page: { aspectRatio: 3 / 4, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.night },
+});

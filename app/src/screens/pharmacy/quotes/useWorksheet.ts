@@ -7,6 +7,7 @@ import { asAvailable, asEquivalent } from './answers';
 
 export interface Worksheet {
   lines: LineToQuote[];
+  edited: boolean;
   lookingUp: boolean;
   answer: (place: number, answer: QuoteLine) => void;
   /** Puts what the pharmacist typed at that place, priced from stock if it is there. */
@@ -15,7 +16,11 @@ export interface Worksheet {
 }
 
 function freeText(typed: PrescribedLine): LineToQuote {
-  return { prescribed: { ...typed, sure: true }, equivalents: [], answer: { ...typed, availability: 'available', priceXof: 0 } };
+  return {
+    prescribed: { ...typed, sure: true },
+    equivalents: [],
+    answer: { ...typed, availability: 'available', priceXof: 0 },
+  };
 }
 
 /** It follows the server's proposal until the pharmacist changes something, and from then on is theirs. */
@@ -25,7 +30,11 @@ export function useWorksheet(proposed: LineToQuote[]): Worksheet {
   const lines = edited ?? proposed;
 
   function put(place: number, ...replacement: LineToQuote[]): void {
-    setEdited((current = proposed) => [...current.slice(0, place), ...replacement, ...current.slice(place + 1)]);
+    setEdited((current = proposed) => [
+      ...current.slice(0, place),
+      ...replacement,
+      ...current.slice(place + 1),
+    ]);
   }
 
   function answer(place: number, given: QuoteLine): void {
@@ -35,11 +44,22 @@ export function useWorksheet(proposed: LineToQuote[]): Worksheet {
 
   async function write(place: number, typed: PrescribedLine, equivalent: boolean): Promise<void> {
     const line = lines[place];
-    if (line && lineTitle(typed) === lineTitle(line.answer)) return answer(place, { ...line.answer, ...typed });
+    if (line && lineTitle(typed) === lineTitle(line.answer))
+      return answer(place, { ...line.answer, ...typed });
     const found = await lookUp.mutateAsync({ body: typed }).catch(() => freeText(typed));
     const supplied = asAvailable(found);
-    put(place, line && equivalent ? { ...line, answer: asEquivalent(line, supplied) } : { ...found, answer: supplied });
+    put(
+      place,
+      line && equivalent ? { ...line, answer: asEquivalent(line, supplied) } : { ...found, answer: supplied },
+    );
   }
 
-  return { lines, lookingUp: lookUp.isPending, answer, write, remove: (place) => put(place) };
+  return {
+    lines,
+    edited: edited !== undefined,
+    lookingUp: lookUp.isPending,
+    answer,
+    write,
+    remove: (place) => put(place),
+  };
 }
