@@ -15,7 +15,7 @@ export const HOME = {
 };
 
 /** 4 250 F. */
-export const ORDER_LINES = [
+const ORDER_LINES = [
   { medicineId: null, name: 'Ciprofloxacine 500 mg', qty: 2, priceXof: 1500 },
   { medicineId: null, name: 'Oméprazole 20 mg', qty: 1, priceXof: 1250 },
 ];

@@ -74,7 +74,6 @@ export const supportOrder = settlement.extend({
   pharmacyName: z.string(),
   pharmacyPhone: z.string().nullable(),
 });
-export type SupportOrder = Received<typeof supportOrder>;
 
 export const order = settlement.extend({
   profileId: id.nullable(),

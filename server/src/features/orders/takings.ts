@@ -13,12 +13,12 @@ export const getTakings = endpoint('GET /pharmacy/takings', async ({ db, clock }
 
   const [sales, queue] = await Promise.all([
     orders
-      .select(({ fn, lit }) => [
+      .select(({ fn }) => [
         sql<string>`paid_at::date`.as('day'),
         fn.countAll<number>().filterWhere('status', '<>', 'cancelled').as('orders'),
         fn.countAll<number>().filterWhere('status', '=', 'cancelled').as('cancelled'),
         fn
-          .coalesce(fn.sum<number>('itemsXof').filterWhere('status', '<>', 'cancelled'), lit(0))
+          .coalesce(fn.sum<number>('itemsXof').filterWhere('status', '<>', 'cancelled'), sql.lit(0))
           .as('takingsXof'),
       ])
       .where('paidAt', '>=', firstDay)

@@ -12,7 +12,7 @@ export interface Charge extends Transfer {
   phone: string | null;
 }
 
-export interface Reversal extends Transfer {
+interface Reversal extends Transfer {
   /** The `reference` of the charge that succeeded. */
   chargeReference: string;
 }

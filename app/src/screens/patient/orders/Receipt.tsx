@@ -1,54 +1,64 @@
 import type { Order } from '@furasira/contract/routes/orders';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
-import { Button, Card, ListRow, Sheet, Text } from '../../../components';
+import { AmountRow, Art, Button, Card, Column, Divider, ListRow, Sheet } from '../../../components';
 import { i18n } from '../../../i18n';
 import { formatDate, formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
-import { colors } from '../../../theme';
 import { showToast } from '../../../utils/toast';
 
-function receiptText(order: Order): string {
+interface Entry {
+  label: string;
+  amount: number;
+  total?: boolean;
+}
+
+/** What was bought, then the money that moved. */
+function sectionsOf(order: Order): Entry[][] {
   const { t } = i18n;
-  const entry = (label: string, amountXof: number): string => joinFacts(label, formatFrancs(amountXof));
-  const paragraphs = [
+  return [
     [
-      joinFacts('Furasira', t('orders.numbered', { number: order.number })),
-      joinFacts(pharmacyName(order.pharmacy), order.pharmacy.district),
-      order.patientName && t('orders.forName', { name: order.patientName }),
-    ],
-    [
-      ...order.lines.map(({ name, qty, priceXof }) => entry(`${qty} × ${name}`, qty * priceXof)),
-      order.mode === 'delivery' && entry(t('orders.deliveryFee'), order.deliveryFeeXof),
-      entry(t('common.total'), order.totalXof),
+      ...order.lines.map(({ name, qty, priceXof }) => ({
+        label: `${qty} × ${name}`,
+        amount: qty * priceXof,
+      })),
+      ...(order.mode === 'delivery'
+        ? [{ label: t('orders.deliveryFee'), amount: order.deliveryFeeXof }]
+        : []),
+      { label: t('common.total'), amount: order.totalXof, total: true },
     ],
     [
       ...order.payments
         .filter(({ status }) => status === 'succeeded')
-        .map(({ method, amountXof, at }) =>
-          entry(
-            joinFacts(t('orders.paidOn', { date: formatDate(at) }), t(`orders.method_${method}`)),
-            amountXof,
-          ),
-        ),
-      ...order.refunds.map(({ reason, status, amountXof }) =>
-        entry(
-          joinFacts(t(`orders.refund_${reason}`), status === 'owed' && t('orders.money_owed')),
-          amountXof,
-        ),
-      ),
+        .map(({ method, amountXof, at }) => ({
+          label: joinFacts(t('orders.paidOn', { date: formatDate(at) }), t(`orders.method_${method}`)),
+          amount: amountXof,
+        })),
+      ...order.refunds.map(({ reason, status, amountXof }) => ({
+        label: joinFacts(t(`orders.refund_${reason}`), status === 'owed' && t('orders.money_owed')),
+        amount: amountXof,
+      })),
     ],
   ];
-  return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
+}
+
+function asText(entries: Entry[]): string {
+  return entries.map(({ label, amount }) => joinFacts(label, formatFrancs(amount))).join('\n');
 }
 
 /** A row that opens the receipt. It names medicines, so the patient sees it before anyone else does. */
 export function Receipt({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const message = receiptText(order);
+  const sections = sectionsOf(order);
+  const pharmacy = pharmacyName(order.pharmacy);
+  const subject = joinFacts(
+    t('orders.numbered', { number: order.number }),
+    order.patientName && t('orders.forName', { name: order.patientName }),
+  );
 
   function share(): void {
+    const message = [`${joinFacts('Furasira', pharmacy)}\n${subject}`, ...sections.map(asText)].join('\n\n');
     Share.share({ message }).catch(() => showToast(t('common.cannotOpen'), 'bad'));
   }
 
@@ -62,9 +72,17 @@ export function Receipt({ order }: { order: Order }): ReactNode {
         spoken={t('orders.spokenReceipt', { amount: formatFrancs(order.totalXof) })}
       >
         <Card>
-          <Text selectable color={colors.navy}>
-            {message}
-          </Text>
+          <ListRow leading={<Art picture="logo" size={48} />} title={pharmacy} subtitle={subject} />
+          {sections.map((entries, section) => (
+            <Fragment key={section}>
+              <Divider />
+              <Column gap="sm">
+                {entries.map((entry, index) => (
+                  <AmountRow key={index} {...entry} />
+                ))}
+              </Column>
+            </Fragment>
+          ))}
         </Card>
         <Button icon="share-social" label={t('orders.share')} onPress={share} />
       </Sheet>
