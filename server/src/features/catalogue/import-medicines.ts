@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database/connect';
 import type { Tx } from '../../platform/transaction';
 import { describeProduct, type DescribedProduct, type MedicineRow } from './describe-product';
 
-export interface MedicinesImported {
+interface MedicinesImported {
   added: number;
   updated: number;
   unchanged: number;
