@@ -119,7 +119,7 @@ export const catalogue = {
   cheapest: { fr: 'Le moins cher', bm: 'Sɔngɔ duman', en: 'Cheapest' },
   open: { fr: 'ouverte', bm: 'a dayɛlɛlen', en: 'open' },
   closed: { fr: 'fermée', bm: 'a datugulen', en: 'closed' },
-  onDuty: { fr: 'de garde', bm: 'a bɛ garadi la', en: 'on duty' },
+  onDuty: { fr: 'de garde', bm: 'a bɛ garidi la', en: 'on duty' },
   noOffer: { fr: 'Pas en stock près d’ici', bm: 'A tɛ sɔrɔ yan', en: 'Not in stock nearby' },
   noOfferText: {
     fr: 'Aucune pharmacie ne l’annonce à moins de {{km}} km. Essayez un autre quartier.',
