@@ -180,4 +180,9 @@ test('on duty: a subscriber who shares no location picks a district, and sees th
   await expect(phone.getByRole('dialog')).toContainText('Baco Djicoroni');
   await expect(phone.getByRole('dialog').getByRole('button', { name: 'Itinéraire' })).toBeVisible();
   await phone.capture('patient-on-duty-pin');
+
+  await phone.touch('Fermer');
+  await (await server.login('premium')).call('PATCH /me', { body: { pictureMode: true } });
+  await expect(phone.button(/^Écouter.*Pharmacie des Karités/)).toBeVisible();
+  await phone.capture('patient-on-duty-pictures');
 });

@@ -1,8 +1,10 @@
 import type { PharmacyOnDuty } from '@furasira/contract/routes/pharmacies';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, ListRow, Pill, Row, WithSpeaker, type PillProps } from '../../../components';
 import { formatDutyTime } from '../../../components/pharmacies/duty-time';
+import { usePictureMode } from '../../../context/preferences';
 import { usePerk } from '../../../context/upgrade';
 import { formatKm, pharmacyName, joinFacts } from '../../../i18n/format';
 import { callPhone, openDirections } from '../../../utils/links';
@@ -16,6 +18,7 @@ const LOOKS: Record<DutyState, Omit<PillProps, 'label'>> = {
 
 export function DutyDetails({ pharmacy, now }: { pharmacy: PharmacyOnDuty; now: Date }): ReactNode {
   const { t } = useTranslation();
+  const compact = !usePictureMode();
   const { unlock } = usePerk('pharmacyLocations');
   const { start, end, district, distanceKm, position, phone } = pharmacy;
   const state = dutyState(pharmacy, now);
@@ -34,10 +37,16 @@ export function DutyDetails({ pharmacy, now }: { pharmacy: PharmacyOnDuty; now: 
       <Row>
         <Pill {...LOOKS[state]} label={hours} />
       </Row>
-      <Row gap="sm" wrap>
-        <Button compact grow icon="call" label={t('common.call')} onPress={() => callPhone(phone)} />
+      <Row gap="sm" wrap={compact} style={!compact && styles.stacked}>
         <Button
-          compact
+          compact={compact}
+          grow
+          icon="call"
+          label={t('common.call')}
+          onPress={() => callPhone(phone)}
+        />
+        <Button
+          compact={compact}
           grow
           look="soft"
           icon={position ? 'navigate' : 'lock-closed'}
@@ -48,3 +57,5 @@ export function DutyDetails({ pharmacy, now }: { pharmacy: PharmacyOnDuty; now: 
     </>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { flexDirection: 'column', alignItems: 'stretch' } });

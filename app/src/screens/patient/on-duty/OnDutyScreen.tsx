@@ -1,10 +1,21 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, EmptyState, Hero, IconButton, List, Screen, SectionLabel } from '../../../components';
+import {
+  Card,
+  Column,
+  EmergencyBanner,
+  EmptyState,
+  Hero,
+  IconButton,
+  List,
+  Screen,
+  SectionLabel,
+} from '../../../components';
 import { LockedNotice } from '../../../components/subscriptions/LockedNotice';
 import { choosePlace, ensurePlace, usePlace } from '../../../context/place';
 import { useNow } from '../../../hooks/useNow';
 import { formatKm } from '../../../i18n/format';
+import { useOnline } from '../../../services/online';
 import { DUTY_STATES, dutyState } from './duty-state';
 import { DutyDetails } from './DutyDetails';
 import { DutyMap } from './DutyMap';
@@ -14,6 +25,7 @@ export function OnDutyScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const place = usePlace();
+  const online = useOnline();
   const { query, list } = useDutyList();
   const [asked, setAsked] = useState(false);
   useEffect(() => void ensurePlace().then(() => setAsked(true)), []);
@@ -40,21 +52,21 @@ export function OnDutyScreen(): ReactNode {
   const groups = DUTY_STATES.map(
     (state) => list?.pharmacies.filter((pharmacy) => dutyState(pharmacy, now) === state) ?? [],
   );
-  const pharmacies = groups.flat();
-  const [nearest] = pharmacies;
-  const count = groups.find(({ length }) => length > 0)?.length ?? 0;
+  const firstGroup = groups.find(({ length }) => length > 0) ?? [];
+  const [nearest] = firstGroup;
   const headline = nearest
-    ? t(`pharmacies.count_${dutyState(nearest, now)}`, { count })
+    ? t(`pharmacies.count_${dutyState(nearest, now)}`, { count: firstGroup.length })
     : t('pharmacies.nobodyOnDuty');
+  const whyNoList = online ? undefined : t('errors.offline');
   const advice = nearest
     ? `${t('pharmacies.spokenNearest', { distance: formatKm(nearest.distanceKm) })} ${t('pharmacies.spokenCall')}`
     : t('pharmacies.nobodyOnDutyText');
 
   return (
-    <Screen fill title={title} savedAt={list?.savedAt} spoken={list && `${headline}. ${advice}`}>
+    <Screen fill title={title} savedAt={list?.savedAt} spoken={list ? `${headline}. ${advice}` : whyNoList}>
       <List
         query={query}
-        items={list && pharmacies}
+        items={list && groups.flat()}
         empty={{ art: 'onDuty', title: headline, text: advice, action: changePlace }}
         header={
           list &&
@@ -65,11 +77,12 @@ export function OnDutyScreen(): ReactNode {
                 title={headline}
                 trailing={<IconButton look="glass" {...changePlace} />}
               />
-              <DutyMap pharmacies={pharmacies} you={list.place} now={now} />
+              <DutyMap pharmacies={firstGroup} you={list.place} now={now} />
               <LockedNotice perk="pharmacyLocations" />
             </>
           )
         }
+        footer={list && <EmergencyBanner />}
         renderItem={(pharmacy) => (
           <Column>
             {groups.some(([first]) => first === pharmacy) && (
