@@ -1,18 +1,6 @@
-import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_FLAGS } from './support/chromium';
-
-function findChromium() {
-  const names = ['chromium', 'chromium-browser', 'google-chrome'];
-  const candidates = process.env
-    .PATH!.split(delimiter)
-    .flatMap((folder) => names.map((name) => join(folder, name)));
-  const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!path) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
-  return path;
-}
+import { CHROMIUM_FLAGS, findChromium } from './support/chromium';
 
 export default defineConfig({
   globalSetup: ['./support/templates.ts', './support/web-app.ts'],
