@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 import { showToast } from './toast';
 
-export function openLink(url: string): void {
+function openLink(url: string): void {
   openURL(url).catch(() => showToast(i18n.t('common.cannotOpen'), 'bad'));
 }
 
