@@ -66,6 +66,19 @@ test('check 8: with free slots at 10:00 and 11:00, "When?" proposes 10:00, then 
   await office.openTab('Créneaux');
   await office.touch('Retirer 11:00');
   await expect(office.text('11:00 – 12:00')).toBeHidden();
+
+  await (await server.login('freemium')).call('PATCH /me', { body: { pictureMode: true } });
+  await phone.touch('Reprendre rendez-vous');
+  await phone.touch('Écouter : Quand ?');
+  await expect(phone.getByRole('dialog')).toBeHidden();
+  await phone.capture('patient-doctor-pictures');
+  await phone.getByRole('radio', { name: 'Au cabinet' }).click();
+  await phone.touch('09:00');
+  await expect(phone.getByRole('dialog')).toContainText('Au cabinetDemain09:00');
+  await phone.capture('patient-doctor-booking-pictures');
+  await phone.setReachable(false);
+  await phone.touch('Réserver à 09:00');
+  await phone.sees('Pas de connexion.');
 });
 
 test('check 7: a prescription’s QR code scans as valid, then as used', async ({ openPhone, server }) => {
