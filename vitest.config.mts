@@ -1,9 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     // The app's *.test.tsx files mount components, and run under jest-expo.
     include: ['{contract,server,app,dev,test,bench}/**/*.test.ts'],
+    exclude: [...defaultExclude, 'test/production/**'],
     globalSetup: 'test/support/templates.ts',
     setupFiles: 'test/support/seed-properties.ts',
     isolate: false,
