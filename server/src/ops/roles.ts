@@ -3,6 +3,7 @@ import { SPECIALTIES_BY_ROLE, type PractitionerRole } from '@furasira/contract/r
 import { retirePractitioner } from '../features/consultations/retire-practitioner';
 import { inboxPush } from '../features/notifications/inbox-push';
 import { enrolPractitioner } from '../features/slots/practitioners';
+import { cancelVisitsOf } from '../features/wellness/move-visit';
 import type { Realtime } from '../platform/realtime';
 import type { Tx } from '../platform/transaction';
 import { describeAccount, ensureAccount, requireAccount, type Account } from './accounts';
@@ -32,6 +33,7 @@ async function changeRole(
   const { id, role, pharmacyId } = account;
   if (role === next.role && pharmacyId === next.pharmacyId) return;
   if (role === 'courier') await requireNoParcel(tx, id);
+  await cancelVisitsOf(tx, { push: inboxPush }, id);
   await retirePractitioner(tx, { push: inboxPush }, id);
 
   await tx.db.updateTable('users').set(next).where('id', '=', id).execute();

@@ -32,7 +32,7 @@ export function isOpenAt(now: Date): RawBuilder<boolean> {
     )) or ${isOnDutyAt(now)})`;
 }
 
-export interface NearbyPharmacy extends Point {
+interface NearbyPharmacy extends Point {
   id: string;
   number: number;
   name: string;

@@ -5,7 +5,7 @@ import { storedValue, useStored } from '../../../context/stored-values';
 import { useOnline } from '../../../services/online';
 import { useOnDuty } from '../../../services/pharmacies';
 
-export interface DutyList {
+interface DutyList {
   place: Place;
   pharmacies: PharmacyOnDuty[];
   savedAt: number;
