@@ -76,9 +76,17 @@ test('check 8: with free slots at 10:00 and 11:00, "When?" proposes 10:00, then 
   await phone.touch('09:00');
   await expect(phone.getByRole('dialog')).toContainText('Au cabinetDemain09:00');
   await phone.capture('patient-doctor-booking-pictures');
-  await phone.setReachable(false);
+
+  // The booking goes through, and its answer is lost.
+  await phone.route(`${server.url}/consultations`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await phone.touch('Réserver à 09:00');
   await phone.sees('Pas de connexion.');
+  await phone.setReachable(false);
+  await Promise.all([phone.waitForResponse(/slots\/earliest.*in_person/), phone.setReachable(true)]);
+  await phone.touch('Réserver à 09:00');
+  await phone.sees('C’est réservé');
 });
 
 test('check 7: a prescription’s QR code scans as valid, then as used', async ({ openPhone, server }) => {

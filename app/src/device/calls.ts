@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 // The part of the WebRTC standard that a call uses, which react-native-webrtc and browsers both have.
 
-export interface MediaTrack {
+interface MediaTrack {
   enabled: boolean;
 }
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { formatDay, formatDayAndTime, formatTime } from '../../i18n/format';
-import { errorCodeOf, errorMessage } from '../../services/api-error';
+import { errorCodeOf, errorMessage, isUnanswered } from '../../services/api-error';
 import { useEarliestSlot, type WantedSlot } from '../../services/slots';
 import { colors } from '../../theme';
 import { Avatar, Button, Hero, ListRow, Notice, Pending, Sheet, Text } from '../index';
@@ -58,7 +58,9 @@ export function BookingSheet({ request, onClose, booking, onBook, children }: Pr
   const [shown, setShown] = useState<{ request?: SlotRequest; firstId?: string | undefined }>({});
   const { pickedId, ...wanted } = shown.request ?? {};
   const earliest = useEarliestSlot(shown.request && wanted);
-  const slot = earliest.data?.slot;
+  const [attempted, setAttempted] = useState<ProposedSlot>();
+  // A booking with no answer may have gone through, so the retry must be for the same slot.
+  const slot = booking.isPending || isUnanswered(booking.error) ? attempted : earliest.data?.slot;
 
   if (request && request !== shown.request) setShown({ request });
   else if (slot && !shown.firstId && !earliest.isFetching) setShown({ ...shown, firstId: slot.id });
@@ -98,7 +100,10 @@ export function BookingSheet({ request, onClose, booking, onBook, children }: Pr
             icon="checkmark-circle"
             label={t('slots.book', { time: formatTime(slot.startsAt) })}
             busy={booking.isPending || (lostRace && earliest.isFetching)}
-            onPress={() => onBook(slot)}
+            onPress={() => {
+              setAttempted(slot);
+              onBook(slot);
+            }}
           />
         </>
       )}

@@ -10,7 +10,7 @@ import type { Tx } from '../../platform/transaction';
 
 const PRACTICE = ['specialty', 'place', 'onCall', 'homeVisits'] as const;
 
-export interface Enrolment {
+interface Enrolment {
   userId: string;
   specialty: Specialty;
   place: string;

@@ -3,7 +3,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { freeSlots } from './free-slots';
 
-export interface TakenSlot {
+interface TakenSlot {
   id: string;
   practitionerId: string;
   mode: SlotMode;
