@@ -66,11 +66,18 @@ export async function sendQuote(staff: TestUser, id: string, ...changes: Partial
   return staff.call('PUT /quote-requests/:id/quote', { params: { id }, body: { lines } });
 }
 
-const sure = (name: string, dose: string, qty: number) => ({ name, dose, qty, sure: true, suggestions: [] });
+const sure = (name: string, dose: string, qty: number, form: string) => ({
+  name,
+  dose,
+  qty,
+  form,
+  sure: true,
+  suggestions: [],
+});
 const READ = [
-  sure('Ciprofloxacine', '500 mg', 2),
-  sure('Oméprazole', '20 mg', 1),
-  sure('Kétoconazole', '2 %', 2),
+  sure('Ciprofloxacine', '500 mg', 2, 'cp'),
+  sure('Oméprazole', '20 mg', 1, 'gélules'),
+  sure('Kétoconazole', '2 %', 2, 'crème'),
   { name: 'Balemho sirop', dose: '', qty: 1, sure: false, suggestions: ['Balembo'] },
 ];
 

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { ApiError, isUnanswered } from './api-error';
 import { authorization, connection, send } from './http';
 
-export type PhotoSize = 'thumbnail' | 'full';
+type PhotoSize = 'thumbnail' | 'full';
 
 const UPLOAD_TIMEOUT_MS = 300_000;
 

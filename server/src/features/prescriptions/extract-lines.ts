@@ -9,20 +9,31 @@ import type { Db } from '../../platform/database/connect';
 import type { Job } from '../../platform/feature';
 import type { ExtractedLine } from '../../platform/providers/extractor';
 import type { Services } from '../../platform/services';
-import { matchMedicines } from '../catalogue/match-medicine';
+import { matchMedicines, type WrittenMedicine } from '../catalogue/match-medicine';
+import { readLabel } from '../catalogue/read-label';
 
 // A photo that kills the worker each time must not be tried for ever.
 const MOST_RETRIES = 3;
 
 const isPending = sql<boolean>`extraction = 'pending'`;
 
-/** Names the form where the catalogue leaves no doubt, so that the patient can check it too. */
-async function withForm(db: Db, line: ExtractedLine): Promise<ReadLine> {
-  const [form, ...others] = new Set((await matchMedicines(db, line)).map((medicine) => medicine.form));
-  return line.sure && others.length === 0 ? { ...line, form } : line;
+/** Turns the words that were read for a form into the catalogue's, which knows a capsule's "gél" from a gel. */
+async function withForm(
+  db: Db,
+  { form: words, ...line }: ExtractedLine & WrittenMedicine,
+): Promise<ReadLine> {
+  if (!words) return line;
+  // The catalogue takes SP for a medicine, but read as a form it is a syrup.
+  const written = words.replace(/\bsp\b/i, 'sirop');
+  const [product] = await matchMedicines(db, { ...line, form: written });
+  return { ...line, form: product && product.form !== 'other' ? product.form : readLabel(written).form };
 }
 
-async function readPages({ db, files, extractor }: Services, fileRefs: string[], signal: AbortSignal): Promise<ReadLine[]> {
+async function readPages(
+  { db, files, extractor }: Services,
+  fileRefs: string[],
+  signal: AbortSignal,
+): Promise<ReadLine[]> {
   const catalogue = await db.selectFrom('medicines').select(['name', 'substance', 'strength']).execute();
   // Two photos often overlap, and a line seen on both is prescribed once.
   const lines = new Map<string, ExtractedLine>();
@@ -38,7 +49,10 @@ async function readPages({ db, files, extractor }: Services, fileRefs: string[],
 async function readInTime(services: Services, fileRefs: string[]): Promise<ReadLine[] | undefined> {
   const signal = AbortSignal.timeout(REQUEST_RULES.readingMs);
   try {
-    return await Promise.race([readPages(services, fileRefs, signal), once(signal, 'abort').then(() => undefined)]);
+    return await Promise.race([
+      readPages(services, fileRefs, signal),
+      once(signal, 'abort').then(() => undefined),
+    ]);
   } catch (err) {
     services.log.warn({ err }, 'photo not read');
     return undefined;

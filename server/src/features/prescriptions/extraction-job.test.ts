@@ -56,7 +56,7 @@ test('with consent, pages are read against the live catalogue and the confirmed 
   const { extraction, lines } = await reload(draft);
   expect({ extraction, lines }).toEqual({
     extraction: 'done',
-    lines: [{ ...SURE, form: 'capsule' }, UNSURE],
+    lines: [SURE, UNSURE],
   });
   expect(read).toHaveBeenCalledTimes(2);
   expect(read.mock.lastCall![1].map(({ name }) => name)).toContain('Nouveaumol');
@@ -65,6 +65,17 @@ test('with consent, pages are read against the live catalogue and the confirmed 
   await Promise.all([send(draft, lines), send(draft, lines)]);
   expect(await filed()).toEqual([{ lines: [{ name: 'Oméprazole', dose: '20 mg', qty: 1 }] }]);
   expect((await patient.fetch('GET /media/:fileRef', { params: { fileRef: fileRefs[0] } })).status).toBe(200);
+});
+
+test('one medicine in two forms stays two lines, each with the form that was written', async () => {
+  const line = { ...SURE, name: 'Amoxicilline', dose: '500 mg' };
+  read.mockResolvedValue(['sp', 'gel'].map((form) => ({ ...line, form })));
+  const draft = await draftRequest(patient, true);
+  await server.advance();
+  expect((await reload(draft)).lines).toMatchObject([
+    { form: expect.stringMatching(/syrup|suspension/) },
+    { form: 'capsule' },
+  ]);
 });
 
 test('a failure gives empty lines', async () => {

@@ -16,7 +16,7 @@ export const isStandingQuote = sql<boolean>`(quotes.withdrawn_at is null and not
     and orders.cancelled_by in ('pharmacy', 'support')))`;
 
 /** The quotes on one of the caller's requests, best first. */
-export async function rankedQuotes(
+async function rankedQuotes(
   { db, clock, settings }: Services,
   caller: Caller,
   requestId: string,
