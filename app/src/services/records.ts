@@ -5,14 +5,7 @@ import { useEffect } from 'react';
 import { useDevice } from '../device';
 import { i18n } from '../i18n';
 import { showToast } from '../utils/toast';
-import {
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-  type Mutation,
-  type PagedQuery,
-  type Query,
-} from './api-hooks';
+import { useApiMutation, usePagedQuery, type Mutation, type PagedQuery } from './api-hooks';
 import { authorization, connection } from './http';
 import { useOnline } from './online';
 
@@ -41,9 +34,6 @@ export function keepOnlyRecordsOf(cache: QueryClient, profileIds: string[]): voi
       !profileIds.includes((request as RequestOf<typeof RECORD>).params.id),
   });
 }
-
-export const useRecordItem = (id: string | undefined): Query<'GET /records/:id'> =>
-  useApiQuery('GET /records/:id', id ? { params: { id } } : undefined, { topics: ['records'] });
 
 export const useAddRecordItem = (): Mutation<'POST /profiles/:id/records'> =>
   useApiMutation('POST /profiles/:id/records', { changes: ['records'] });

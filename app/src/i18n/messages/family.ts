@@ -159,8 +159,8 @@ export const family = {
   },
   code: { fr: 'Code d’invitation', bm: 'Weleli kɔdi', en: 'Invite code' },
   codeHowTo: {
-    fr: 'Sur son téléphone, votre proche se connecte à Furasira, touche « J’ai un code d’invitation » et écrit ce code.',
-    bm: 'I somɔgɔ bɛ don Furasira la a ka telefɔni na, ka digi « Weleli kɔdi bɛ n bolo » kan, ka nin kɔdi sɛbɛn.',
+    fr: 'Sur son téléphone, votre proche se connecte à Furasira, touche «\u00a0J’ai un code d’invitation\u00a0» et écrit ce code.',
+    bm: 'I somɔgɔ bɛ don Furasira la a ka telefɔni na, ka digi «\u00a0Weleli kɔdi bɛ n bolo\u00a0» kan, ka nin kɔdi sɛbɛn.',
     en: 'On their phone, your relative signs in to Furasira, touches “I have an invite code” and types this code.',
   },
   codeLasts: {
@@ -192,7 +192,7 @@ export const family = {
     en: 'The code has {{length}} digits.',
   },
   joinAsDependant: {
-    fr: '{{inviterName}} vous confie le profil « {{profileName}} », avec son carnet. Est-ce bien vous ?',
+    fr: '{{inviterName}} vous confie le profil «\u00a0{{profileName}}\u00a0», avec son carnet. Est-ce bien vous ?',
     bm: '{{inviterName}} bɛ {{profileName}} ka kɛnɛya sɛbɛn di i ma. I yɛrɛ don wa?',
     en: '{{inviterName}} is handing you the profile of {{profileName}}, with its record. Is that you?',
   },

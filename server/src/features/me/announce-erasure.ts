@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/transaction';
 export function announceErasure(tx: Tx): void {
   tx.announce('requests', 'role:pharmacy');
   tx.announce('consultations', 'role:doctor');
+  tx.announce('messages', 'role:doctor');
   tx.announce('visits', 'role:provider');
   tx.announce('complaints', 'role:support');
 }

@@ -1,7 +1,9 @@
+import { addConsultation } from '@furasira/test/consultations';
 import { addDependant, addNewcomer, addReport, invite, titlesIn } from '@furasira/test/family';
 import { addOrder } from '@furasira/test/orders';
 import { sendRequest } from '@furasira/test/prescriptions';
 import { useServer } from '@furasira/test/use-server';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 const server = useServer();
@@ -49,6 +51,14 @@ test('a courier cannot leave with a parcel', async () => {
   expect((await courier.attempt('DELETE /me')).error).toBe('open_orders');
 });
 
+test('a doctor cannot leave while a patient is booked', async () => {
+  const patient = await server.addUser();
+  const { doctor } = await addConsultation(server, patient);
+  expect((await doctor.attempt('DELETE /me')).error).toBe('open_bookings');
+  await patient.call('DELETE /me');
+  expect((await doctor.attempt('DELETE /me')).status).toBe(200);
+});
+
 test('a minor who leaves does so without the record; a linked adult takes theirs along', async () => {
   const parent = await server.addUser({ tier: 'freemium' });
   const profileId = await addDependant(parent);
@@ -74,4 +84,12 @@ test('a dependant is removed once their order is closed', async () => {
   await patient.call('POST /orders/:id/cancel', { params });
   await remove();
   expect((await patient.call('GET /family')).relatives).toEqual([]);
+});
+
+test('no foreign key stands in the way of deleting a user or a profile', async () => {
+  const { rows } = await sql`
+    select conname from pg_constraint
+    where confrelid in ('users'::regclass, 'profiles'::regclass) and confdeltype not in ('c', 'n')
+  `.execute(server.db);
+  expect(rows).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import type { RequestOf } from '@furasira/contract/api';
+import { addDoctorPrescription } from '@furasira/test/consultations';
 import { addDependant, addReport, PDF, titlesIn } from '@furasira/test/family';
 import { addPharmacy } from '@furasira/test/pharmacies';
 import { draftRequest, PRESCRIBED, SENT_FROM } from '@furasira/test/prescriptions';
@@ -87,6 +88,17 @@ test('a photo sent with consent is filed with its lines, and one sent without is
   await user.call('DELETE /records/:id', { params: filed! });
   await server.worker.sweep();
   expect(await isOnDisk(fileRef!), 'the request still needs it').toBe(true);
+});
+
+test('a doctor’s prescription is filed, and the patient cannot rewrite it', async () => {
+  const patient = await server.addUser();
+  await addDoctorPrescription(server, patient);
+  const [filed] = await itemsOf(patient);
+  const rewritten = await patient.attempt('PUT /records/:id', {
+    params: filed!,
+    body: { type: 'prescription', date, lines: PRESCRIBED },
+  });
+  expect(rewritten.error).toBe('record_from_doctor');
 });
 
 test('an upload that was never attached is kept for a week', async () => {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
+  Headline,
   Hero,
   IconButton,
   ListRow,
@@ -25,7 +26,9 @@ export function AccountScreen(): ReactNode {
   const account = useAccount();
   const update = useUpdateAccount();
   const [renaming, setRenaming] = useState(false);
-  const roleName = account.role === 'patient' ? undefined : t(`account.role_${account.role}`);
+  const { role } = account;
+  const isPatient = role === 'patient';
+  const roleName = isPatient ? undefined : t(`account.role_${role}`);
   const name = account.name ?? roleName ?? '';
 
   function showPictures(pictureMode: boolean): void {
@@ -33,22 +36,28 @@ export function AccountScreen(): ReactNode {
     update.mutate({ body: { pictureMode } });
   }
 
-  return (
-    <Screen title={t('tabs.account')} spoken={t('account.spoken')}>
-      <Hero
-        leading={<Avatar name={name} size={56} />}
-        overline={roleName}
-        title={name}
-        subtitle={formatPhone(identifierOf(account))}
-        trailing={
-          <IconButton
-            look="glass"
-            icon="create-outline"
-            label={t('account.editName')}
-            onPress={() => setRenaming(true)}
-          />
-        }
+  const identity = {
+    leading: <Avatar name={name} size={56} />,
+    overline: roleName,
+    title: name,
+    subtitle: formatPhone(identifierOf(account)),
+    trailing: (
+      <IconButton
+        look="glass"
+        icon="create-outline"
+        label={t('account.editName')}
+        onPress={() => setRenaming(true)}
       />
+    ),
+  };
+
+  return (
+    <Screen
+      title={t('tabs.account')}
+      spoken={t('account.spoken')}
+      pinned={!isPatient && <Headline {...identity} />}
+    >
+      {isPatient && <Hero {...identity} />}
       <RowsCard>
         <LanguagePicker onChange={(language) => update.mutate({ body: { language } })} />
         <Toggle
@@ -59,7 +68,7 @@ export function AccountScreen(): ReactNode {
           onChange={showPictures}
         />
       </RowsCard>
-      {account.role === 'patient' && <PatientLinks />}
+      {isPatient && <PatientLinks />}
       <SectionLabel text={t('account.about')} />
       <RowsCard>
         <ListRow

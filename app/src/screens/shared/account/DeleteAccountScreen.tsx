@@ -13,10 +13,25 @@ import {
 } from '../../../components';
 import { signOut } from '../../../context/session';
 import { useAccount, useDeleteAccount, useDeletionPlan } from '../../../services/account';
+import type { Tone } from '../../../theme';
 import { showToast } from '../../../utils/toast';
 
 function PatientConsequences({ erasedNames, keptNames, staysWithGuardian }: DeletionPlan): ReactNode {
   const { t } = useTranslation();
+  const records = (names: string[], tone: Tone, detail: string): ReactNode =>
+    names.map((name, index) => (
+      <ListRow
+        key={index}
+        icon="folder"
+        tone={tone}
+        title={t('account.recordOf', { name })}
+        detail={detail}
+      />
+    ));
+  const ownRecord = (tone: Tone, detail: string): ReactNode => (
+    <ListRow icon="folder" tone={tone} title={t('account.ownRecord')} detail={detail} />
+  );
+
   return (
     <>
       <RowsCard>
@@ -26,43 +41,13 @@ function PatientConsequences({ erasedNames, keptNames, staysWithGuardian }: Dele
           title={t('account.goesAccount')}
           detail={t('account.goesAccountText')}
         />
-        {!staysWithGuardian && (
-          <ListRow
-            icon="folder"
-            tone="bad"
-            title={t('account.ownRecord')}
-            detail={t('account.goesRecordText')}
-          />
-        )}
-        {erasedNames.map((name, index) => (
-          <ListRow
-            key={index}
-            icon="folder"
-            tone="bad"
-            title={t('account.recordOf', { name })}
-            detail={t('account.goesDependantText')}
-          />
-        ))}
+        {!staysWithGuardian && ownRecord('bad', t('account.goesRecordText'))}
+        {records(erasedNames, 'bad', t('account.goesDependantText'))}
       </RowsCard>
       <SectionLabel text={t('account.stays')} />
       <RowsCard>
-        {staysWithGuardian && (
-          <ListRow
-            icon="folder"
-            tone="good"
-            title={t('account.ownRecord')}
-            detail={t('account.staysWithGuardian')}
-          />
-        )}
-        {keptNames.map((name, index) => (
-          <ListRow
-            key={index}
-            icon="folder"
-            tone="good"
-            title={t('account.recordOf', { name })}
-            detail={t('family.ownSignIn')}
-          />
-        ))}
+        {staysWithGuardian && ownRecord('good', t('account.staysWithGuardian'))}
+        {records(keptNames, 'good', t('family.ownSignIn'))}
         <ListRow
           icon="receipt"
           tone="neutral"

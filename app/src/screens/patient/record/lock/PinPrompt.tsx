@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArtDisc, Card, CodeInput, Hero, Notice, Screen } from '../../../../components';
@@ -16,6 +17,8 @@ interface Props {
 export function PinPrompt({ title, text, error, refusal, onTyped, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [digits, setDigits] = useState('');
+  // The record also relocks behind other screens, where it must not raise the keyboard.
+  const inView = useIsFocused();
 
   return (
     <Screen title={t('records.title')} spoken={refusal || error || `${title}. ${text}`}>
@@ -29,7 +32,9 @@ export function PinPrompt({ title, text, error, refusal, onTyped, children }: Pr
       ) : (
         <Card>
           <CodeInput
+            key={String(inView)}
             secret
+            autoFocus={inView}
             label={t('records.pin')}
             length={PIN_LENGTH}
             value={digits}
