@@ -242,9 +242,6 @@ export const prescriptions = {
   },
   cheapest: { fr: 'Le moins cher', bm: 'Sɔngɔ duman', en: 'Cheapest' },
   nearest: { fr: 'La plus proche', bm: 'A ka surun', en: 'Nearest' },
-  open: { fr: 'ouverte', bm: 'a dayɛlɛlen', en: 'open' },
-  closed: { fr: 'fermée', bm: 'a datugulen', en: 'closed' },
-  onDuty: { fr: 'de garde', bm: 'su faramasi', en: 'on duty' },
   hasAllSpoken: {
     fr: 'Elle a tous vos médicaments',
     bm: 'I ka furaw bɛɛ bɛ yen',
@@ -256,9 +253,9 @@ export const prescriptions = {
     en: ['It lacks {{count}} medicine', 'It lacks {{count}} medicines'],
   },
   quoteSpoken: {
-    fr: '{{pharmacy}}, {{state}}, à {{distance}}. {{stock}}. {{amount}}, livraison comprise.',
-    bm: '{{pharmacy}}, {{state}}, a ni yan cɛ ye {{distance}} ye. {{stock}}. A bɛɛ ye {{amount}} ye, k’a lase i ma.',
-    en: '{{pharmacy}}, {{state}}, {{distance}} away. {{stock}}. {{amount}}, delivery included.',
+    fr: '{{pharmacy}}, {{where}}. {{stock}}. {{amount}}, livraison comprise.',
+    bm: '{{pharmacy}}, {{where}}. {{stock}}. A bɛɛ ye {{amount}} ye, k’a lase i ma.',
+    en: '{{pharmacy}}, {{where}}. {{stock}}. {{amount}}, delivery included.',
   },
   chooseSpoken: {
     fr: 'Touchez le bouton bleu pour choisir ce devis.',

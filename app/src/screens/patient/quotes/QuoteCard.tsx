@@ -15,10 +15,11 @@ import {
   Touchable,
   WithSpeaker,
 } from '../../../components';
+import { describeOffer } from '../../../components/medicines/describe-offer';
 import { usePictureMode } from '../../../context/preferences';
-import { formatFrancs, formatKm, joinFacts, pharmacyName } from '../../../i18n/format';
+import { formatFrancs, pharmacyName } from '../../../i18n/format';
 import { tones } from '../../../theme';
-import { openState, quoteMarks, replacedName, spokenQuote } from './describe-quote';
+import { quoteMarks, replacedName, spokenQuote } from './describe-quote';
 import { QuotePictures } from './QuotePictures';
 
 function QuoteBill({ quote }: { quote: Quote }): ReactNode {
@@ -78,9 +79,7 @@ export function QuoteCard({ quote, among, selected, onSelect }: Props): ReactNod
             <Row wrap={pictureMode} justify="space-between" gap="sm">
               <Column gap="none" style={styles.name}>
                 <Text variant="heading">{name}</Text>
-                <Text variant="small">
-                  {joinFacts(formatKm(quote.pharmacy.distanceKm), openState(quote))}
-                </Text>
+                <Text variant="small">{describeOffer(quote)}</Text>
               </Column>
               <Text variant="title">{formatFrancs(totalWithDelivery(quote))}</Text>
             </Row>
