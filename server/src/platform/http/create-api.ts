@@ -11,12 +11,13 @@ import Fastify, {
   type FastifyInstance,
   type FastifyRequest,
 } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Authenticate } from '../caller';
 import { notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { Endpoint } from './endpoint';
 import { answerError } from './errors';
+import { serializerCompiler } from './serializer';
 
 async function admit(
   request: FastifyRequest,
