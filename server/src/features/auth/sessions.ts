@@ -3,6 +3,7 @@ import { tierAt } from '@furasira/contract/rules/tiers';
 import { DAY, HOUR, shift } from '@furasira/contract/rules/time';
 import DataLoader from 'dataloader';
 import type { Authenticate, Caller } from '../../platform/caller';
+import type { Db } from '../../platform/database/connect';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 
@@ -21,6 +22,17 @@ export async function openSession(tx: Tx, userId: string): Promise<string> {
   return token;
 }
 
+/** A row that is locked is being marked, or deleted, by someone else: waiting for it could deadlock. */
+async function markUsed(db: Db, sessionIds: string[], now: Date): Promise<void> {
+  const free = db
+    .selectFrom('sessions')
+    .select('id')
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(sessionIds))))
+    .forUpdate()
+    .skipLocked();
+  await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', 'in', free).execute();
+}
+
 async function findCallers(
   { db, clock }: Services,
   tokenHashes: readonly string[],
@@ -34,24 +46,22 @@ async function findCallers(
       'sessions.id as sessionId',
       'sessions.userId',
       'tokenHash',
-      'lastUsedAt',
       'role',
       'profileId',
       'pharmacyId',
       'tier',
       'expiresAt',
     ])
+    .select((eb) => eb('lastUsedAt', '<', shift(now, -HOUR)).as('idle'))
     .where((eb) => eb('tokenHash', '=', eb.fn.any(eb.val(tokenHashes))))
+    .where('lastUsedAt', '>', shift(now, -IDLE_LIFETIME))
     .execute();
 
-  const live = sessions.filter(({ lastUsedAt }) => lastUsedAt > shift(now, -IDLE_LIFETIME));
-  for (const { sessionId, lastUsedAt } of live) {
-    if (lastUsedAt < shift(now, -HOUR))
-      await db.updateTable('sessions').set({ lastUsedAt: now }).where('id', '=', sessionId).execute();
-  }
+  const returning = sessions.filter(({ idle }) => idle).map(({ sessionId }) => sessionId);
+  if (returning.length > 0) await markUsed(db, returning, now);
 
   return tokenHashes.map((tokenHash) => {
-    const session = live.find((candidate) => candidate.tokenHash === tokenHash);
+    const session = sessions.find((candidate) => candidate.tokenHash === tokenHash);
     if (!session) return undefined;
     const { userId, sessionId, role, profileId, pharmacyId } = session;
     return { userId, sessionId, role, profileId, pharmacyId, tier: tierAt(session, now) };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { PushService } from '../../platform/providers/push-service';
 import type { Services } from '../../platform/services';
 
@@ -9,18 +10,13 @@ export const inboxPush: PushService = {
 
   async schedule(tx, ...notices) {
     if (notices.length === 0) return;
-    await tx.db
-      .insertInto('notifications')
-      .values(
-        notices.map(({ userId, kind, subjectId, at = tx.now }) => ({
-          userId,
-          kind,
-          subjectId,
-          at,
-          delivered: at <= tx.now,
-        })),
-      )
-      .execute();
+    // One parameter however many are told, so that it stays one prepared statement.
+    await sql`
+      insert into notifications (user_id, kind, subject_id, at, delivered)
+      select "userId", kind, "subjectId", coalesce(at, ${tx.now}), at is null or at <= ${tx.now}
+      from json_to_recordset(${JSON.stringify(notices)})
+        as notices ("userId" uuid, kind text, "subjectId" uuid, at timestamptz)
+    `.execute(tx.db);
     for (const { userId } of notices) tx.announce('notifications', `user:${userId}`);
   },
 

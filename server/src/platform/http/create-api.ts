@@ -50,7 +50,13 @@ export async function createApi(
     .setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
   api.decorateRequest('caller');
 
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // For a page of a few kilobytes, a stream and zlib's full-size tables cost more than the compression.
+    syncThreshold: 65_536,
+    zlibOptions: { level: 3, windowBits: 13, memLevel: 6, chunkSize: 2048 },
+  });
   await api.register(multipart, {
     limits: { fileSize: LIMITS.fileMegabytes * 1_000_000, files: 1, parts: 5 },
   });
