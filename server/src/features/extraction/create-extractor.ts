@@ -10,7 +10,6 @@ function startReader(): ChildProcess {
   const extension = extname(new URL(import.meta.url).pathname);
   return fork(new URL(`reader-process${extension}`, import.meta.url), {
     execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
-    env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
     serialization: 'advanced',
   });
 }

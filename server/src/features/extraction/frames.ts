@@ -11,10 +11,10 @@ export interface Frame {
 
 export const NO_LETTER = '';
 
-/** A row of the page. It can be read again with another framing, which makes other mistakes. */
 export interface Row {
   frames: Frame[];
-  readAgain: () => Promise<Frame[][]>;
+  /** Another look at the row, framed differently so that it makes other mistakes. Undefined when none is left. */
+  readAgain: () => Promise<Frame[] | undefined>;
 }
 
 export function textOf(frames: Frame[]): string {
@@ -24,4 +24,17 @@ export function textOf(frames: Frame[]): string {
     .join('')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+const MOST_TRUST = 1.3;
+const LEAST_TRUST = 0.6;
+const TRUST_LOST_TO_HESITATION = 5;
+
+/** How much the frames' costs should weigh: a recogniser that hesitates over some letters is too sure of the rest. */
+export function trustIn(frames: Frame[]): number {
+  const hesitations = frames
+    .filter(({ seen }) => /\w/.test(seen))
+    .map(({ options }) => Math.exp(-(options[1]?.[1] ?? Infinity)));
+  const hesitation = hesitations.reduce((sum, one) => sum + one / hesitations.length, 0);
+  return Math.max(LEAST_TRUST, MOST_TRUST - TRUST_LOST_TO_HESITATION * hesitation);
 }

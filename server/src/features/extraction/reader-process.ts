@@ -1,7 +1,5 @@
 import type { ExtractedLine, KnownMedicine } from '../../platform/providers/extractor';
-import { findLines } from './lines/find-lines';
-import { loadModels } from './rows/models';
-import { readRows } from './rows/read-rows';
+import { loadReader } from './load-reader';
 
 export interface ReadRequest {
   photo: Buffer;
@@ -10,11 +8,12 @@ export interface ReadRequest {
 
 export type ReadAnswer = { lines: ExtractedLine[] } | { failure: string };
 
-const models = loadModels();
+const loading = loadReader();
 
 async function answer({ photo, catalogue }: ReadRequest): Promise<ReadAnswer> {
+  const read = await loading;
   try {
-    return { lines: await findLines(await readRows(await models, photo), catalogue) };
+    return { lines: await read(photo, catalogue) };
   } catch (error) {
     return { failure: String(error) };
   }

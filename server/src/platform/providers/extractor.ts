@@ -8,6 +8,8 @@ export interface KnownMedicine {
 export interface ExtractedLine {
   name: string;
   dose: string;
+  /** The words for its form, such as `sp` or `cp eff`, when they are written and legible. */
+  form?: string;
   qty: number;
   sure: boolean;
   /** Up to three catalogue names that an unsure line may be. */

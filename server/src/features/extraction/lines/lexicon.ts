@@ -1,6 +1,8 @@
+import { normaliseStrength } from '@furasira/contract/rules/medicines';
 import type { KnownMedicine } from '../../../platform/providers/extractor';
-import { medicineRow } from './grammar';
-import { costing, noting, sequence, type State } from './pattern';
+import { followingRow, medicineRow } from './grammar';
+import { startOf, type Stop } from './moves';
+import { costing, either, noting, sequence } from './pattern';
 import { spelled, spellingOf } from './spelling';
 import { FORMS } from './vocabulary';
 
@@ -11,9 +13,11 @@ export interface ListedName {
 }
 
 export interface Lexicon {
-  row: State;
+  row: Stop;
   /** By `keyOf` the name. */
   names: Map<string, ListedName>;
+  /** Of any product, normalised. */
+  strengths: Set<string>;
 }
 
 const FORM_WORDS = new Set(FORMS.split(',').map(spellingOf));
@@ -49,5 +53,6 @@ export function buildLexicon(catalogue: KnownMedicine[]): Lexicon {
       sequence(costing(rarity(entry)), noting('name', key)),
     ]),
   );
-  return { row: medicineRow(listed), names };
+  const strengths = new Set([...new Set(catalogue.map(({ strength }) => strength))].map(normaliseStrength));
+  return { row: startOf(either(medicineRow(listed), followingRow)), names, strengths };
 }

@@ -1,54 +1,69 @@
+import { normaliseStrength, readStrength, strengthFits } from '@furasira/contract/rules/medicines';
 import type { ExtractedLine } from '../../../platform/providers/extractor';
-import { textOf, type Frame } from '../frames';
-import { keyOf, type Lexicon } from './lexicon';
+import { trustIn } from '../frames';
+import type { Lexicon } from './lexicon';
+import { matchName, type NameMatch } from './match-name';
 import type { Field } from './pattern';
-import { search, type Reading } from './search';
-import { vote } from './vote';
+import { textIn, vote, type Look, type Vote } from './vote';
 
-export interface ParsedLine extends ExtractedLine {
-  listed: boolean;
+export interface ParsedRow {
+  line: ExtractedLine;
+  match: NameMatch['match'];
+  /** Whether most looks found this on the row. */
   has: (field: Field) => boolean;
 }
 
-const SURE_LEAD = 3;
-const UNKNOWN_STRENGTH_COST = 3.5;
+const OTHER_STRENGTH_COST = 3;
+const UNHEARD_OF_STRENGTH_COST = 1.5;
+const SURE_STRENGTH_LEAD = 3;
+/** No list can confirm a quantity, so it has to be plainer to see than a name or a strength. */
+const SURE_QUANTITY_LEAD = { crisp: 3.5, rough: 6.5 };
 const MOST_USUAL_PACKS = 12;
+const CRISP_TRUST = 1;
 
-const numbersIn = (strength: string): string => (strength.replace(',', '.').match(/[\d.]+/g) ?? []).join('/');
-const textIn =
-  (field: Field) =>
-  (reading: Reading): string =>
-    reading.fields[field]?.text ?? '';
+function readDose({ listed, agreeing }: NameMatch, lexicon: Lexicon): Vote & { sure: boolean } {
+  const strengths = [...new Set(listed?.strengths)].map(readStrength);
+  const isKnown = (dose: string): boolean =>
+    dose === '' || strengths.some((known) => strengthFits(readStrength(dose), known));
+  function priorCost(dose: string): number {
+    if (isKnown(dose)) return 0;
+    return (
+      (listed ? OTHER_STRENGTH_COST : 0) +
+      (lexicon.strengths.has(normaliseStrength(dose)) ? 0 : UNHEARD_OF_STRENGTH_COST)
+    );
+  }
+  const dose = vote(agreeing, textIn('dose'), priorCost);
+  return { ...dose, sure: isKnown(dose.winner) && dose.lead >= SURE_STRENGTH_LEAD };
+}
 
-/** What a row says if it names a medicine, from one or more looks at it. */
-export function parseLine(looks: Frame[][], lexicon: Lexicon): ParsedLine | undefined {
-  const readings = looks.map((frames) => search(frames, lexicon.row));
-  const best = readings[0]?.[0];
-  if (!best) return undefined;
-  const name = vote(readings, textIn('name'));
-  const listed = lexicon.names.get(name.winner);
-  const asRead = textOf(looks[0]?.slice(best.fields.nameStart?.frame, best.fields.name?.frame) ?? []);
-  const known = new Set(listed?.strengths.map(numbersIn));
-  const isKnown = (dose: string): boolean => dose === '' || known.has(numbersIn(dose));
-  const dose = vote(readings, textIn('dose'), (value) =>
-    isKnown(value) || !listed ? 0 : UNKNOWN_STRENGTH_COST,
-  );
-  const qty = vote(readings, (reading) => textIn('qty')(reading) || '1');
+function readQuantity(looks: Look[], crisp: boolean): Vote & { sure: boolean } {
+  const qty = vote(looks, (reading) => textIn('qty')(reading) || '1');
+  const isPlain = qty.unanimous && qty.lead >= SURE_QUANTITY_LEAD[crisp ? 'crisp' : 'rough'];
+  return { ...qty, sure: isPlain && Number(qty.winner) <= MOST_USUAL_PACKS };
+}
+
+/** What a row says, from one or more looks at it. */
+export function parseLine(looks: Look[], lexicon: Lexicon): ParsedRow {
+  const crisp = looks.some(({ frames }) => trustIn(frames) >= CRISP_TRUST);
+  const name = matchName(looks, lexicon);
+  const dose = readDose(name, lexicon);
+  const qty = readQuantity(dose.agreeing, crisp);
+  const chosen = qty.agreeing.flatMap(({ readings }) => readings.slice(0, 1));
   const has = (field: Field): boolean =>
-    vote(readings, ({ fields }) => (fields[field] ? 'yes' : '')).winner !== '';
-  const sure =
-    listed !== undefined &&
-    isKnown(dose.winner) &&
-    Number(qty.winner) <= MOST_USUAL_PACKS &&
-    !has('stray') &&
-    [name, dose, qty].every(({ lead }) => lead >= SURE_LEAD);
-  return {
-    name: listed?.name ?? asRead,
+    2 * chosen.filter(({ fields }) => fields[field]).length >= looks.length;
+  const forms = chosen.map(textIn('form'));
+  const form = forms.find((one) => 2 * forms.filter((other) => other === one).length > looks.length)?.trim();
+  // In rough writing, a strength or a quantity that was not found may well be there.
+  const complete =
+    !has('stray') && (crisp || (has('qty') && (dose.winner !== '' || !name.listed?.strengths.some(Boolean))));
+  const sure = name.match === 'sure' && dose.sure && qty.sure && complete;
+  const line = {
+    name: name.text,
     dose: dose.winner,
+    ...(form && { form }),
     qty: Number(qty.winner),
     sure,
-    suggestions: sure ? [] : name.ranking.flatMap((key) => lexicon.names.get(key)?.name ?? []).slice(0, 3),
-    listed: listed !== undefined && keyOf(listed.name) !== '',
-    has,
+    suggestions: sure ? [] : name.suggestions,
   };
+  return { line, match: name.match, has };
 }

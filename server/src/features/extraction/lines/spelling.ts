@@ -13,6 +13,7 @@ const MISTAKEN_FOR: Record<string, Record<string, number>> = {
   '8': { b: 3 },
   '9': { qg: 1.5 },
   '/': { l1i: 1.5 },
+  '%': { '7/': 3 },
   a: { o: 4 },
   b: { '6': 1.5, lh: 3 },
   c: { e: 3 },
@@ -22,20 +23,23 @@ const MISTAKEN_FOR: Record<string, Record<string, number>> = {
   i: { '1l': 2 },
   j: { gyi: 2 },
   l: { '1i': 1.5, e: 2.5 },
+  m: { n: 2.5 },
   n: { mr: 3.5 },
-  o: { '0': 0.5, a: 4 },
+  o: { '0': 0.5, ace: 4 },
   q: { g9: 1.5 },
   r: { n: 3 },
   s: { '5': 1.5, a: 3 },
-  u: { v: 3 },
+  t: { '+': 1, lf: 3 },
+  u: { vw: 3 },
   v: { uw: 2.5 },
   z: { '23g': 2.5 },
 };
 
-export const character = (written: string): Pattern =>
+/** `wariness` multiplies the cost of accepting a look-alike. */
+export const character = (written: string, wariness = 1): Pattern =>
   either(
     anyOf(written),
-    ...Object.entries(MISTAKEN_FOR[written] ?? {}).map(([letters, cost]) => anyOf(letters, cost)),
+    ...Object.entries(MISTAKEN_FOR[written] ?? {}).map(([letters, cost]) => anyOf(letters, wariness * cost)),
   );
 
 const space = optional(anyOf(' '));
@@ -70,6 +74,6 @@ export function spelled(entries: [spelling: string, then: Pattern][], depth = 0)
 }
 
 /** Any one of a comma-separated list of words. */
-export function words(list: string): Pattern {
-  return spelled(list.split(',').map((word) => [spellingOf(word), (to) => () => [{ to }]]));
+export function words(list: string, then: (word: string) => Pattern = () => sequence()): Pattern {
+  return spelled(list.split(',').map((word) => [spellingOf(word), then(word.trim())]));
 }

@@ -1,35 +1,57 @@
+import type { Frame } from '../frames';
+import type { Field } from './pattern';
 import type { Reading } from './search';
+
+/** One look at a row, and the ways to understand it, best first. */
+export interface Look {
+  frames: Frame[];
+  readings: Reading[];
+}
 
 export interface Vote {
   winner: string;
   /** How much more the runner-up costs. */
   lead: number;
+  unanimous: boolean;
   ranking: string[];
+  /** The looks again, each narrowed to the readings that agree with the winner if it has any. */
+  agreeing: Look[];
 }
 
-/** No single look at a row can rule a value out by more than this. */
+/** No single look can count against a value by more than this. */
 const VETO = 12;
 
+export const textIn =
+  (field: Field) =>
+  (reading: Reading): string =>
+    reading.fields[field]?.text ?? '';
+
 /** Ranks the values of one field over several looks at the same row. */
-export function vote<Look extends Reading>(
-  looks: Look[][],
-  valueOf: (reading: Look) => string,
+export function vote(
+  looks: Look[],
+  valueOf: (reading: Reading) => string,
   priorCost: (value: string) => number = () => 0,
 ): Vote {
-  const ballots = looks.map((readings) => {
-    const best = Math.min(...readings.map(({ cost }) => cost));
-    const costs = new Map<string, number>();
-    for (const reading of readings) {
-      const value = valueOf(reading);
-      costs.set(value, Math.min(costs.get(value) ?? VETO, reading.cost - best));
-    }
-    return costs;
-  });
-  const costOf = (value: string): number =>
-    priorCost(value) + ballots.reduce((sum, costs) => sum + (costs.get(value) ?? VETO), 0) / ballots.length;
-  const ranking = [...new Set(ballots.flatMap((costs) => [...costs.keys()]))].sort(
-    (a, b) => costOf(a) - costOf(b),
+  const ballots = looks.map(
+    ({ readings }) =>
+      new Map(
+        readings.toReversed().map((reading) => [valueOf(reading), reading.cost - (readings[0]?.cost ?? 0)]),
+      ),
   );
-  const [winner = '', runnerUp] = ranking;
-  return { winner, ranking, lead: runnerUp === undefined ? VETO : costOf(runnerUp) - costOf(winner) };
+  const meanCost = (value: string): number =>
+    ballots.reduce((sum, costs) => sum + Math.min(costs.get(value) ?? VETO, VETO), 0) / ballots.length;
+  const ranked = [...new Set(ballots.flatMap((costs) => [...costs.keys()]))]
+    .map((value) => ({ value, cost: priorCost(value) + meanCost(value) }))
+    .sort((a, b) => a.cost - b.cost);
+  const winner = ranked[0]?.value ?? '';
+  return {
+    winner,
+    lead: (ranked[1]?.cost ?? VETO) - (ranked[0]?.cost ?? VETO),
+    unanimous: meanCost(winner) === 0,
+    ranking: ranked.map(({ value }) => value),
+    agreeing: looks.map((look) => {
+      const readings = look.readings.filter((reading) => valueOf(reading) === winner);
+      return readings.length > 0 ? { ...look, readings } : look;
+    }),
+  };
 }

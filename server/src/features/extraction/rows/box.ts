@@ -26,6 +26,11 @@ export function pointIn(box: Box, offset: Point): Point {
   return [box.x + x, box.y + y];
 }
 
+/** How far along and across a box, from its centre, a point of the picture lies. */
+export function offsetIn(box: Box, [x, y]: Point): Point {
+  return turn([x - box.x, y - box.y], -box.angle);
+}
+
 export function cornersOf(box: Box): Point[] {
   return [-0.5, 0.5].flatMap((along) =>
     [-0.5, 0.5].map((across) => pointIn(box, [along * box.width, across * box.height])),

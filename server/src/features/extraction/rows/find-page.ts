@@ -1,13 +1,14 @@
-import { boxAround, cornersOf, grow, isLong, type Box } from './box';
+import { boxAround, cornersOf, grow, isLong, offsetIn, pointIn, type Box } from './box';
 import { findBoxes } from './find-boxes';
 import type { Models } from './models';
 import type { Picture } from './picture';
 import { recognise } from './recognise';
+import { viewOf } from './view';
 
-const FIRST_LOOK_PIXELS = 500_000;
+const FIRST_LOOK_PIXELS = 400_000;
 const SAME_DIRECTION = Math.sin(0.2);
 const BOXES_READ_BOTH_WAYS = 3;
-const MARGIN_SHARE = 0.1;
+const MARGIN_SHARE = 0.05;
 
 const totalWidth = (boxes: Box[]): number => boxes.reduce((sum, box) => sum + box.width, 0);
 
@@ -36,9 +37,15 @@ async function isUpsideDown(models: Models, picture: Picture, boxes: Box[]): Pro
 export async function findPage(models: Models, picture: Picture): Promise<Box | undefined> {
   const { width, height } = picture;
   const whole = { x: width / 2, y: height / 2, width, height, angle: 0 };
-  const boxes = parallelBoxes(await findBoxes(models, picture, whole, FIRST_LOOK_PIXELS));
+  const view = viewOf(picture, whole, FIRST_LOOK_PIXELS);
+  const boxes = parallelBoxes(await findBoxes(models, view)).map(view.toPhoto);
   if (boxes.length === 0) return undefined;
   const angle = boxes.reduce((sum, box) => sum + box.angle * box.width, 0) / totalWidth(boxes);
   const halfTurn = (await isUpsideDown(models, picture, boxes)) ? Math.PI : 0;
-  return grow(boxAround(boxes.flatMap(cornersOf), angle + halfTurn), MARGIN_SHARE * Math.min(width, height));
+  const written = boxAround(boxes.flatMap(cornersOf), angle + halfTurn);
+  // Quantities are short and may stand far to the right of everything else, so the page keeps the photo's breadth.
+  const breadth = Math.abs(width * Math.cos(angle)) > Math.abs(height * Math.sin(angle)) ? width : height;
+  const [offCentre] = offsetIn(written, [whole.x, whole.y]);
+  const rightEdge = pointIn(written, [offCentre + breadth / 2 - MARGIN_SHARE * breadth, 0]);
+  return grow(boxAround([...cornersOf(written), rightEdge], written.angle), MARGIN_SHARE * breadth);
 }

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { percentile } from '../percentile';
 import type { Box } from './box';
 
@@ -9,41 +8,11 @@ export interface Picture {
   height: number;
 }
 
-const LONGEST_SIDE = 2000;
-const PAPER = 235;
-const LIGHTING_SIDE = 320;
-const LIGHTING_WINDOW = 9;
+/** The grey of evenly lit paper. */
+export const PAPER = 200;
+const FAINTEST_INK = 30;
 
-/** The photo in grey with its lighting divided out, so that paper in shadow is as white as the rest. */
-export async function evenlyLit(photo: Buffer): Promise<Picture> {
-  sharp.cache(false);
-  const { data, info } = await sharp(photo)
-    .autoOrient()
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .greyscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height } = info;
-  const small = await sharp(data, { raw: info })
-    .resize(LIGHTING_SIDE, LIGHTING_SIDE, { fit: 'inside' })
-    .median(LIGHTING_WINDOW)
-    .greyscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const lighting = await sharp(small.data, { raw: small.info })
-    .resize(width, height, { fit: 'fill', kernel: 'linear' })
-    .greyscale()
-    .raw()
-    .toBuffer();
-  const pixels = new Uint8ClampedArray(data.length);
-  for (let at = 0; at < pixels.length; at++) {
-    pixels[at] = (PAPER * ((data[at] ?? 0) + 1)) / ((lighting[at] ?? 0) + 1);
-  }
-  return { pixels, width, height };
-}
-
-function greyAt({ pixels, width, height }: Picture, x: number, y: number): number {
+export function greyAt({ pixels, width, height }: Picture, x: number, y: number): number {
   if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) return PAPER;
   const left = Math.floor(x);
   const top = Math.floor(y);
@@ -80,14 +49,13 @@ export function cut(picture: Picture, box: Box, width: number, height: number, s
   return { pixels, width, height };
 }
 
-const FAINTEST_INK = 40;
-
 /** Makes the ink black and the paper white. */
 export function stretchContrast(picture: Picture): Picture {
   const paper = percentile(picture.pixels, 0.7);
   const ink = Math.min(percentile(picture.pixels, 0.01), paper - FAINTEST_INK);
-  return {
-    ...picture,
-    pixels: new Uint8ClampedArray(picture.pixels).map((grey) => (255 * (grey - ink)) / (paper - ink)),
-  };
+  const stretched = Uint8ClampedArray.from(
+    { length: 256 },
+    (_, grey) => (255 * (grey - ink)) / (paper - ink),
+  );
+  return { ...picture, pixels: picture.pixels.map((grey) => stretched[grey] ?? 0) };
 }

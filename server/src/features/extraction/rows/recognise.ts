@@ -16,12 +16,13 @@ export const PLAIN: Framing = { height: 1, stretch: 1, slant: 0 };
 
 const STRIP_HEIGHT = 48;
 const WIDEST_STRIP = 1600;
-const HIGHEST_COST = 11;
+const FAINTEST_CHANCE = 2e-5;
+const HIGHEST_COST = 10;
 
 function toFrame(chances: Float32Array, characters: Character[]): Frame & { chance: number } {
   const likely = characters
+    .filter(({ index }) => (chances[index] ?? 0) > FAINTEST_CHANCE)
     .map((character) => ({ character, chance: chances[character.index] ?? 0 }))
-    .filter(({ chance }) => chance > 1e-7)
     .sort((a, b) => b.chance - a.chance);
   const byLetter = new Map<string, number>();
   for (const { character, chance } of likely) {
