@@ -11,11 +11,11 @@ export interface Frame {
 
 export const NO_LETTER = '';
 
-export interface Row {
-  frames: Frame[];
-  /** Another look at the row, framed differently so that it makes other mistakes. Undefined when none is left. */
-  readAgain: () => Promise<Frame[] | undefined>;
-}
+/**
+ * A row of the page, read on demand. Each look, counted from 0, frames it differently and so makes
+ * other mistakes. It gives no frames when no look is left.
+ */
+export type Row = (look: number) => Promise<Frame[]>;
 
 export function textOf(frames: Frame[]): string {
   return frames

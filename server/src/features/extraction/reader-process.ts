@@ -20,4 +20,6 @@ async function answer({ photo, catalogue }: ReadRequest): Promise<ReadAnswer> {
 }
 
 process.on('message', (request: ReadRequest) => void answer(request).then((reply) => process.send?.(reply)));
+// A signal to the whole process group must not cut short the photo that a stopping worker waits for.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 process.on('disconnect', () => process.exit());

@@ -1,3 +1,5 @@
+import type { Form } from '@furasira/contract/rules/medicines';
+
 /** A catalogue product. Prescribers write either its name or its substance. */
 export interface KnownMedicine {
   name: string;
@@ -8,8 +10,8 @@ export interface KnownMedicine {
 export interface ExtractedLine {
   name: string;
   dose: string;
-  /** The words for its form, such as `sp` or `cp eff`, when they are written and legible. */
-  form?: string;
+  /** Only when it is written and legible. */
+  form?: Form;
   qty: number;
   sure: boolean;
   /** Up to three catalogue names that an unsure line may be. */

@@ -3,10 +3,16 @@ import { DOSE_LENGTH } from '@furasira/contract/rules/medicines';
 import type { ExtractedLine } from '../../../platform/providers/extractor';
 import { textOf, type Frame, type Row } from '../frames';
 import type { Lexicon } from './lexicon';
-import { isFormField, paperKind } from './paper-kind';
+import { isFormField, isTitle, paperKind } from './paper-kind';
 import { parseLine, type ParsedRow } from './parse-line';
 import { search } from './search';
 import type { Look } from './vote';
+
+interface ReadRow {
+  row: Row;
+  frames: Frame[];
+  text: string;
+}
 
 interface Examined extends ParsedRow {
   row: Row;
@@ -17,11 +23,12 @@ interface Candidate extends Examined {
   next: ParsedRow | undefined;
 }
 
+const MOST_ROWS = 100;
 const NAME_SIGNS = { sure: 2, likely: 1, faint: 0.5, none: 0 };
 const SIGNS_TO_LOOK_AGAIN = 2;
 const SIGNS_OF_A_LINE = 3;
 
-function examine(lexicon: Lexicon, row: Row, frames: Frame[] = row.frames, earlier: Look[] = []): Examined {
+function examine(lexicon: Lexicon, row: Row, frames: Frame[], earlier: Look[] = []): Examined {
   const looks = [...earlier, { frames, readings: search(frames, lexicon.row) }];
   return { row, looks, ...parseLine(looks, lexicon) };
 }
@@ -50,32 +57,46 @@ function completes(upper: ParsedRow, lower: ParsedRow): boolean {
   return !lower.has('name') && (addsStrength || (lower.has('pack') && !upper.has('pack')));
 }
 
-function joinRows(upper: Row, lower: Row): Row {
-  return {
-    frames: [...upper.frames, ...lower.frames],
-    async readAgain() {
-      const frames = await upper.readAgain();
-      return frames && [...frames, ...((await lower.readAgain()) ?? lower.frames)];
-    },
+function join(lexicon: Lexicon, upper: Examined, lower: Examined): Examined {
+  const firstLook = ({ looks }: Examined): Frame[] => looks[0]?.frames ?? [];
+  const row: Row = async (look) => {
+    const [above, below] = [await upper.row(look), await lower.row(look)];
+    return above.length === 0 ? [] : [...above, ...(below.length > 0 ? below : firstLook(lower))];
   };
+  return examine(lexicon, row, [...firstLook(upper), ...firstLook(lower)]);
 }
 
-function findCandidates(rows: Row[], lexicon: Lexicon): Candidate[] {
-  const examined = rows.filter((row) => !isFormField(textOf(row.frames))).map((row) => examine(lexicon, row));
+/** Reads up from the foot of the page, to spare itself the letterhead above the title. */
+async function readBody(rows: Row[]): Promise<ReadRow[]> {
+  const body: ReadRow[] = [];
+  for (const row of rows.slice(0, MOST_ROWS).toReversed()) {
+    const frames = await row(0);
+    const text = textOf(frames);
+    body.unshift({ row, frames, text });
+    if (isTitle(text) && body.length > rows.length / 3) break;
+  }
+  return body;
+}
+
+function findCandidates(body: ReadRow[], lexicon: Lexicon): Candidate[] {
+  const examined = body
+    .filter(({ text }) => /\w/.test(text) && !isFormField(text))
+    .map(({ row, frames }) => examine(lexicon, row, frames));
   return examined.flatMap((upper, index) => {
     const next = examined[index + 1];
     if (isDirections(upper) || signsIn({ ...upper, next }) < SIGNS_TO_LOOK_AGAIN) return [];
-    const whole = next && completes(upper, next) ? examine(lexicon, joinRows(upper.row, next.row)) : upper;
-    return { ...whole, next };
+    return { ...(next && completes(upper, next) ? join(lexicon, upper, next) : upper), next };
   });
 }
 
-/** Every row gets a second look before any gets a third, and is left alone once it is sure. */
+/** Every row gets a second look before any gets a third, the doubtful first. One that is then sure is left alone. */
 async function lookAgain(candidates: Candidate[], lexicon: Lexicon): Promise<void> {
-  const queue = candidates.toSorted((a, b) => signsIn(b) - signsIn(a));
+  const urgency = (candidate: Candidate): number =>
+    candidate.line.sure ? SIGNS_OF_A_LINE : signsIn(candidate);
+  const queue = candidates.toSorted((a, b) => urgency(b) - urgency(a));
   for (const candidate of queue) {
-    const frames = await candidate.row.readAgain();
-    if (!frames) continue;
+    const frames = await candidate.row(candidate.looks.length);
+    if (frames.length === 0) continue;
     Object.assign(candidate, examine(lexicon, candidate.row, frames, candidate.looks));
     if (!candidate.line.sure && signsIn(candidate) >= SIGNS_OF_A_LINE) queue.push(candidate);
   }
@@ -94,9 +115,10 @@ function isLine(candidate: Candidate): boolean {
 
 /** The medicines that a page's rows prescribe. A paper that is no prescription gives none. */
 export async function findLines(rows: Row[], lexicon: Lexicon): Promise<ExtractedLine[]> {
-  const kind = paperKind(rows.map((row) => textOf(row.frames)));
+  const body = await readBody(rows);
+  const kind = paperKind(body.map(({ text }) => text));
   if (kind === 'other') return [];
-  const candidates = findCandidates(rows, lexicon);
+  const candidates = findCandidates(body, lexicon);
   await lookAgain(candidates, lexicon);
   const lines = candidates.filter(isLine);
   if (kind === 'untitled' && !lines.some(({ match }) => match === 'sure')) return [];

@@ -122,7 +122,8 @@ const one = either(
 );
 const several = either(
   sequence(leadingZero, digit(DIGITS.slice(2), 'qty')),
-  sequence(costing(1), digit('123', 'qty'), digit('0', 'qty')),
+  sequence(costing(0.5), noting('qty', '10'), character('1'), character('0')),
+  sequence(costing(2), digit('23', 'qty'), digit('0', 'qty')),
   sequence(costing(3), digit('1', 'qty'), digit('245', 'qty')),
   sequence(costing(5), digit(DIGITS.slice(1), 'qty'), digit(DIGITS, 'qty')),
   ...ROMAN_FROM_TWO.map((numeral, index) =>

@@ -1,9 +1,10 @@
-import { END, type Field, type Note, type Pattern, type State } from './pattern';
+import { END, type Arc, type Field, type Note, type Pattern, type State } from './pattern';
 
 /** A state in which the search can wait for a letter. Its moves are worked out on the first visit. */
 export interface Stop {
   state: State;
-  moves: Map<string, Move[]> | undefined;
+  /** By the letter's code, cheapest first. */
+  moves: Move[][] | undefined;
 }
 
 /** Any arcs that read nothing, then one that reads a letter. */
@@ -19,6 +20,7 @@ export interface Move {
 export const FINISH = '\n';
 
 const DECISIVE: Field[] = ['name', 'dose', 'qty'];
+const NONE: Move[] = [];
 const stops = new WeakMap<State, Stop>();
 
 function stopAt(state: State): Stop {
@@ -29,26 +31,26 @@ function stopAt(state: State): Stop {
 
 export const startOf = (pattern: Pattern): Stop => stopAt(pattern(END));
 
-function findMoves(start: State): Map<string, Move[]> {
-  const moves = new Map<string, Move[]>();
-  function add(letter: string, to: State, cost: number, notes: Note[]): void {
+function follow(moves: Move[][], state: State, costSoFar: number, notesSoFar: Note[]): Move[][] {
+  const arcs: Arc[] = state === END ? [{ to: END, letter: FINISH }] : state();
+  for (const { to, letter, cost = 0, note } of arcs) {
+    const notes = note ? [...notesSoFar, note] : notesSoFar;
+    if (letter === undefined) {
+      follow(moves, to, costSoFar + cost, notes);
+      continue;
+    }
     const says = notes
       .map(([field, text]) => (DECISIVE.includes(field) ? field.charAt(0) + text : ''))
       .join('');
-    moves.set(letter, [...(moves.get(letter) ?? []), { to: stopAt(to), cost, notes, says }]);
+    const code = letter.charCodeAt(0);
+    moves[code] = [...(moves[code] ?? NONE), { to: stopAt(to), cost: costSoFar + cost, notes, says }].sort(
+      (a, b) => a.cost - b.cost,
+    );
   }
-  function follow(state: State, costSoFar: number, notesSoFar: Note[]): void {
-    if (state === END) add(FINISH, END, costSoFar, notesSoFar);
-    for (const { to, letter, cost = 0, note } of state()) {
-      const notes = note ? [...notesSoFar, note] : notesSoFar;
-      if (letter === undefined) follow(to, costSoFar + cost, notes);
-      else add(letter, to, costSoFar + cost, notes);
-    }
-  }
-  follow(start, 0, []);
   return moves;
 }
 
-export function movesFrom(stop: Stop): Map<string, Move[]> {
-  return (stop.moves ??= findMoves(stop.state));
+export function movesFrom(stop: Stop, letter: string): Move[] {
+  stop.moves ??= follow([], stop.state, 0, []);
+  return stop.moves[letter.charCodeAt(0)] ?? NONE;
 }

@@ -28,6 +28,8 @@ export function paperKind(rowTexts: string[]): 'prescription' | 'other' | 'untit
   return hasOtherTitle || signs >= 2 ? 'other' : 'untitled';
 }
 
+export const isTitle = (rowText: string): boolean => /^ordonnance ?(medicale)?$/.test(fold(rowText));
+
 /** A row of the printed form, about the patient or the prescriber. */
 export function isFormField(rowText: string): boolean {
   return [FORM_LABEL, FORM_WORD].some((sign) => sign.test(fold(rowText)));

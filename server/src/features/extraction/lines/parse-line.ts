@@ -4,6 +4,7 @@ import { trustIn } from '../frames';
 import type { Lexicon } from './lexicon';
 import { matchName, type NameMatch } from './match-name';
 import type { Field } from './pattern';
+import { agreedForm } from './read-form';
 import { textIn, vote, type Look, type Vote } from './vote';
 
 export interface ParsedRow {
@@ -17,7 +18,7 @@ const OTHER_STRENGTH_COST = 3;
 const UNHEARD_OF_STRENGTH_COST = 1.5;
 const SURE_STRENGTH_LEAD = 3;
 /** No list can confirm a quantity, so it has to be plainer to see than a name or a strength. */
-const SURE_QUANTITY_LEAD = { crisp: 3.5, rough: 6.5 };
+const SURE_QUANTITY_LEAD = { crisp: 3.5, rough: 7 };
 const MOST_USUAL_PACKS = 12;
 const CRISP_TRUST = 1;
 
@@ -51,8 +52,7 @@ export function parseLine(looks: Look[], lexicon: Lexicon): ParsedRow {
   const chosen = qty.agreeing.flatMap(({ readings }) => readings.slice(0, 1));
   const has = (field: Field): boolean =>
     2 * chosen.filter(({ fields }) => fields[field]).length >= looks.length;
-  const forms = chosen.map(textIn('form'));
-  const form = forms.find((one) => 2 * forms.filter((other) => other === one).length > looks.length)?.trim();
+  const form = agreedForm(chosen);
   // In rough writing, a strength or a quantity that was not found may well be there.
   const complete =
     !has('stray') && (crisp || (has('qty') && (dose.winner !== '' || !name.listed?.strengths.some(Boolean))));

@@ -14,12 +14,6 @@ function turn([x, y]: Point, angle: number): Point {
   return [x * cos - y * sin, x * sin + y * cos];
 }
 
-/** The box as it lies once the whole picture is turned about its origin. */
-export function turnBox(box: Box, angle: number): Box {
-  const [x, y] = turn([box.x, box.y], angle);
-  return { ...box, x, y, angle: box.angle + angle };
-}
-
 /** A point given along and across a box from its centre, in the picture's coordinates. */
 export function pointIn(box: Box, offset: Point): Point {
   const [x, y] = turn(offset, box.angle);

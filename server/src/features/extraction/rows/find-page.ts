@@ -2,12 +2,13 @@ import { boxAround, cornersOf, grow, isLong, offsetIn, pointIn, type Box } from 
 import { findBoxes } from './find-boxes';
 import type { Models } from './models';
 import type { Picture } from './picture';
-import { recognise } from './recognise';
+import { glanceAt } from './recognise';
 import { viewOf } from './view';
 
 const FIRST_LOOK_PIXELS = 400_000;
 const SAME_DIRECTION = Math.sin(0.2);
-const BOXES_READ_BOTH_WAYS = 3;
+const BOXES_READ_BOTH_WAYS = 6;
+const CLEAR_LEAD = 10;
 const MARGIN_SHARE = 0.05;
 
 const totalWidth = (boxes: Box[]): number => boxes.reduce((sum, box) => sum + box.width, 0);
@@ -25,10 +26,10 @@ function parallelBoxes(boxes: Box[]): Box[] {
 async function isUpsideDown(models: Models, picture: Picture, boxes: Box[]): Promise<boolean> {
   let lead = 0;
   for (const box of boxes.toSorted((a, b) => b.width - a.width).slice(0, BOXES_READ_BOTH_WAYS)) {
-    const asFound = await recognise(models, picture, box);
-    const turned = await recognise(models, picture, { ...box, angle: box.angle + Math.PI });
+    const asFound = await glanceAt(models, picture, box);
+    const turned = await glanceAt(models, picture, { ...box, angle: box.angle + Math.PI });
     lead += turned.legibility - asFound.legibility;
-    if (Math.abs(lead) > 15) break;
+    if (Math.abs(lead) > CLEAR_LEAD) break;
   }
   return lead > 0;
 }

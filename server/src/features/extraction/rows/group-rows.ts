@@ -1,4 +1,4 @@
-import { isLong, turnBox, type Box } from './box';
+import { isLong, type Box } from './box';
 
 /** How far two boxes of one row may be out of line, in box heights. */
 const OUT_OF_LINE = 0.6;
@@ -29,8 +29,7 @@ function fitRowAngle(boxes: Box[]): (x: number, y: number) => number {
 }
 
 /** The boxes in reading order: rows from the top, each from the left. */
-export function groupRows<Piece extends Box>(pieces: Piece[], pageAngle: number): Piece[][] {
-  const boxes = pieces.map((piece) => ({ ...turnBox(piece, -pageAngle), piece }));
+export function groupRows(boxes: Box[]): Box[][] {
   const angleAt = fitRowAngle(boxes);
   const heightAt = (box: Box, x: number): number =>
     box.y + (x - box.x) * Math.tan(angleAt((box.x + x) / 2, box.y));
@@ -41,15 +40,17 @@ export function groupRows<Piece extends Box>(pieces: Piece[], pageAngle: number)
     return Math.abs(heightAt(last, box.x) - box.y) / (Math.max(last.height, box.height) - DRIFT * overlap);
   }
 
-  const rows: { first: Box; last: Box; pieces: Piece[] }[] = [];
+  const rows: { first: Box; last: Box; boxes: Box[] }[] = [];
   for (const box of boxes.toSorted((a, b) => a.x - b.x)) {
     const [row] = rows
       .filter(({ last }) => misfit(last, box) < OUT_OF_LINE)
       .sort((a, b) => misfit(a.last, box) - misfit(b.last, box));
-    if (row) Object.assign(row, { last: box, pieces: [...row.pieces, box.piece] });
-    else rows.push({ first: box, last: box, pieces: [box.piece] });
+    if (row) Object.assign(row, { last: box, boxes: [...row.boxes, box] });
+    else rows.push({ first: box, last: box, boxes: [box] });
   }
 
   const middle = boxes.reduce((sum, box) => sum + box.x, 0) / boxes.length;
-  return rows.sort((a, b) => heightAt(a.first, middle) - heightAt(b.first, middle)).map((row) => row.pieces);
+  return rows
+    .sort((a, b) => heightAt(a.first, middle) - heightAt(b.first, middle))
+    .map((row) => row.boxes.map((box) => (box.angle === 0 ? { ...box, angle: angleAt(box.x, box.y) } : box)));
 }

@@ -39,7 +39,7 @@ export async function evenlyLit(photo: Buffer): Promise<LitPicture> {
   for (let at = 0; at < pixels.length; at++) {
     pixels[at] = (PAPER * ((data[at] ?? 0) + 1)) / ((lighting[at] ?? 0) + 1);
   }
-  return { pixels, width, height, lighting: { pixels: lighting, width, height } };
+  return { pixels, width, height, lighting: { pixels: new Uint8ClampedArray(lighting), width, height } };
 }
 
 /** Nothing on paper is much lighter than the paper, whereas a cloth's pattern often outshines its ground. */

@@ -3,7 +3,7 @@ import type { Box } from './box';
 
 /** Grey levels, row by row. */
 export interface Picture {
-  pixels: Uint8Array | Uint8ClampedArray;
+  pixels: Uint8ClampedArray;
   width: number;
   height: number;
 }
@@ -27,7 +27,7 @@ export function greyAt({ pixels, width, height }: Picture, x: number, y: number)
 export function cut(picture: Picture, box: Box, width: number, height: number, slant = 0): Picture {
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
   // Several samples a pixel keep thin strokes from vanishing when the picture shrinks.
-  const samples = Math.max(1, Math.round(box.height / height + 0.2));
+  const samples = Math.max(1, Math.round(box.height / height - 0.2));
   const pixels = new Uint8ClampedArray(width * height);
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {

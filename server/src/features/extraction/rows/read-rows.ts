@@ -6,16 +6,18 @@ import { groupRows } from './group-rows';
 import { evenlyLit, onSameSheet } from './lighting';
 import { withMissedInk } from './missed-ink';
 import type { Models } from './models';
-import { PLAIN, recognise, type Framing } from './recognise';
+import { glanceAt, PLAIN, recognise, type Framing } from './recognise';
 import { viewOf } from './view';
 
-const CLOSE_LOOK_PIXELS = 750_000;
-/** The recogniser's time grows with the frames it gives. Past this many, no row is read again. */
-const FRAME_BUDGET = 2000;
+const CLOSE_LOOK_PIXELS = 680_000;
+/** Time grows with the frames read. Past this many, no row gets another look. */
+const FRAME_BUDGET = 1600;
 const SPACE: Frame = { seen: ' ', options: [[' ', 0]] };
 /** The rings, stripes and zigzags of a cloth read as the letters left out here. */
 const UNLIKE_CLOTH = /[abe-hjknp-uyz]/i;
-const OTHER_FRAMINGS: Framing[] = [
+/** Handwriting reads better cropped closer and drawn wider than print does. */
+const FRAMINGS: Framing[] = [
+  PLAIN,
   { height: 0.8, stretch: 1.4, slant: 0 },
   { height: 0.68, stretch: 1, slant: 0.15 },
   { height: 1, stretch: 1.55, slant: 0 },
@@ -26,34 +28,26 @@ export async function readRows(models: Models, photo: Buffer): Promise<Row[]> {
   const picture = await evenlyLit(photo);
   const page = await findPage(models, picture);
   if (!page) return [];
-  let framesRead = 0;
 
-  async function read(boxes: Box[], framing: Framing): Promise<Frame[]> {
+  const view = viewOf(picture, page, CLOSE_LOOK_PIXELS);
+  const isOnSheet = (box: Box): boolean => onSameSheet(picture, page, view.toPhoto(box));
+  const written: Box[] = [];
+  for (const box of await findBoxes(models, view)) {
+    if (Math.abs(box.angle) > Math.PI / 4) continue;
+    // A hard shadow looks like the sheet's edge, so what lies beyond one is judged by how it reads.
+    if (isOnSheet(box) || UNLIKE_CLOTH.test(textOf((await glanceAt(models, view, box)).frames)))
+      written.push(box);
+  }
+
+  let framesRead = 0;
+  return groupRows(withMissedInk(view, written, isOnSheet)).map((boxes) => async (look) => {
+    const framing = FRAMINGS[look];
+    if (!framing || (look > 0 && framesRead > FRAME_BUDGET)) return [];
     const frames: Frame[] = [];
-    for (const box of boxes)
+    for (const box of boxes.map(view.toPhoto)) {
       frames.push(...(await recognise(models, picture, box, framing)).frames, SPACE, SPACE);
+    }
     framesRead += frames.length;
     return frames;
-  }
-
-  const pieces: (Box & { frames: Frame[] })[] = [];
-  const view = viewOf(picture, page, CLOSE_LOOK_PIXELS);
-  const level = (await findBoxes(models, view)).filter(({ angle }) => Math.abs(angle) < Math.PI / 4);
-  const isOnSheet = (box: Box): boolean => onSameSheet(picture, page, view.toPhoto(box));
-  for (const found of withMissedInk(view, level, isOnSheet)) {
-    const box = view.toPhoto(found);
-    const frames = await read([box], PLAIN);
-    if ((isOnSheet(found) ? /\w/ : UNLIKE_CLOTH).test(textOf(frames))) pieces.push({ ...box, frames });
-  }
-
-  return groupRows(pieces, page.angle).map((row) => {
-    const framings = [...OTHER_FRAMINGS];
-    return {
-      frames: row.flatMap(({ frames }) => frames),
-      async readAgain() {
-        const framing = framings.shift();
-        return framing && framesRead < FRAME_BUDGET ? read(row, framing) : undefined;
-      },
-    };
   });
 }

@@ -18,6 +18,8 @@ const STRIP_HEIGHT = 48;
 const WIDEST_STRIP = 1600;
 const FAINTEST_CHANCE = 2e-5;
 const HIGHEST_COST = 10;
+const MOST_OPTIONS = 10;
+const GLANCE_LENGTH = 8;
 
 function toFrame(chances: Float32Array, characters: Character[]): Frame & { chance: number } {
   const likely = characters
@@ -31,7 +33,7 @@ function toFrame(chances: Float32Array, characters: Character[]): Frame & { chan
   const ranked = [...byLetter].sort((a, b) => b[1] - a[1]);
   const [first, chance] = ranked[0] ?? [NO_LETTER, 0];
   const others = ranked
-    .slice(1)
+    .slice(1, MOST_OPTIONS)
     .map(([letter, other]): [string, number] => [letter, Math.log(chance / other)]);
   return {
     seen: likely.find(({ character }) => character.letter === first)?.character.written ?? NO_LETTER,
@@ -63,4 +65,9 @@ export async function recognise(
   );
   const legibility = frames.reduce((sum, { seen, chance }) => sum + (/\w/.test(seen) ? chance ** 4 : 0), 0);
   return { frames, legibility };
+}
+
+/** Reads only the middle of a long box. */
+export function glanceAt(models: Models, picture: Picture, box: Box): ReturnType<typeof recognise> {
+  return recognise(models, picture, { ...box, width: Math.min(box.width, GLANCE_LENGTH * box.height) });
 }
