@@ -2,10 +2,10 @@ import { LIMITS } from '@furasira/contract/rules/limits';
 import { DOSE_LENGTH } from '@furasira/contract/rules/medicines';
 import type { ExtractedLine } from '../../../platform/providers/extractor';
 import { textOf, type Frame, type Row } from '../frames';
+import { search } from '../search/search';
 import type { Lexicon } from './lexicon';
 import { isFormField, isTitle, paperKind } from './paper-kind';
 import { parseLine, type ParsedRow } from './parse-line';
-import { search } from './search';
 import type { Look } from './vote';
 
 interface ReadRow {
@@ -23,7 +23,6 @@ interface Candidate extends Examined {
   next: ParsedRow | undefined;
 }
 
-const MOST_ROWS = 100;
 const NAME_SIGNS = { sure: 2, likely: 1, faint: 0.5, none: 0 };
 const SIGNS_TO_LOOK_AGAIN = 2;
 const SIGNS_OF_A_LINE = 3;
@@ -69,7 +68,7 @@ function join(lexicon: Lexicon, upper: Examined, lower: Examined): Examined {
 /** Reads up from the foot of the page, to spare itself the letterhead above the title. */
 async function readBody(rows: Row[]): Promise<ReadRow[]> {
   const body: ReadRow[] = [];
-  for (const row of rows.slice(0, MOST_ROWS).toReversed()) {
+  for (const row of rows.toReversed()) {
     const frames = await row(0);
     const text = textOf(frames);
     body.unshift({ row, frames, text });

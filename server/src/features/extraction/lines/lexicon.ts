@@ -1,10 +1,10 @@
 import { normaliseStrength } from '@furasira/contract/rules/medicines';
 import type { KnownMedicine } from '../../../platform/providers/extractor';
-import { followingRow, medicineRow } from './grammar';
-import { startOf, type Stop } from './moves';
-import { costing, either, noting, sequence } from './pattern';
-import { spelled, spellingOf } from './spelling';
-import { FORMS } from './vocabulary';
+import { followingRow, medicineRow } from '../grammar/rows';
+import { spelled, spellingOf } from '../grammar/spelling';
+import { FORMS } from '../grammar/vocabulary';
+import { startOf, type Stop } from '../search/moves';
+import { costing, either, noting, sequence } from '../search/pattern';
 
 export interface ListedName {
   name: string;

@@ -1,5 +1,5 @@
 import { textOf } from '../frames';
-import type { Lexicon, ListedName } from './lexicon';
+import { keyOf, type Lexicon, type ListedName } from './lexicon';
 import { textIn, vote, type Look } from './vote';
 
 export interface NameMatch {
@@ -11,10 +11,9 @@ export interface NameMatch {
   agreeing: Look[];
 }
 
-const SURE = { lead: 3, misfit: 3.5 };
-const LIKELY = { lead: 1, misfit: 5 };
-/** A short name fits any scribble with a few letters changed. */
-const MISFIT_PER_LETTER = 0.45;
+// A short name fits any scribble once a few letters are changed, hence the limit per letter.
+const SURE = { lead: 3, misfit: 4, misfitPerLetter: 0.4 };
+const LIKELY = { lead: 1, misfit: 6, misfitPerLetter: 0.6 };
 const MOST_SUGGESTIONS = 3;
 const LETTER_LIKE: Record<string, string> = { '0': 'o', '1': 'l', '3': 'z', '5': 's' };
 
@@ -25,33 +24,39 @@ function withoutDigitsInWords(text: string): string {
   });
 }
 
-/** The spelling that most looks share, or else the longest: the recogniser drops more letters than it adds. */
-function nameAsRead(looks: Look[]): string {
-  const texts = looks.flatMap(({ frames, readings }) => {
-    const { nameStart, name } = readings[0]?.fields ?? {};
-    return nameStart && name ? withoutDigitsInWords(textOf(frames.slice(nameStart.frame, name.frame))) : [];
+function spellingsIn(looks: Look[]): string[] {
+  return looks.flatMap(({ frames, readings }) => {
+    const { nameStart, nameEnd } = readings[0]?.fields ?? {};
+    return nameStart && nameEnd
+      ? withoutDigitsInWords(textOf(frames.slice(nameStart.frame, nameEnd.frame)))
+      : [];
   });
-  const votes = (text: string): number =>
-    texts.filter((other) => other.toLowerCase() === text.toLowerCase()).length;
+}
+
+/** The spelling that most looks share, or else the longest: the recogniser drops more letters than it adds. */
+function commonest(texts: string[]): string {
+  const votes = (text: string): number => texts.filter((other) => keyOf(other) === keyOf(text)).length;
   return texts.toSorted((a, b) => votes(b) - votes(a) || b.length - a.length)[0] ?? '';
 }
 
-export function matchName(looks: Look[], { names }: Lexicon): NameMatch {
+export function matchName(looks: Look[], { names }: Lexicon, crisp: boolean): NameMatch {
   const { winner, lead, ranking, agreeing } = vote(looks, textIn('name'));
   const suggestions = ranking.flatMap((key) => names.get(key)?.name ?? []).slice(0, MOST_SUGGESTIONS);
-  const misfit = Math.min(
-    ...agreeing
-      .map(({ readings }) => readings[0]?.fields.name)
-      .flatMap((name) => (name?.text === winner ? name.misfit : [])),
-  );
+  const chosen = agreeing.flatMap(({ readings }) => readings[0]?.fields ?? []);
+  const spellings = spellingsIn(agreeing);
+  const hasExtraWord =
+    crisp && chosen.every(({ extraWord }) => extraWord) && new Set(spellings.map(keyOf)).size === 1;
+  const misfit = Math.min(...chosen.flatMap(({ name }) => (name?.text === winner ? name.misfit : [])));
   const meets = (bar: typeof SURE): boolean =>
-    lead >= bar.lead && misfit <= Math.min(bar.misfit, MISFIT_PER_LETTER * winner.length);
+    lead >= bar.lead && misfit <= Math.min(bar.misfit, bar.misfitPerLetter * winner.length);
+
   const listed = names.get(winner);
-  if (listed && meets(LIKELY))
+  if (listed && meets(LIKELY) && !hasExtraWord) {
     return { match: meets(SURE) ? 'sure' : 'likely', text: listed.name, listed, suggestions, agreeing };
+  }
   return {
     match: listed ? 'faint' : 'none',
-    text: nameAsRead(agreeing),
+    text: commonest(spellings),
     listed: undefined,
     suggestions,
     agreeing,

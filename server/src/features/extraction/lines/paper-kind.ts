@@ -14,7 +14,8 @@ const OTHER_SIGNS = [
 ];
 const MEASUREMENT = /\d(g|mg|ug|ui|mmol|umol)\/d?l|\/mm3/;
 
-const FORM_LABEL = /^\W*(nom|prenom|patient|age|sexe|tel|date|adresse|rue|urgences?|dr|cn[o0]m)(?![a-z])/;
+const FORM_LABEL =
+  /^\W*(nom|prenom|patient|age|sexe|tel|date|adresse|rue|urgences?|allergies?|tdr|dr|cn[o0]m)(?![a-z])/;
 const FORM_WORD =
   /ordonnance|signature|prescripteur|designation|posologie ?quantite|quantite ?posologie|poids ?:|\d\d\/[01]\d\/20/;
 

@@ -1,9 +1,9 @@
 import { normaliseStrength, readStrength, strengthFits } from '@furasira/contract/rules/medicines';
 import type { ExtractedLine } from '../../../platform/providers/extractor';
 import { trustIn } from '../frames';
+import type { Field } from '../search/pattern';
 import type { Lexicon } from './lexicon';
 import { matchName, type NameMatch } from './match-name';
-import type { Field } from './pattern';
 import { agreedForm } from './read-form';
 import { textIn, vote, type Look, type Vote } from './vote';
 
@@ -46,7 +46,7 @@ function readQuantity(looks: Look[], crisp: boolean): Vote & { sure: boolean } {
 /** What a row says, from one or more looks at it. */
 export function parseLine(looks: Look[], lexicon: Lexicon): ParsedRow {
   const crisp = looks.some(({ frames }) => trustIn(frames) >= CRISP_TRUST);
-  const name = matchName(looks, lexicon);
+  const name = matchName(looks, lexicon, crisp);
   const dose = readDose(name, lexicon);
   const qty = readQuantity(dose.agreeing, crisp);
   const chosen = qty.agreeing.flatMap(({ readings }) => readings.slice(0, 1));

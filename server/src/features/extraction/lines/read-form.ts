@@ -1,7 +1,7 @@
 import type { Form } from '@furasira/contract/rules/medicines';
 import { formNamed } from '../../catalogue/forms';
-import type { Reading } from './search';
-import { spellingOf } from './spelling';
+import { spellingOf } from '../grammar/spelling';
+import type { Reading } from '../search/search';
 import { textIn } from './vote';
 
 const IN_FULL: Record<string, string> = { sp: 'sirop', ov: 'ovule', ces: 'comprime', cpes: 'comprime' };

@@ -1,6 +1,6 @@
 import type { Frame } from '../frames';
-import type { Field } from './pattern';
-import type { Reading } from './search';
+import type { Field } from '../search/pattern';
+import type { Reading } from '../search/search';
 
 /** One look at a row, and the ways to understand it, best first. */
 export interface Look {

@@ -12,6 +12,8 @@ import { viewOf } from './view';
 const CLOSE_LOOK_PIXELS = 680_000;
 /** Time grows with the frames read. Past this many, no row gets another look. */
 const FRAME_BUDGET = 1600;
+/** No prescription is this long. Failing is better than giving some of its lines as if they were all. */
+const MOST_FRAMES = 4000;
 const SPACE: Frame = { seen: ' ', options: [[' ', 0]] };
 /** The rings, stripes and zigzags of a cloth read as the letters left out here. */
 const UNLIKE_CLOTH = /[abe-hjknp-uyz]/i;
@@ -43,6 +45,7 @@ export async function readRows(models: Models, photo: Buffer): Promise<Row[]> {
   return groupRows(withMissedInk(view, written, isOnSheet)).map((boxes) => async (look) => {
     const framing = FRAMINGS[look];
     if (!framing || (look > 0 && framesRead > FRAME_BUDGET)) return [];
+    if (framesRead > MOST_FRAMES) throw new Error('Too much writing on the page');
     const frames: Frame[] = [];
     for (const box of boxes.map(view.toPhoto)) {
       frames.push(...(await recognise(models, picture, box, framing)).frames, SPACE, SPACE);

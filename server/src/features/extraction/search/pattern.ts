@@ -4,7 +4,17 @@
  */
 
 export type Field =
-  'nameStart' | 'name' | 'dose' | 'qty' | 'marker' | 'form' | 'pack' | 'directions' | 'stray';
+  | 'nameStart'
+  | 'name'
+  | 'nameEnd'
+  | 'extraWord'
+  | 'dose'
+  | 'qty'
+  | 'marker'
+  | 'form'
+  | 'pack'
+  | 'directions'
+  | 'stray';
 export type Note = [field: Field, text: string];
 
 /** An arc with no letter is followed without reading one. */
@@ -12,6 +22,8 @@ export interface Arc {
   to: State;
   letter?: string;
   cost?: number;
+  /** The letter only resembles the one that was written. */
+  lookAlike?: boolean;
   note?: Note;
 }
 
@@ -46,10 +58,10 @@ export const noting =
   () => [{ to, note: [field, text] }];
 
 export const anyOf =
-  (letters: string, cost = 0): Pattern =>
+  (letters: string, cost = 0, lookAlike = false): Pattern =>
   (to) =>
   () =>
-    Array.from(letters, (letter) => ({ to, letter, cost }));
+    Array.from(letters, (letter) => ({ to, letter, cost, lookAlike }));
 
 export const optional = (part: Pattern, costOfAbsence = 0): Pattern => either(part, costing(costOfAbsence));
 

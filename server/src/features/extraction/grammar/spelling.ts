@@ -1,5 +1,5 @@
 import { fold } from '@furasira/contract/rules/text';
-import { anyOf, either, optional, sequence, UNSEEN, type Pattern } from './pattern';
+import { anyOf, either, optional, sequence, UNSEEN, type Pattern } from '../search/pattern';
 
 /** What the recogniser may take a character for, and at what cost. It knows no French and few hands. */
 const MISTAKEN_FOR: Record<string, Record<string, number>> = {
@@ -39,7 +39,9 @@ const MISTAKEN_FOR: Record<string, Record<string, number>> = {
 export const character = (written: string, wariness = 1): Pattern =>
   either(
     anyOf(written),
-    ...Object.entries(MISTAKEN_FOR[written] ?? {}).map(([letters, cost]) => anyOf(letters, wariness * cost)),
+    ...Object.entries(MISTAKEN_FOR[written] ?? {}).map(([letters, cost]) =>
+      anyOf(letters, wariness * cost, true),
+    ),
   );
 
 const space = optional(anyOf(' '));

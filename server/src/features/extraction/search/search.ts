@@ -69,7 +69,10 @@ function advance(paths: Path[], frame: Frame, index: number, trust: number): Pat
       }
       for (const move of movesFrom(path.stop, letter)) {
         if (!beam.admits(path.cost + letterCost + move.cost)) break;
-        beam.add(take(path, move, letter, letterCost, index));
+        const next = take(path, move, letter, letterCost, index);
+        // A look-alike is expected in a rough hand, and suspect in crisp print.
+        next.misfit += trust ** 2 * move.lookAlikeCost;
+        beam.add(next);
       }
     }
   }
@@ -79,7 +82,13 @@ function advance(paths: Path[], frame: Frame, index: number, trust: number): Pat
 /** A row may break off in mid-word, which leaves something on it unexplained. */
 function endingFrom(stop: Stop): Move {
   return (
-    movesFrom(stop, FINISH)[0] ?? { to: stop, cost: IGNORED_LETTER_COST, notes: [['stray', '']], says: '' }
+    movesFrom(stop, FINISH)[0] ?? {
+      to: stop,
+      cost: IGNORED_LETTER_COST,
+      lookAlikeCost: 0,
+      notes: [['stray', '']],
+      says: '',
+    }
   );
 }
 

@@ -11,6 +11,7 @@ export interface Stop {
 export interface Move {
   to: Stop;
   cost: number;
+  lookAlikeCost: number;
   notes: Note[];
   /** The notes that make one reading differ from another. */
   says: string;
@@ -33,7 +34,7 @@ export const startOf = (pattern: Pattern): Stop => stopAt(pattern(END));
 
 function follow(moves: Move[][], state: State, costSoFar: number, notesSoFar: Note[]): Move[][] {
   const arcs: Arc[] = state === END ? [{ to: END, letter: FINISH }] : state();
-  for (const { to, letter, cost = 0, note } of arcs) {
+  for (const { to, letter, cost = 0, lookAlike, note } of arcs) {
     const notes = note ? [...notesSoFar, note] : notesSoFar;
     if (letter === undefined) {
       follow(moves, to, costSoFar + cost, notes);
@@ -43,9 +44,10 @@ function follow(moves: Move[][], state: State, costSoFar: number, notesSoFar: No
       .map(([field, text]) => (DECISIVE.includes(field) ? field.charAt(0) + text : ''))
       .join('');
     const code = letter.charCodeAt(0);
-    moves[code] = [...(moves[code] ?? NONE), { to: stopAt(to), cost: costSoFar + cost, notes, says }].sort(
-      (a, b) => a.cost - b.cost,
-    );
+    moves[code] = [
+      ...(moves[code] ?? NONE),
+      { to: stopAt(to), cost: costSoFar + cost, lookAlikeCost: lookAlike ? cost : 0, notes, says },
+    ].sort((a, b) => a.cost - b.cost);
   }
   return moves;
 }
