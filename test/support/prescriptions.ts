@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { RequestOf } from '@furasira/contract/api';
 import type { QuoteLine } from '@furasira/contract/routes/prescriptions';
+import type { ExtractedLine } from '@furasira/server/platform/providers/extractor';
 import sharp from 'sharp';
 import type { Phone } from './phone';
 import type { TestUser } from './server';
@@ -66,19 +67,11 @@ export async function sendQuote(staff: TestUser, id: string, ...changes: Partial
   return staff.call('PUT /quote-requests/:id/quote', { params: { id }, body: { lines } });
 }
 
-const sure = (name: string, dose: string, qty: number, form: string) => ({
-  name,
-  dose,
-  qty,
-  form,
-  sure: true,
-  suggestions: [],
-});
-const READ = [
-  sure('Ciprofloxacine', '500 mg', 2, 'cp'),
-  sure('Oméprazole', '20 mg', 1, 'gélules'),
-  sure('Kétoconazole', '2 %', 2, 'crème'),
-  { name: 'Balemho sirop', dose: '', qty: 1, sure: false, suggestions: ['Balembo'] },
+const READ: ExtractedLine[] = [
+  { name: 'Ciprofloxacine', dose: '500 mg', form: 'tablet', qty: 2, sure: true, suggestions: [] },
+  { name: 'Oméprazole', dose: '20 mg', form: 'capsule', qty: 1, sure: true, suggestions: [] },
+  { name: 'Kétoconazole', dose: '2 %', form: 'cream', qty: 2, sure: true, suggestions: [] },
+  { name: 'Balemho', dose: '', form: 'syrup', qty: 1, sure: false, suggestions: ['Balembo'] },
 ];
 
 /** A server whose reader sees the same three lines, and doubts a fourth, on any photo. */

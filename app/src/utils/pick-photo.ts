@@ -13,7 +13,7 @@ export type PickedPhoto =
   { outcome: 'picked'; uri: string } | { outcome: 'cancelled' | 'denied' | 'unreadable' };
 
 // Three pages of this size and the rest of an order stay under 450 kB on the wire.
-const PHOTO_BYTES = 110_000;
+const PHOTO_BYTES = 100_000;
 
 const ENCODINGS = [
   { side: 1600, compress: 0.75 },

@@ -3,37 +3,21 @@ import { LIMITS } from '@furasira/contract/rules/limits';
 import { lineKey, REQUEST_RULES } from '@furasira/contract/rules/quotes';
 import { MINUTE, shift } from '@furasira/contract/rules/time';
 import { prescribedLine } from '@furasira/contract/routes/catalogue';
-import type { ReadLine } from '@furasira/contract/routes/prescriptions';
 import { sql } from 'kysely';
-import type { Db } from '../../platform/database/connect';
 import type { Job } from '../../platform/feature';
 import type { ExtractedLine } from '../../platform/providers/extractor';
 import type { Services } from '../../platform/services';
-import { matchMedicines, type WrittenMedicine } from '../catalogue/match-medicine';
-import { readLabel } from '../catalogue/read-label';
 
 // A photo that kills the worker each time must not be tried for ever.
 const MOST_RETRIES = 3;
 
 const isPending = sql<boolean>`extraction = 'pending'`;
 
-/** Turns the words that were read for a form into the catalogue's, which knows a capsule's "gél" from a gel. */
-async function withForm(
-  db: Db,
-  { form: words, ...line }: ExtractedLine & WrittenMedicine,
-): Promise<ReadLine> {
-  if (!words) return line;
-  // The catalogue takes SP for a medicine, but read as a form it is a syrup.
-  const written = words.replace(/\bsp\b/i, 'sirop');
-  const [product] = await matchMedicines(db, { ...line, form: written });
-  return { ...line, form: product && product.form !== 'other' ? product.form : readLabel(written).form };
-}
-
 async function readPages(
   { db, files, extractor }: Services,
   fileRefs: string[],
   signal: AbortSignal,
-): Promise<ReadLine[]> {
+): Promise<ExtractedLine[]> {
   const catalogue = await db.selectFrom('medicines').select(['name', 'substance', 'strength']).execute();
   // Two photos often overlap, and a line seen on both is prescribed once.
   const lines = new Map<string, ExtractedLine>();
@@ -42,11 +26,11 @@ async function readPages(
       if (prescribedLine.safeParse(line).success) lines.set(lineKey(line), line);
     }
   }
-  return Promise.all([...lines.values()].slice(0, LIMITS.lines).map((line) => withForm(db, line)));
+  return [...lines.values()].slice(0, LIMITS.lines);
 }
 
 /** Undefined when reading fails or takes too long. */
-async function readInTime(services: Services, fileRefs: string[]): Promise<ReadLine[] | undefined> {
+async function readInTime(services: Services, fileRefs: string[]): Promise<ExtractedLine[] | undefined> {
   const signal = AbortSignal.timeout(REQUEST_RULES.readingMs);
   try {
     return await Promise.race([

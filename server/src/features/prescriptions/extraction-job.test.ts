@@ -67,15 +67,17 @@ test('with consent, pages are read against the live catalogue and the confirmed 
   expect((await patient.fetch('GET /media/:fileRef', { params: { fileRef: fileRefs[0] } })).status).toBe(200);
 });
 
-test('one medicine in two forms stays two lines, each with the form that was written', async () => {
-  const line = { ...SURE, name: 'Amoxicilline', dose: '500 mg' };
-  read.mockResolvedValue(['sp', 'gel'].map((form) => ({ ...line, form })));
+test('one medicine in two forms stays two lines', async () => {
+  const lines = (['sachet', 'suppository'] as const).map((form) => ({
+    ...SURE,
+    name: 'Doliprane',
+    dose: '200 mg',
+    form,
+  }));
+  read.mockResolvedValue(lines);
   const draft = await draftRequest(patient, true);
   await server.advance();
-  expect((await reload(draft)).lines).toMatchObject([
-    { form: expect.stringMatching(/syrup|suspension/) },
-    { form: 'capsule' },
-  ]);
+  expect((await reload(draft)).lines).toEqual(lines);
 });
 
 test('a failure gives empty lines', async () => {
