@@ -3,6 +3,7 @@ import { tierAt } from '@furasira/contract/rules/tiers';
 import { DAY, HOUR, shift } from '@furasira/contract/rules/time';
 import DataLoader from 'dataloader';
 import type { Authenticate, Caller } from '../../platform/caller';
+import { compileOnce, type Given } from '../../platform/database/compile-once';
 import type { Db } from '../../platform/database/connect';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
@@ -22,6 +23,18 @@ export async function openSession(tx: Tx, userId: string): Promise<string> {
   return token;
 }
 
+const selectSessions = compileOnce((db, given: Given<{ tokenHashes: readonly string[]; usedSince: Date; idleSince: Date }>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('subscriptions', 'subscriptions.userId', 'users.id')
+    .select(['sessions.id as sessionId', 'sessions.userId', 'tokenHash'])
+    .select(['role', 'profileId', 'pharmacyId', 'tier', 'expiresAt'])
+    .select((eb) => eb('lastUsedAt', '<', given('idleSince')).as('idle'))
+    .where((eb) => eb('tokenHash', '=', eb.fn.any(given('tokenHashes'))))
+    .where('lastUsedAt', '>', given('usedSince')),
+);
+
 /** A row that is locked is being marked, or deleted, by someone else: waiting for it could deadlock. */
 async function markUsed(db: Db, sessionIds: string[], now: Date): Promise<void> {
   const free = db
@@ -38,24 +51,7 @@ async function findCallers(
   tokenHashes: readonly string[],
 ): Promise<(Caller | undefined)[]> {
   const now = clock.now();
-  const sessions = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('subscriptions', 'subscriptions.userId', 'users.id')
-    .select([
-      'sessions.id as sessionId',
-      'sessions.userId',
-      'tokenHash',
-      'role',
-      'profileId',
-      'pharmacyId',
-      'tier',
-      'expiresAt',
-    ])
-    .select((eb) => eb('lastUsedAt', '<', shift(now, -HOUR)).as('idle'))
-    .where((eb) => eb('tokenHash', '=', eb.fn.any(eb.val(tokenHashes))))
-    .where('lastUsedAt', '>', shift(now, -IDLE_LIFETIME))
-    .execute();
+  const sessions = await selectSessions(db, { tokenHashes, usedSince: shift(now, -IDLE_LIFETIME), idleSince: shift(now, -HOUR) });
 
   const returning = sessions.filter(({ idle }) => idle).map(({ sessionId }) => sessionId);
   if (returning.length > 0) await markUsed(db, returning, now);

@@ -25,5 +25,5 @@ export const listOrders = endpoint('GET /orders', async ({ db }, { caller, query
       .orderBy('orders.number', 'desc'),
     query,
   );
-  return { items: items.map((order) => ({ ...order, pharmacy: pharmacyAsSeen(caller, order) })), nextOffset };
+  return { items: items.map((order) => Object.assign(order, { pharmacy: pharmacyAsSeen(caller, order) })), nextOffset };
 });

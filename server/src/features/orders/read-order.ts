@@ -6,6 +6,7 @@ import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { z } from 'zod';
 import type { Caller } from '../../platform/caller';
+import { compileOnce, type Given } from '../../platform/database/compile-once';
 import type { Db } from '../../platform/database/connect';
 import type { DB } from '../../platform/database/tables';
 import { endpoint, type Answer } from '../../platform/http/endpoint';
@@ -61,8 +62,7 @@ export function pharmacyAsSeen(
   return maskPharmacy(row.paidAt ? 'vip' : caller.tier, { id, number, name, lat, lng, distanceKm });
 }
 
-export async function readOrder(db: Db, caller: Caller, id: string): Promise<OrderAnswer> {
-  const { district, phone, ...order } = await db
+const selectOwnOrder = compileOnce((db, given: Given<{ id: string; userId: string }>) => db
     .selectFrom('orders')
     .innerJoin('pharmacies', 'pharmacies.id', 'orders.pharmacyId')
     .leftJoin('profiles', 'profiles.id', 'orders.profileId')
@@ -77,13 +77,16 @@ export async function readOrder(db: Db, caller: Caller, id: string): Promise<Ord
       'profiles.name as patientName',
     ])
     .select(settlementColumns)
-    .where('orders.id', '=', id)
-    .where('orders.userId', '=', caller.userId)
-    .$narrowType<OrderJson>()
-    .executeTakeFirstOrThrow(notFound);
+    .where('orders.id', '=', given('id'))
+    .where('orders.userId', '=', given('userId'))
+    .$narrowType<OrderJson>(),
+);
 
-  const pharmacy = pharmacyAsSeen(caller, order);
-  return { ...order, pharmacy: order.paidAt ? { ...pharmacy, district, phone } : pharmacy };
+export async function readOrder(db: Db, caller: Caller, id: string): Promise<OrderAnswer> {
+  const [order] = await selectOwnOrder(db, { id, userId: caller.userId });
+  if (!order) throw notFound();
+  const { paidAt, district, phone } = order;
+  return Object.assign(order, { pharmacy: { ...pharmacyAsSeen(caller, order), ...(paidAt && { district, phone }) } });
 }
 
 export function readOrderForSupport(db: Db, id: string): Promise<z.output<typeof supportOrder>> {

@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import type { Kysely } from 'kysely';
 import pg from 'pg';
 import { withPreparedStatements } from './prepared-statements';
+import { createQueryBuilder } from './query-builder';
 import type { DB } from './tables';
 
 export type Db = Kysely<DB>;
@@ -36,9 +37,5 @@ export function connect(url: string): Database {
     types,
   });
   pool.on('error', survive).on('connect', (client) => client.on('error', survive));
-  const db = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin()],
-  });
-  return { pool, db };
+  return { pool, db: createQueryBuilder(withPreparedStatements(pool)) };
 }
