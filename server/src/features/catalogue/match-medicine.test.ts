@@ -2,7 +2,7 @@ import { medicineTitle } from '@furasira/contract/rules/medicines';
 import { useServer } from '@furasira/test/use-server';
 import { describe, expect, it } from 'vitest';
 import { importMedicines } from './import-medicines';
-import { loadMatcher, matchMedicines } from './match-medicine';
+import { createMatcher, matchMedicines } from './match-medicine';
 
 const server = useServer();
 const match = async (name: string, dose: string) =>
@@ -55,27 +55,31 @@ describe('a spreadsheet row', () => {
       pack,
     }));
     await server.services.transact((tx) => importMedicines(tx, rows));
-    const matchRow = await loadMatcher(server.db);
-    expect(rows.map(matchRow)).toMatchObject(rows.map((medicine) => ({ medicine })));
-    expect(matchRow({ name: 'Kalmatou sirop' }).outcome).toBe('ambiguous');
+    const matchRow = createMatcher(server.db);
+    expect(await Promise.all(rows.map(matchRow))).toMatchObject(rows.map((medicine) => ({ medicine })));
+    expect((await matchRow({ name: 'Kalmatou sirop' })).outcome).toBe('ambiguous');
   });
 
   it('does not let one cell hide what another says', async () => {
-    const matchRow = await loadMatcher(server.db);
+    const matchRow = createMatcher(server.db);
     const cells = { dose: '500 mg', form: 'Comprimé', pack: 'Boîte de 30' };
     const outcomes = ['GLUCOPHAGE 500', 'GLUCOPHAGE LP', 'GLUCOPHAGE 850'].map(
-      (name) => matchRow({ ...cells, name }).outcome,
+      async (name) => (await matchRow({ ...cells, name })).outcome,
     );
-    expect(outcomes).toEqual(['matched', 'other_form', 'other_strength']);
+    expect(await Promise.all(outcomes)).toEqual(['matched', 'other_form', 'other_strength']);
+  });
+
+  it('is unknown when its name is too long to look for', async () => {
+    expect((await createMatcher(server.db)({ name: 'ɲa'.repeat(1900) })).outcome).toBe('unknown');
   });
 
   it('finds every product by its own label', async () => {
-    const matchRow = await loadMatcher(server.db);
+    const matchRow = createMatcher(server.db);
     for (const { id, name, strength, form, pack } of await server.db
       .selectFrom('medicines')
       .selectAll()
       .execute()) {
-      expect(matchRow({ name: name.toUpperCase(), dose: strength, form, pack })).toMatchObject({
+      expect(await matchRow({ name: name.toUpperCase(), dose: strength, form, pack })).toMatchObject({
         medicine: { id },
       });
     }
@@ -92,6 +96,6 @@ describe('a spreadsheet row', () => {
     ['DOLIPRANE', 'ambiguous'],
     ['Savon de Koulikoro', 'unknown'],
   ])('%s is %s', async (name, outcome) => {
-    expect((await loadMatcher(server.db))({ name }).outcome).toBe(outcome);
+    expect((await createMatcher(server.db)({ name })).outcome).toBe(outcome);
   });
 });

@@ -1,10 +1,11 @@
 import type { Medicine } from '@furasira/contract/routes/catalogue';
 import { strengthFits, type Form, type Strength } from '@furasira/contract/rules/medicines';
+import DataLoader from 'dataloader';
 import type { Db } from '../../platform/database/connect';
 import { MEDICINE_COLUMNS } from './columns';
 import { LOOSELY_NAMED } from './forms';
 import { identifyProduct } from './identify-product';
-import { figuresIn, nameKey, readForm, readLabel, unexplainedBy, type Label } from './read-label';
+import { figuresIn, readForm, readLabel, unexplainedBy, type Label } from './read-label';
 import { hasTerms, nameTerm, quoted } from './terms';
 
 /** A medicine as someone wrote it. `name` may hold the strength, form and pack too. */
@@ -20,7 +21,7 @@ export type Match = { outcome: 'matched'; medicine: Medicine } | { outcome: Miss
 
 interface Product {
   medicine: Medicine;
-  key: string;
+  term: string;
   strength: Strength;
   packFigures: number[];
 }
@@ -31,6 +32,8 @@ interface Narrowed {
 }
 
 const MEANT_BY_DEFAULT: readonly Form[] = ['tablet', 'capsule'];
+// PostgreSQL refuses a term of over 2 kB.
+const LONGEST_TERM = 500;
 const VARIANT = /^(?:enfant|nourrisson|pediatrique|forte)$/;
 
 function read({ name, dose = '', form, pack = '' }: WrittenMedicine): Label {
@@ -47,7 +50,19 @@ function read({ name, dose = '', form, pack = '' }: WrittenMedicine): Label {
 
 function toProduct(medicine: Medicine): Product {
   const { words, strength, packFigures } = read({ ...medicine, dose: medicine.strength });
-  return { medicine, key: nameKey(words), strength, packFigures };
+  return { medicine, term: nameTerm(words), strength, packFigures };
+}
+
+/** The products that have one of these terms for their name or their substance. */
+async function findByTerms(db: Db, terms: readonly string[]): Promise<Product[]> {
+  const found = await db
+    .selectFrom('medicines')
+    .select(MEDICINE_COLUMNS)
+    .where(hasTerms(terms.map((term) => quoted(term.slice(0, LONGEST_TERM))).join(' | ')))
+    .orderBy('form')
+    .orderBy('sortName')
+    .execute();
+  return found.map(toProduct);
 }
 
 /** Those that pass the test, or all of them if none does. */
@@ -90,18 +105,11 @@ function narrow(named: Product[], { strength, form }: Label): Narrowed {
  */
 export async function matchMedicines(db: Db, line: WrittenMedicine): Promise<Medicine[]> {
   const label = read(line);
-  const key = nameKey(label.words);
-  const named = await db
-    .selectFrom('medicines')
-    .select(MEDICINE_COLUMNS)
-    .where(hasTerms(quoted(nameTerm(label.words))))
-    .orderBy('form')
-    .orderBy('sortName')
-    .execute();
-  const { products, miss } = narrow(named.map(toProduct), label);
+  const term = nameTerm(label.words);
+  const { products, miss } = narrow(await findByTerms(db, [term]), label);
   if (miss) return [];
   return products
-    .sort((one, other) => Number(other.key === key) - Number(one.key === key))
+    .sort((one, other) => Number(other.term === term) - Number(one.term === term))
     .map(({ medicine }) => medicine);
 }
 
@@ -120,28 +128,35 @@ function inPack(products: Product[], figures: number[]): Narrowed {
   };
 }
 
-/** Reads the catalogue once, to find the one product that each row of a spreadsheet is, or why there is none. */
-export async function loadMatcher(db: Db): Promise<(row: WrittenMedicine) => Match> {
-  const catalogue = await db
+async function findByKeys(db: Db, keys: readonly string[]): Promise<(Medicine | undefined)[]> {
+  const found = await db
     .selectFrom('medicines')
-    .select(MEDICINE_COLUMNS)
-    .select('productKey')
-    .orderBy('sortName')
+    .select([...MEDICINE_COLUMNS, 'productKey'])
+    .where((eb) => eb('productKey', '=', eb.fn.any(eb.val(keys))))
     .execute();
-  const byKey = new Map<string, Medicine>();
-  const byName = new Map<string, Product[]>();
-  for (const { productKey, ...medicine } of catalogue) {
-    byKey.set(productKey, medicine);
-    const product = toProduct(medicine);
-    byName.set(product.key, [...(byName.get(product.key) ?? []), product]);
-  }
+  const byKey = new Map(found.map(({ productKey, ...medicine }) => [productKey, medicine]));
+  return keys.map((key) => byKey.get(key));
+}
 
-  return (row) => {
-    const exact = byKey.get(identifyProduct({ ...row, strength: row.dose }).productKey);
+export type Matcher = (row: WrittenMedicine) => Promise<Match>;
+
+/**
+ * Finds the one product that each row of a spreadsheet is, or why there is none. Rows asked about together
+ * share their queries, and one matcher reads no product twice.
+ */
+export function createMatcher(db: Db): Matcher {
+  const byKey = new DataLoader((keys: readonly string[]) => findByKeys(db, keys));
+  const byName = new DataLoader(async (terms: readonly string[]) => {
+    const found = await findByTerms(db, terms);
+    return terms.map((term) => found.filter((product) => product.term === term));
+  });
+
+  return async (row) => {
+    const exact = await byKey.load(identifyProduct({ ...row, strength: row.dose }).productKey);
     if (exact) return { outcome: 'matched', medicine: exact };
 
     const label = read(row);
-    const narrowed = narrow(byName.get(nameKey(label.words)) ?? [], label);
+    const narrowed = narrow(await byName.load(nameTerm(label.words)), label);
     const { products, miss } = narrowed.miss ? narrowed : inPack(narrowed.products, label.packFigures);
     const candidates = products.map(({ medicine }) => medicine);
     const [medicine] = candidates;

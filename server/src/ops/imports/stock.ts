@@ -1,6 +1,6 @@
 import { medicineTitle } from '@furasira/contract/rules/medicines';
 import type { ImportFault } from '@furasira/contract/rules/pharmacies';
-import { loadMatcher } from '../../features/catalogue/match-medicine';
+import { createMatcher } from '../../features/catalogue/match-medicine';
 import { saveStock } from '../../features/pharmacies/save-stock';
 import { countOutcomes, planImport, type LeftOut } from '../../features/pharmacies/stock-import/plan-import';
 import { STOCK_COLUMNS, type StockRow } from '../../features/pharmacies/stock-import/stock-table';
@@ -55,7 +55,7 @@ async function byPharmacy(
 
 export function importStockFile(path: string, options: ImportOptions & { pharmacy?: string }): Promise<void> {
   return importFile(path, COLUMNS, options, async (tx, rows, onProgress) => {
-    const match = await loadMatcher(tx.db);
+    const match = createMatcher(tx.db);
     const plans = [];
     let done = 0;
     for (const [pharmacyId, ownRows] of await byPharmacy(tx.db, rows, options.pharmacy)) {

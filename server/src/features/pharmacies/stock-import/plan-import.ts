@@ -3,7 +3,7 @@ import type { Medicine } from '@furasira/contract/routes/catalogue';
 import { parseFrancs } from '@furasira/contract/rules/money';
 import type { ImportEffect, ImportFault } from '@furasira/contract/rules/pharmacies';
 import type { Db } from '../../../platform/database/connect';
-import type { Match, WrittenMedicine } from '../../catalogue/match-medicine';
+import type { Match, Matcher } from '../../catalogue/match-medicine';
 import type { StockLine } from '../save-stock';
 import { parseAvailability, type StockRow } from './stock-table';
 
@@ -76,17 +76,20 @@ export async function planImport(
   db: Db,
   pharmacyId: string,
   rows: StockRow[],
-  match: (medicine: WrittenMedicine) => Match,
+  match: Matcher,
 ): Promise<ImportPlan> {
   const current = await db.selectFrom('stock').selectAll().where('pharmacyId', '=', pharmacyId).execute();
   const stock = new Map(current.map((line) => [line.medicineId, line]));
   const isPriceList = rows.every(({ availability }) => availability === '');
 
-  const planned = [];
-  for (const row of rows) {
-    const found = match({ ...row, dose: row.strength });
-    planned.push(planRow(isPriceList ? { ...row, availability: 'oui' } : row, found, stock));
-    if (planned.length % ROWS_AT_A_TIME === 0) await letOthersRun();
+  const planned: (Matched | LeftOut)[] = [];
+  while (planned.length < rows.length) {
+    const batch = rows.slice(planned.length, planned.length + ROWS_AT_A_TIME).map(async (row) => {
+      const found = await match({ ...row, dose: row.strength });
+      return planRow(isPriceList ? { ...row, availability: 'oui' } : row, found, stock);
+    });
+    planned.push(...(await Promise.all(batch)));
+    await letOthersRun();
   }
 
   const { matched, leftOut } = settleRepeats(planned.filter((row) => 'medicineId' in row));

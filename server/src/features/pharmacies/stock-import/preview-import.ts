@@ -7,7 +7,7 @@ import { readUpload } from '../../../platform/http/upload';
 import type { Services } from '../../../platform/services';
 import { readTable } from '../../../platform/tables/read-table';
 import type { Tx } from '../../../platform/transaction';
-import { loadMatcher } from '../../catalogue/match-medicine';
+import { createMatcher } from '../../catalogue/match-medicine';
 import { countOutcomes, planImport, type ImportPlan } from './plan-import';
 import { STOCK_COLUMNS } from './stock-table';
 
@@ -38,8 +38,8 @@ export const previewImport = endpoint(
   async ({ db, transact }, { caller, request }) => {
     const pharmacyId = pharmacyOf(caller);
     const bytes = await readUpload(request);
-    const [rows, match] = await Promise.all([readTable(bytes, STOCK_COLUMNS), loadMatcher(db)]);
-    const plan = await planImport(db, pharmacyId, rows, match);
+    const rows = await readTable(bytes, STOCK_COLUMNS);
+    const plan = await planImport(db, pharmacyId, rows, createMatcher(db));
     return { ...countOutcomes(plan), id: await transact((tx) => keepPreview(tx, pharmacyId, plan)) };
   },
 );
