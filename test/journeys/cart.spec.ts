@@ -49,7 +49,7 @@ test('a cart outlives a restart, tells what changed, and is ordered and paid', a
   await phone.reload();
   await phone.touch('Médicaments');
   await phone.touch('Voir mon panier (2)');
-  await phone.sees(/Le prix a changé : 6\s000\sF/);
+  await phone.sees(/Le prix a changé\s: 6\s000\sF/);
   await phone.sees('Cette pharmacie n’en a plus');
   const orderButton = phone.button('Commander');
   await expect(orderButton).toBeDisabled();

@@ -37,7 +37,7 @@ test('check 10: after a cold start offline the record reads, ordering is blocked
   await phone.setReachable(false);
   await phone.reload();
   await openRecord(phone);
-  await phone.sees(/Hors ligne · enregistré : Aujourd’hui, 09:/);
+  await phone.sees(/Hors ligne · enregistré\s: Aujourd’hui, 09:/);
   await phone.capture('patient-record-offline');
   await phone.touch(/^Après l’accouchement/);
   await phone.sees('× 2');

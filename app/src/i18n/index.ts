@@ -15,12 +15,20 @@ declare module 'i18next' {
   }
 }
 
+/** French sets these marks off with a space, which must not let them wrap alone onto a line. */
+function bindPunctuation(text: string): string {
+  return text.replace(/ ([?!:;»])/g, '\u00a0$1').replace(/« /g, '«\u00a0');
+}
+
 function textsIn(language: Language): Record<string, string> {
   const texts: Record<string, string> = {};
   for (const [area, table] of Object.entries<Messages>(messagesByArea)) {
     for (const [key, { [language]: text }] of Object.entries(table)) {
-      if (typeof text === 'string') texts[`${area}.${key}`] = text;
-      else [texts[`${area}.${key}_one`], texts[`${area}.${key}`]] = text;
+      if (typeof text === 'string') texts[`${area}.${key}`] = bindPunctuation(text);
+      else {
+        texts[`${area}.${key}_one`] = bindPunctuation(text[0]);
+        texts[`${area}.${key}`] = bindPunctuation(text[1]);
+      }
     }
   }
   return texts;

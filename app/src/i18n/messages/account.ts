@@ -211,12 +211,12 @@ export const accountErrorMessages = {
   },
   open_orders: {
     fr: 'Une commande ou un remboursement est en cours. Attendez sa fin, ou annulez la commande.',
-    bm: 'Sanni dɔ walima wari segin dɔ ma ban fɔlɔ. A makɔnɔ, walima ka sanni dankari.',
+    bm: 'Sanni dɔ walima wari seginni dɔ ma ban fɔlɔ. A makɔnɔ, walima ka sanni dankari.',
     en: 'An order or a refund is under way. Wait for it to finish, or cancel the order.',
   },
   open_bookings: {
     fr: 'Des patients ont rendez-vous avec vous. Terminez ou annulez ces rendez-vous d’abord.',
-    bm: 'Ɲɔgɔnkunbɛn bɛ i ni banabaatɔw cɛ. U ban walima k’u dankari fɔlɔ.',
+    bm: 'Ɲɔgɔnkunbɛn b’i ni banabaatɔw cɛ. U ban walima k’u dankari fɔlɔ.',
     en: 'Patients have appointments with you. Finish or cancel those first.',
   },
 } satisfies Messages<keyof typeof meErrors>;

@@ -5,7 +5,7 @@ export const auth = {
   language: { fr: 'Langue', bm: 'Kan', en: 'Language' },
   tagline: {
     fr: 'Vos médicaments et votre médecin, jusqu’à votre porte.',
-    bm: 'I ka furaw ni i ka dɔgɔtɔrɔ, fo i ka so da la.',
+    bm: 'I ka furaw n’i ka dɔgɔtɔrɔ, fo i ka so da la.',
     en: 'Your medicines and your doctor, right to your door.',
   },
   signIn: { fr: 'Connexion', bm: 'Donni', en: 'Sign in' },
@@ -65,7 +65,7 @@ export const auth = {
   },
   spokenWelcome: {
     fr: 'Écrivez votre nom et votre date de naissance, puis touchez le bouton bleu.',
-    bm: 'I tɔgɔ ni i bangedon sɛbɛn, ka digi butɔn bulaman kan.',
+    bm: 'I tɔgɔ n’i bangedon sɛbɛn, ka digi butɔn bulaman kan.',
     en: 'Type your name and date of birth, then touch the blue button.',
   },
   signOut: { fr: 'Se déconnecter', bm: 'Ka bɔ', en: 'Sign out' },
@@ -105,7 +105,7 @@ export const authErrorMessages = {
   },
   too_many_codes: {
     fr: 'Trop de codes demandés. Réessayez plus tard.',
-    bm: 'I ye kɔdi caman ɲini. Makɔnɔni kɛ dɔɔnin.',
+    bm: 'I ye kɔdi caman ɲini. Makɔnɔli kɛ dɔɔnin.',
     en: 'Too many codes asked for. Try again later.',
   },
   too_many_failures: {

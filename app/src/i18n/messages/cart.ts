@@ -5,8 +5,8 @@ export const cart = {
   title: { fr: 'Panier', bm: 'Segi', en: 'Cart' },
   spoken: {
     fr: 'Dans votre panier : {{contents}}. Choisissez livraison ou retrait, puis touchez Commander.',
-    bm: 'I ka segi kɔnɔ: {{contents}}. A fɔ n’a ka na so walima n’i bɛ taa a ta, o kɔ i bolo da duguma butɔn kan.',
-    en: 'In your cart: {{contents}}. Choose delivery or pick-up, then tap Order.',
+    bm: 'I ka segi kɔnɔ: {{contents}}. A fɔ n’a ka lase i ma walima n’i bɛ taa a ta, ka digi duguma butɔn kan.',
+    en: 'In your cart: {{contents}}. Choose delivery or pick-up, then touch Order.',
   },
   empty: { fr: 'Votre panier est vide', bm: 'Foyi t’i ka segi kɔnɔ', en: 'Your cart is empty' },
   emptyText: {
@@ -31,10 +31,10 @@ export const cart = {
   replace: { fr: 'Remplacer mon panier', bm: 'A bila fura fɔlɔ nɔ na', en: 'Replace my cart' },
   full: {
     fr: 'Le panier est plein : {{limit}} produits au plus.',
-    bm: 'Segi fara: a dan ye fura {{limit}} ye.',
+    bm: 'Segi falen don: a dan ye fura {{limit}} ye.',
     en: 'The cart is full: {{limit}} products at most.',
   },
-  moveTitle: { fr: 'Changer de pharmacie\u00a0?', bm: 'Ka faramasi yɛlɛma wa?', en: 'Change pharmacy?' },
+  moveTitle: { fr: 'Changer de pharmacie ?', bm: 'Ka faramasi yɛlɛma wa?', en: 'Change pharmacy?' },
   moveText: {
     fr: 'Un panier vient d’une seule pharmacie. Le vôtre sera vidé pour commencer avec {{pharmacy}}.',
     bm: 'Segi kelen, faramasi kelen. I ka segi bɛna lankolonya, ka kura daminɛ {{pharmacy}} la.',
@@ -82,13 +82,13 @@ export const cart = {
     bm: 'Fo {{limit}}, fura kelen na',
     en: 'Up to {{limit}} of each product',
   },
-  schedule: { fr: 'Livrer un autre jour', bm: 'A ka na don wɛrɛ', en: 'Deliver another day' },
+  schedule: { fr: 'Livrer un autre jour', bm: 'A lase don wɛrɛ', en: 'Deliver another day' },
   scheduleText: { fr: 'Vous choisissez la date', bm: 'I bɛ don sugandi', en: 'You choose the date' },
 
   beforeDelivery: { fr: 'Hors livraison', bm: 'Furaw dɔrɔn', en: 'Before delivery' },
   priceNext: {
     fr: 'Vous verrez le prix avant de payer.',
-    bm: 'I bɛ sɔngɔ ye sanni i k’a sara.',
+    bm: 'I bɛ sɔngɔ ye sani i k’a sara.',
     en: 'You will see the price before you pay.',
   },
   blocked: {

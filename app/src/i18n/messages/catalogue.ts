@@ -21,7 +21,7 @@ export const catalogue = {
   form_pessary: { fr: 'Ovule', bm: 'Musoyafura', en: 'Pessary' },
   form_injection: { fr: 'Injectable', bm: 'Pikiri', en: 'Injection' },
   form_device: { fr: 'Matériel', bm: 'Minɛn', en: 'Supplies' },
-  form_other: { fr: 'Autre forme', bm: 'Suguya wɛrɛ', en: 'Other form' },
+  form_other: { fr: 'Autre forme', bm: 'Cogoya wɛrɛ', en: 'Other form' },
 
   family_pain: { fr: 'Douleur et fièvre', bm: 'Dimi ni farigan', en: 'Pain and fever' },
   family_malaria: { fr: 'Paludisme', bm: 'Sumaya', en: 'Malaria' },
@@ -41,9 +41,9 @@ export const catalogue = {
 
   medicine: { fr: 'Médicament', bm: 'Fura', en: 'Medicine' },
   dose: { fr: 'Dosage', bm: 'Fura barika', en: 'Strength' },
-  doseExample: { fr: 'Par exemple 500 mg', bm: 'Misali: 500 mg', en: 'For example 500 mg' },
+  doseExample: { fr: 'Par exemple 500 mg', bm: 'Misali la: 500 mg', en: 'For example 500 mg' },
   quantity: { fr: 'Quantité', bm: 'Hakɛ', en: 'Quantity' },
-  addLine: { fr: 'Ajouter un médicament', bm: 'Fura dɔ fara a kan', en: 'Add a medicine' },
+  addLine: { fr: 'Ajouter un médicament', bm: 'Fura fara a kan', en: 'Add a medicine' },
   editLine: { fr: 'Modifier le médicament', bm: 'Fura yɛlɛma', en: 'Edit the medicine' },
   nameMissing: {
     fr: 'Écrivez le nom du médicament.',
@@ -60,16 +60,16 @@ export const catalogue = {
   searchLabel: { fr: 'Nom du médicament', bm: 'Fura tɔgɔ', en: 'Medicine name' },
   searchSpoken: {
     fr: 'Écrivez le nom du médicament, ou touchez l’image de ce que vous voulez soigner.',
-    bm: 'Fura tɔgɔ sɛbɛn, walima i bolo da bana ja kan.',
-    en: 'Type the medicine’s name, or tap the picture of what you want to treat.',
+    bm: 'Fura tɔgɔ sɛbɛn, walima digi bana ja kan.',
+    en: 'Type the medicine’s name, or touch the picture of what you want to treat.',
   },
   resultsSpoken: {
     fr: 'Touchez un médicament pour voir les pharmacies qui l’ont.',
-    bm: 'I bolo da fura dɔ kan, a bɛ faramasi minnu na, i b’olu ye.',
-    en: 'Tap a medicine to see the pharmacies that have it.',
+    bm: 'Digi fura dɔ kan, a bɛ faramasi minnu na, i b’olu ye.',
+    en: 'Touch a medicine to see the pharmacies that have it.',
   },
   havePrescription: {
-    fr: 'Vous avez une ordonnance\u00a0?',
+    fr: 'Vous avez une ordonnance ?',
     bm: 'Furasansɛbɛn b’i bolo wa?',
     en: 'Have a prescription?',
   },
@@ -81,7 +81,7 @@ export const catalogue = {
   byFamily: { fr: 'Par famille', bm: 'Fura suguyaw', en: 'By family' },
   approximate: {
     fr: 'Voici des noms proches. Vérifiez que c’est le bon.',
-    bm: 'Nin tɔgɔw ka surun a la. A lajɛ ni i ta don.',
+    bm: 'Nin tɔgɔw ka surun a la. A lajɛ n’i ta don.',
     en: 'These names are close. Check that it is the right one.',
   },
   notFound: { fr: 'Aucun médicament trouvé', bm: 'Fura ma sɔrɔ', en: 'No medicine found' },
@@ -102,13 +102,13 @@ export const catalogue = {
   noPrescription: { fr: 'Sans ordonnance', bm: 'Furasansɛbɛn tɛ ɲini', en: 'No prescription' },
   prescriptionSpoken: {
     fr: 'Il faut une ordonnance. Touchez le bouton du bas pour la photographier.',
-    bm: 'A tɛ feere furasansɛbɛn kɔ. I bolo da duguma butɔn kan k’a foto ta.',
-    en: 'It needs a prescription. Tap the button at the bottom to photograph it.',
+    bm: 'A tɛ feere furasansɛbɛn kɔ. Digi duguma butɔn kan k’a foto ta.',
+    en: 'It needs a prescription. Touch the button at the bottom to photograph it.',
   },
   offerSpoken: {
     fr: '{{offer}}. Touchez le bouton du bas pour l’ajouter au panier.',
-    bm: '{{offer}}. I bolo da duguma butɔn kan k’a don segi kɔnɔ.',
-    en: '{{offer}}. Tap the button at the bottom to add it to your cart.',
+    bm: '{{offer}}. Digi duguma butɔn kan k’a don segi kɔnɔ.',
+    en: '{{offer}}. Touch the button at the bottom to add it to your cart.',
   },
   equivalents: {
     fr: 'Le même, sous un autre nom',
@@ -119,17 +119,17 @@ export const catalogue = {
   cheapest: { fr: 'Le moins cher', bm: 'Sɔngɔ duman', en: 'Cheapest' },
   open: { fr: 'ouverte', bm: 'a dayɛlɛlen', en: 'open' },
   closed: { fr: 'fermée', bm: 'a datugulen', en: 'closed' },
-  onDuty: { fr: 'de garde', bm: 'a bɛ garidi la', en: 'on duty' },
+  onDuty: { fr: 'de garde', bm: 'garidi la', en: 'on duty' },
   noOffer: { fr: 'Pas en stock près d’ici', bm: 'A tɛ sɔrɔ yan', en: 'Not in stock nearby' },
   noOfferText: {
     fr: 'Aucune pharmacie ne l’annonce à moins de {{km}} km. Essayez un autre quartier.',
-    bm: 'A tɛ faramasi si la km {{km}} kɔnɔ. Kin wɛrɛ lajɛ.',
+    bm: 'A tɛ faramasi si la {{km}} km kɔnɔ. Kin wɛrɛ lajɛ.',
     en: 'No pharmacy lists it within {{km}} km. Try another district.',
   },
-  noPlace: { fr: 'Où êtes-vous\u00a0?', bm: 'I bɛ min?', en: 'Where are you?' },
+  noPlace: { fr: 'Où êtes-vous ?', bm: 'I bɛ min?', en: 'Where are you?' },
   noPlaceText: {
     fr: 'Votre quartier suffit pour voir les pharmacies proches.',
-    bm: 'I ka kin fɔ, an b’i kɛrɛfɛ faramasiw jira.',
+    bm: 'I ka kin fɔ, an b’i kɛrɛ fɛ faramasiw jira.',
     en: 'Your district is enough to see the pharmacies nearby.',
   },
   choosePlace: { fr: 'Choisir un quartier', bm: 'Kin sugandi', en: 'Choose a district' },
@@ -157,8 +157,8 @@ export const catalogue = {
   },
   indexSpoken: {
     fr: 'Touchez un médicament pour savoir à quoi il sert et à quoi faire attention.',
-    bm: 'I bolo da fura dɔ kan k’a nafa n’a lasɔmiw dɔn.',
-    en: 'Tap a medicine to learn what it is for and what to watch out for.',
+    bm: 'Digi fura dɔ kan k’a nafa n’a lasɔmiw dɔn.',
+    en: 'Touch a medicine to learn what it is for and what to watch out for.',
   },
   noSheet: { fr: 'Aucune fiche ici', bm: 'Kunnafoni tɛ yan', en: 'No sheets here' },
   noSheetText: {
@@ -224,7 +224,7 @@ export const catalogue = {
   inFrench: { fr: 'En français : {{text}}', bm: 'Tubabukan na: {{text}}', en: 'In French: {{text}}' },
   partMissing: {
     fr: 'Écrivez cette partie avant d’enregistrer.',
-    bm: 'Nin yɔrɔ sɛbɛn sanni i k’a mara.',
+    bm: 'Nin yɔrɔ sɛbɛn sani i k’a mara.',
     en: 'Write this part before saving.',
   },
   discard: {
@@ -238,12 +238,12 @@ export const catalogue = {
   withdraw: { fr: 'Retirer la fiche', bm: 'Kunnafoni bɔ yen', en: 'Withdraw the sheet' },
   publish: { fr: 'Oui, publier', bm: 'Ɔwɔ, a jira', en: 'Yes, publish' },
   publishTitle: {
-    fr: 'Publier cette fiche\u00a0?',
+    fr: 'Publier cette fiche ?',
     bm: 'Ka nin kunnafoni jira wa?',
     en: 'Publish this sheet?',
   },
   publishText: {
-    fr: 'Tout le monde la verra, avec la mention «\u00a0Relu par un pharmacien\u00a0».',
+    fr: 'Tout le monde la verra, avec la mention « Relu par un pharmacien ».',
     bm: 'Bɛɛ bɛna a ye, k’a dɔn ko furafeerela y’a sɛgɛsɛgɛ.',
     en: 'Everyone will see it, marked “Reviewed by a pharmacist”.',
   },

@@ -6,10 +6,10 @@ export const complaints = {
   none: { fr: 'Aucune réclamation', bm: 'Makasi si tɛ yan', en: 'No complaints' },
   noneText: {
     fr: 'Un souci avec une livraison, un paiement ou votre compte ? Écrivez-nous.',
-    bm: 'Gɛlɛya bɛ fura nali, sarali walima i ka konti la wa? A sɛbɛn an ma.',
+    bm: 'Gɛlɛya bɛ laseli, sarali walima i ka konti la wa? A sɛbɛn an ma.',
     en: 'Trouble with a delivery, a payment or your account? Write to us.',
   },
-  write: { fr: 'Écrire au support', bm: 'Sɛbɛn dɛmɛbagaw ma', en: 'Write to support' },
+  write: { fr: 'Écrire au support', bm: 'Makasi ci', en: 'Write to support' },
   spokenList: {
     fr: 'Vos réclamations. Touchez le bouton bleu pour nous signaler un problème.',
     bm: 'I ka makasiw. Digi butɔn bulaman kan ka gɛlɛya dɔ fɔ an ye.',
@@ -42,7 +42,7 @@ export const complaints = {
     bm: 'A kun sɛbɛn walima k’a sugandi.',
     en: 'Type or choose a subject.',
   },
-  aboutDelivery: { fr: 'Livraison', bm: 'Fura nali', en: 'Delivery' },
+  aboutDelivery: { fr: 'Livraison', bm: 'Laseli', en: 'Delivery' },
   aboutPayment: { fr: 'Paiement', bm: 'Sarali', en: 'Payment' },
   aboutMedicine: { fr: 'Médicament', bm: 'Fura', en: 'Medicine' },
   text: { fr: 'Que s’est-il passé ?', bm: 'Mun kɛra?', en: 'What happened?' },
@@ -66,8 +66,8 @@ export const complaints = {
   },
   send: { fr: 'Envoyer', bm: 'A ci', en: 'Send' },
 
-  stage_open: { fr: 'À traiter', bm: 'Ka jaabi', en: 'To answer' },
-  stage_closed: { fr: 'Closes', bm: 'Banlenw', en: 'Closed' },
+  stage_open: { fr: 'À traiter', bm: 'Jaabitaw', en: 'To answer' },
+  stage_closed: { fr: 'Closes', bm: 'Bannenw', en: 'Closed' },
   empty_open: {
     fr: 'Les nouvelles arrivent ici toutes seules, la plus ancienne en haut.',
     bm: 'Kuraw bɛ na yan u yɛrɛ ma. Kɔrɔlen bɛ sanfɛ.',
@@ -112,7 +112,7 @@ export const complaints = {
   cancelOrder: { fr: 'Annuler la commande', bm: 'Sanni dankari', en: 'Cancel the order' },
   cancelAndRefund: { fr: 'Annuler et rembourser', bm: 'A dankari ka wari segin', en: 'Cancel and refund' },
   payments: { fr: 'Paiements', bm: 'Saraliw', en: 'Payments' },
-  steps: { fr: 'Étapes', bm: 'Min kɛra', en: 'Steps' },
+  steps: { fr: 'Étapes', bm: 'Minnu kɛra', en: 'Steps' },
 } satisfies Messages;
 
 export const complaintsErrorMessages = {

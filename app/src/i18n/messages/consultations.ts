@@ -5,12 +5,12 @@ export const consultations = {
   doctorsTitle: { fr: 'Médecins', bm: 'Dɔgɔtɔrɔw', en: 'Doctors' },
   doctorsSpoken: {
     fr: 'Pour voir un médecin en vidéo au plus tôt, touchez le bouton du haut. Sinon, choisissez un médecin.',
-    bm: 'Ni i b’a fɛ ka dɔgɔtɔrɔ ye wideyo la joona, sanfɛ butɔn digi. N’o tɛ, dɔgɔtɔrɔ dɔ sugandi.',
+    bm: 'N’i b’a fɛ ka dɔgɔtɔrɔ ye wideyo la joona, digi sanfɛ butɔn kan. N’o tɛ, dɔgɔtɔrɔ dɔ sugandi.',
     en: 'To see a doctor by video as soon as possible, touch the top button. Otherwise, choose a doctor.',
   },
   search: { fr: 'Nom ou spécialité', bm: 'Tɔgɔ walima bana', en: 'Name or specialty' },
   everySpecialty: { fr: 'Tous', bm: 'Bɛɛ', en: 'All' },
-  videoOverline: { fr: 'Sans vous déplacer', bm: 'I ka so', en: 'From home' },
+  videoOverline: { fr: 'Sans vous déplacer', bm: 'K’i to so', en: 'From home' },
   videoTitle: { fr: 'Un médecin en vidéo', bm: 'Dɔgɔtɔrɔ wideyo la', en: 'A doctor by video' },
   videoEarliest: { fr: 'Au plus tôt : {{when}}', bm: 'Waati fɔlɔ: {{when}}', en: 'Earliest: {{when}}' },
   startVideo: {
@@ -30,7 +30,7 @@ export const consultations = {
   doctorTitle: { fr: 'Médecin', bm: 'Dɔgɔtɔrɔ', en: 'Doctor' },
   doctorSpoken: {
     fr: '{{name}}, {{specialty}}. Touchez « Quand » en bas pour son premier créneau libre, ou choisissez une heure.',
-    bm: '{{name}}, {{specialty}}. « Tuma jumɛn » digi duguma k’a ka waati fɔlɔ dɔn, walima waati dɔ sugandi.',
+    bm: '{{name}}, {{specialty}}. Digi « Tuma jumɛn » kan duguma k’a ka waati fɔlɔ dɔn, walima waati dɔ sugandi.',
     en: '{{name}}, {{specialty}}. Touch “When” at the bottom for the first free slot, or choose a time.',
   },
   message: { fr: 'Écrire un message', bm: 'Bataki ci', en: 'Write a message' },
@@ -44,13 +44,13 @@ export const consultations = {
     en: 'The doctor sees the name, the age and this reason, never the record.',
   },
 
-  mine: { fr: 'Mes rendez-vous', bm: 'N ka lajɛliw', en: 'My appointments' },
+  mine: { fr: 'Mes rendez-vous', bm: 'Ɲɔgɔnkunbɛnw', en: 'My appointments' },
   mineSpoken: {
     fr: 'Voici vos rendez-vous, les prochains d’abord. Touchez-en un pour l’ouvrir.',
-    bm: 'I ka lajɛliw filɛ, nataw bɛ sanfɛ. Kelen digi k’a dayɛlɛ.',
+    bm: 'I ka ɲɔgɔnkunbɛnw filɛ, nataw bɛ sanfɛ. Digi dɔ kan k’a dayɛlɛ.',
     en: 'Here are your appointments, the next ones first. Touch one to open it.',
   },
-  noneTitle: { fr: 'Aucun rendez-vous', bm: 'Lajɛli si tɛ yen', en: 'No appointments' },
+  noneTitle: { fr: 'Aucun rendez-vous', bm: 'Ɲɔgɔnkunbɛn si tɛ yen', en: 'No appointments' },
   noneText: {
     fr: 'Vos consultations et leurs ordonnances se retrouvent ici.',
     bm: 'I ka lajɛliw n’u furasansɛbɛnw bɛ sɔrɔ yan.',
@@ -78,7 +78,7 @@ export const consultations = {
   title_open: { fr: 'C’est bientôt à vous', bm: 'I ka waati surunyana', en: 'It is nearly your turn' },
   text_open: {
     fr: 'Touchez le bouton du bas pour prévenir le médecin que vous êtes là.',
-    bm: 'Duguma butɔn digi k’a fɔ dɔgɔtɔrɔ ye ko i sera.',
+    bm: 'Digi duguma butɔn kan k’a fɔ dɔgɔtɔrɔ ye ko i sera.',
     en: 'Touch the bottom button to tell the doctor that you are here.',
   },
   title_waitingVideo: { fr: 'Salle d’attente', bm: 'Makɔnɔyɔrɔ', en: 'Waiting room' },
@@ -100,7 +100,7 @@ export const consultations = {
   },
   text_calling: {
     fr: 'Touchez le bouton du bas pour rejoindre l’appel.',
-    bm: 'Duguma butɔn digi ka don weleli la.',
+    bm: 'Digi duguma butɔn kan ka don weleli la.',
     en: 'Touch the bottom button to join the call.',
   },
   title_beingSeen: { fr: 'C’est à vous', bm: 'I ka waati sera', en: 'It is your turn' },
@@ -111,7 +111,7 @@ export const consultations = {
   },
   title_prescribed: {
     fr: 'Votre ordonnance est arrivée',
-    bm: 'I ka furasansɛbɛn nana',
+    bm: 'I ka furasansɛbɛn sera',
     en: 'Your prescription has arrived',
   },
   text_prescribed: {
@@ -131,7 +131,7 @@ export const consultations = {
     bm: 'Ni dɔgɔtɔrɔ ye furasansɛbɛn sɛbɛn, a bɛna na yan.',
     en: 'If the doctor writes a prescription, it will arrive here.',
   },
-  title_by_patient: { fr: 'Rendez-vous annulé', bm: 'Lajɛli dankarila', en: 'Appointment cancelled' },
+  title_by_patient: { fr: 'Rendez-vous annulé', bm: 'Ɲɔgɔnkunbɛn dankarila', en: 'Appointment cancelled' },
   text_by_patient: {
     fr: 'Vous pouvez en prendre un autre quand vous voulez.',
     bm: 'I bɛ se ka waati wɛrɛ minɛ.',
@@ -162,10 +162,10 @@ export const consultations = {
   joinCall: { fr: 'Rejoindre l’appel', bm: 'Don weleli la', en: 'Join the call' },
   seePrescription: { fr: 'Voir l’ordonnance', bm: 'Furasansɛbɛn lajɛ', en: 'See the prescription' },
   bookAgain: { fr: 'Reprendre rendez-vous', bm: 'Waati wɛrɛ minɛ', en: 'Book again' },
-  cancel: { fr: 'Annuler le rendez-vous', bm: 'Lajɛli dankari', en: 'Cancel the appointment' },
+  cancel: { fr: 'Annuler le rendez-vous', bm: 'A dankari', en: 'Cancel the appointment' },
   cancelQuestion: {
     fr: 'Annuler ce rendez-vous ?',
-    bm: 'Ka nin lajɛli dankari wa?',
+    bm: 'Ka nin ɲɔgɔnkunbɛn dankari wa?',
     en: 'Cancel this appointment?',
   },
   cancelText: {
@@ -247,7 +247,7 @@ export const consultations = {
   },
   prescriptionSpoken: {
     fr: 'Touchez le bouton du bas pour demander les prix aux pharmacies, ou montrez cet écran au comptoir. Le code est {{code}}.',
-    bm: 'Duguma butɔn digi ka sɔngɔw ɲini faramasiw fɛ, walima nin jira furafeerela la. Kɔdi ye {{code}} ye.',
+    bm: 'Digi duguma butɔn kan ka sɔngɔw ɲini faramasiw fɛ, walima nin jira furafeerela la. Kɔdi ye {{code}} ye.',
     en: 'Touch the bottom button to ask pharmacies for prices, or show this screen at the counter. The code is {{code}}.',
   },
   askQuotes: { fr: 'Demander des devis', bm: 'Sɔngɔw ɲini', en: 'Ask for quotes' },
@@ -268,7 +268,7 @@ export const consultations = {
   },
 
   agendaTitle: { fr: 'Mon agenda', bm: 'N ka baara', en: 'My agenda' },
-  onCall: { fr: 'De garde', bm: 'N bɛ garidi la', en: 'On call' },
+  onCall: { fr: 'De garde', bm: 'Garidi la', en: 'On call' },
   onCallYes: {
     fr: 'Les urgences vous écrivent',
     bm: 'Farati batakiw bɛ na i ma',
@@ -285,9 +285,9 @@ export const consultations = {
     en: ['{{count}} patient is waiting', '{{count}} patients are waiting'],
   },
   emptyAgendaText: {
-    fr: 'Les réservations de ce jour apparaîtront ici.',
-    bm: 'Nin don lajɛliw bɛna bɔ yan.',
-    en: 'This day’s bookings will appear here.',
+    fr: 'Les rendez-vous de ce jour apparaîtront ici.',
+    bm: 'Nin don ɲɔgɔnkunbɛnw bɛna bɔ yan.',
+    en: 'This day’s appointments will appear here.',
   },
   seeSlots: { fr: 'Voir mes créneaux', bm: 'N ka waatiw lajɛ', en: 'See my slots' },
   noReason: { fr: 'Aucun motif donné.', bm: 'Kun ma fɔ.', en: 'No reason given.' },
@@ -330,7 +330,7 @@ export const consultations = {
   },
   revokeConfirm: { fr: 'Oui, révoquer', bm: 'Ɔwɔ, a dankari', en: 'Yes, revoke' },
 
-  verifyTitle: { fr: 'Vérification', bm: 'Sɛgɛsɛgɛli', en: 'Verify' },
+  verifyTitle: { fr: 'Vérification', bm: 'Sɛgɛsɛgɛli', en: 'Verification' },
   verifiedValid: {
     fr: 'Vous pouvez servir. Elle ne sera plus acceptée ailleurs.',
     bm: 'I bɛ se ka furaw di. A tɛna minɛ yɔrɔ wɛrɛ tugun.',
@@ -356,7 +356,7 @@ export const consultations = {
     bm: 'Nin furaw sarala aw fɛ kaban.',
     en: 'An order for this prescription is already paid at your pharmacy.',
   },
-  openOrder: { fr: 'Ouvrir la commande', bm: 'Feere dayɛlɛ', en: 'Open the order' },
+  openOrder: { fr: 'Ouvrir la commande', bm: 'Sanni dayɛlɛ', en: 'Open the order' },
   verifyDone: { fr: 'Terminé', bm: 'A kɛra', en: 'Done' },
   unknownCodeTitle: { fr: 'Code inconnu', bm: 'Kɔdi ma dɔn', en: 'Unknown code' },
 } satisfies Messages;
@@ -394,7 +394,7 @@ export const consultationsErrorMessages = {
   },
   prescription_code_unknown: {
     fr: 'Aucune ordonnance n’a ce code. Il a 4 lettres, puis 4 chiffres.',
-    bm: 'Nin kɔdi tɛ furasansɛbɛn si la. A ye sigini 4 ni jate 4 ye.',
+    bm: 'Nin kɔdi tɛ furasansɛbɛn si la. A ye sigiden 4 ni jateden 4 ye.',
     en: 'No prescription has this code. It has 4 letters, then 4 digits.',
   },
 } satisfies Messages<keyof typeof consultationsErrors>;

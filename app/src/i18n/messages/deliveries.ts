@@ -4,7 +4,7 @@ import type { Messages } from '../message';
 export const deliveries = {
   live: { fr: 'En direct', bm: 'Sisan', en: 'Live' },
   lastSeen: { fr: 'Vu à {{time}}', bm: 'A yera {{time}}', en: 'Last seen {{time}}' },
-  noPosition: { fr: 'Position attendue', bm: 'A yɔrɔ ma dɔn fɔlɔ', en: 'No position yet' },
+  noPosition: { fr: 'Position attendue', bm: 'A yɔrɔ ma dɔn fɔlɔ', en: 'No location yet' },
   onTheWay: { fr: 'En route', bm: 'A bɛ sira la', en: 'On the way' },
   onTheWayAt: { fr: 'En route, à {{distance}}', bm: 'A bɛ sira la, {{distance}}', en: '{{distance}} away' },
   arriving: { fr: 'Il arrive', bm: 'A surunyana', en: 'Almost there' },
@@ -22,14 +22,14 @@ export const deliveries = {
     en: 'Your courier is almost there.',
   },
   spokenCode: {
-    fr: 'Quand il vous donne le paquet, dites-lui ce code : {{code}}.',
+    fr: 'Quand il vous donne le paquet, dites-lui ce code : {{code}}.',
     bm: 'N’a ye foroko di i ma, nin kɔdi fɔ a ye: {{code}}.',
     en: 'When you are given the parcel, say this code: {{code}}.',
   },
 
   onShift: { fr: 'En service', bm: 'N bɛ baara la', en: 'On shift' },
   onShiftHint: { fr: 'Les courses arrivent ici.', bm: 'Ciw bɛ na yan.', en: 'Jobs arrive here.' },
-  readyToRide: { fr: 'Prêt à rouler ?', bm: 'I labɛnnen don wa?', en: 'Ready to ride?' },
+  readyToRide: { fr: 'Prêt à rouler ?', bm: 'I labɛnnen don wa?', en: 'Ready to ride?' },
   readyToRideText: {
     fr: 'Prenez votre service pour voir les paquets à livrer.',
     bm: 'Baara daminɛ, i bɛ foroko lasetaw ye.',
@@ -71,16 +71,16 @@ export const deliveries = {
   collect: { fr: 'J’ai le paquet', bm: 'Foroko bɛ n bolo', en: 'I have the parcel' },
   spokenCollect: {
     fr: 'Allez à {{pharmacy}} et demandez le paquet {{number}}. Quand vous l’avez, touchez le bouton bleu.',
-    bm: 'Taa {{pharmacy}} la, ka foroko {{number}} ɲini. N’a bɛ i bolo, digi butɔn bulaman kan.',
+    bm: 'Taa {{pharmacy}} la, ka foroko {{number}} ɲini. N’a b’i bolo, digi butɔn bulaman kan.',
     en: 'Go to {{pharmacy}} and ask for parcel {{number}}. Once you have it, touch the blue button.',
   },
   spokenDeliver: {
-    fr: 'Livrez à {{district}} : {{landmark}}. Sur place, touchez le bouton bleu et demandez le code.',
+    fr: 'Livrez à {{district}} : {{landmark}}. Sur place, touchez le bouton bleu et demandez le code.',
     bm: 'A lase {{district}}: {{landmark}}. N’i sera, digi butɔn bulaman kan, ka kɔdi ɲini.',
     en: 'Deliver to {{district}}: {{landmark}}. At the door, touch the blue button and ask for the code.',
   },
   giveBack: { fr: 'Rendre la course', bm: 'Ci bila', en: 'Give the job back' },
-  giveBackQuestion: { fr: 'Rendre cette course ?', bm: 'Ka nin ci bila wa?', en: 'Give this job back?' },
+  giveBackQuestion: { fr: 'Rendre cette course ?', bm: 'Ka nin ci bila wa?', en: 'Give this job back?' },
   giveBackText: {
     fr: 'Elle sera proposée aux autres livreurs.',
     bm: 'A bɛna di mototigi wɛrɛ ma.',
@@ -92,13 +92,20 @@ export const deliveries = {
     en: 'First take the parcel back to {{pharmacy}}. Another courier will collect it there.',
   },
   nobodyHome: { fr: 'Client absent', bm: 'Mɔgɔ tɛ so', en: 'Nobody home' },
-  nobodyHomeQuestion: { fr: 'Personne ne répond ?', bm: 'Mɔgɔ tɛ jaabi wa?', en: 'Is nobody answering?' },
+  nobodyHomeQuestion: { fr: 'Personne ne répond ?', bm: 'Mɔgɔ tɛ jaabi wa?', en: 'Is nobody answering?' },
   nobodyHomeText: {
-    fr: 'Appelez d’abord. Sans réponse, rapportez le paquet à {{pharmacy}} : nous prévenons le client.',
+    fr: 'Appelez d’abord. Sans réponse, rapportez le paquet à {{pharmacy}} : nous prévenons le client.',
     bm: 'A wele fɔlɔ. N’a ma jaabi, segin ni foroko ye {{pharmacy}} la: an b’a tigi lasɔmi.',
     en: 'Call first. With no answer, take the parcel back to {{pharmacy}}: we will tell the customer.',
   },
   takeBack: { fr: 'Rapporter le paquet', bm: 'Segin ni foroko ye', en: 'Take the parcel back' },
+  goBack: { fr: 'Rapportez le paquet', bm: 'Segin ni foroko ye', en: 'Take the parcel back' },
+  goBackText: {
+    fr: 'Déposez-le à {{pharmacy}}, puis touchez le bouton bleu.',
+    bm: 'A bila {{pharmacy}} la, ka digi butɔn bulaman kan.',
+    en: 'Leave it at {{pharmacy}}, then touch the blue button.',
+  },
+  backAtPharmacy: { fr: 'Paquet déposé', bm: 'Foroko seginna', en: 'Parcel dropped off' },
   handOver: { fr: 'Remettre le paquet', bm: 'Foroko di', en: 'Hand over the parcel' },
   askCode: {
     fr: 'Demandez au client les 4 chiffres affichés sur son téléphone.',
@@ -108,16 +115,16 @@ export const deliveries = {
   confirmCode: { fr: 'Valider le code', bm: 'Kɔdi sɛmɛntiya', en: 'Confirm the code' },
   delivered: { fr: 'Paquet remis', bm: 'Foroko dira', en: 'Parcel delivered' },
   deliveredText: {
-    fr: 'Merci ! Votre position n’est plus partagée.',
+    fr: 'Merci ! Votre position n’est plus partagée.',
     bm: 'I ni ce! I sigiyɔrɔ tɛ jira tugun.',
-    en: 'Thank you! Your position is no longer shared.',
+    en: 'Thank you! Your location is no longer shared.',
   },
   nextJob: { fr: 'Course suivante', bm: 'Ci nata', en: 'Next job' },
-  sharingTitle: { fr: 'Livraison en cours', bm: 'I bɛ ci la', en: 'Delivery under way' },
+  sharingTitle: { fr: 'Livraison en cours', bm: 'Laseli bɛ sen na', en: 'Delivery under way' },
   sharing: {
     fr: 'Le client voit votre position jusqu’à la remise.',
     bm: 'A tigi b’i sigiyɔrɔ ye fo i ka foroko di.',
-    en: 'The customer sees your position until handover.',
+    en: 'The customer sees your location until handover.',
   },
   notSharing: {
     fr: 'Le client ne voit pas où vous êtes. Autorisez la position sur ce téléphone.',

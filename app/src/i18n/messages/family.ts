@@ -42,7 +42,7 @@ export const family = {
     bm: '{{name}} b’a janto i ka kɛnɛya la.',
     en: '{{name}} looks after your health.',
   },
-  add: { fr: 'Ajouter un proche', bm: 'Somɔgɔ dɔ fara', en: 'Add a relative' },
+  add: { fr: 'Ajouter un proche', bm: 'Somɔgɔ kura', en: 'Add a relative' },
   spokenAdd: {
     fr: 'Écrivez son nom et sa date de naissance, puis touchez le bouton bleu.',
     bm: 'A tɔgɔ n’a bangedon sɛbɛn, ka digi butɔn bulaman kan.',
@@ -74,8 +74,8 @@ export const family = {
   actFor: { fr: 'Choisir comme patient', bm: 'A sugandi ka furakɛ', en: 'Choose as the patient' },
   nowActive: {
     fr: 'Vos commandes et rendez-vous sont pour {{name}}.',
-    bm: 'Sisan, furaw ni ɲɔgɔnkunbɛnw ye {{name}} ta ye.',
-    en: 'Orders and bookings are now for {{name}}.',
+    bm: 'Sisan, sanniw ni ɲɔgɔnkunbɛnw ye {{name}} ta ye.',
+    en: 'Orders and appointments are now for {{name}}.',
   },
   spokenRelative: {
     fr: '{{name}}. Touchez le bouton bleu pour commander ou prendre rendez-vous en son nom.',
@@ -119,7 +119,7 @@ export const family = {
   endLink: { fr: 'Mettre fin au lien', bm: 'Jɛɲɔgɔnya tigɛ', en: 'End the link' },
   endLinkTitle: {
     fr: 'Mettre fin au lien avec {{name}} ?',
-    bm: 'Ka i ni {{name}} ka jɛɲɔgɔnya tigɛ wa?',
+    bm: 'K’i ni {{name}} ka jɛɲɔgɔnya tigɛ wa?',
     en: 'End the link with {{name}}?',
   },
   endLinkText: {
@@ -159,8 +159,8 @@ export const family = {
   },
   code: { fr: 'Code d’invitation', bm: 'Weleli kɔdi', en: 'Invite code' },
   codeHowTo: {
-    fr: 'Sur son téléphone, votre proche se connecte à Furasira, touche «\u00a0J’ai un code d’invitation\u00a0» et écrit ce code.',
-    bm: 'I somɔgɔ bɛ don Furasira la a ka telefɔni na, ka digi «\u00a0Weleli kɔdi bɛ n bolo\u00a0» kan, ka nin kɔdi sɛbɛn.',
+    fr: 'Sur son téléphone, votre proche se connecte à Furasira, touche « J’ai un code d’invitation » et écrit ce code.',
+    bm: 'I somɔgɔ bɛ don Furasira la a ka telefɔni na, ka digi « Weleli kɔdi bɛ n bolo » kan, ka nin kɔdi sɛbɛn.',
     en: 'On their phone, your relative signs in to Furasira, touches “I have an invite code” and types this code.',
   },
   codeLasts: {
@@ -192,7 +192,7 @@ export const family = {
     en: 'The code has {{length}} digits.',
   },
   joinAsDependant: {
-    fr: '{{inviterName}} vous confie le profil «\u00a0{{profileName}}\u00a0», avec son carnet. Est-ce bien vous ?',
+    fr: '{{inviterName}} vous confie le profil « {{profileName}} », avec son carnet. Est-ce bien vous ?',
     bm: '{{inviterName}} bɛ {{profileName}} ka kɛnɛya sɛbɛn di i ma. I yɛrɛ don wa?',
     en: '{{inviterName}} is handing you the profile of {{profileName}}, with its record. Is that you?',
   },

@@ -4,8 +4,8 @@ export const notifications = {
   title: { fr: 'Notifications', bm: 'Hakililajigiw', en: 'Notifications' },
   emptyTitle: { fr: 'Rien de nouveau', bm: 'Ko kura tɛ yen', en: 'Nothing new' },
   emptyText: {
-    fr: 'Vos devis, livraisons et rendez-vous vous préviendront ici.',
-    bm: 'Sɔngɔw, furaw ani ɲɔgɔnkunbɛnw kibaru bɛna ye yan.',
+    fr: 'Les nouvelles de vos devis, livraisons et rendez-vous arriveront ici.',
+    bm: 'Sɔngɔw, laseliw ani ɲɔgɔnkunbɛnw kibaru bɛna ye yan.',
     en: 'News of your quotes, deliveries and appointments will show here.',
   },
   tapToOpen: { fr: 'Touchez pour ouvrir.', bm: 'Digi a kan k’a dayɛlɛ.', en: 'Touch to open.' },
@@ -35,10 +35,10 @@ export const notifications = {
   },
   order_received: {
     fr: 'Une commande est à préparer',
-    bm: 'Fura dɔw ka kan ka labɛn',
+    bm: 'Sanni dɔ ka kan ka labɛn',
     en: 'An order needs preparing',
   },
-  order_ready: { fr: 'Votre commande est prête', bm: 'I ka furaw labɛnna', en: 'Your order is ready' },
+  order_ready: { fr: 'Votre commande est prête', bm: 'I ka sanni labɛnna', en: 'Your order is ready' },
   order_on_the_way: {
     fr: 'Le livreur est en route',
     bm: 'Mototigi bɛ sira la',
@@ -46,12 +46,12 @@ export const notifications = {
   },
   order_delivered: {
     fr: 'Votre commande vous a été remise',
-    bm: 'I ka furaw sera i ma',
+    bm: 'I ka sanni dira i ma',
     en: 'Your order was handed over',
   },
   order_cancelled: {
     fr: 'Une commande a été annulée',
-    bm: 'Furasan dɔ dankarila',
+    bm: 'Sanni dɔ dankarila',
     en: 'An order was cancelled',
   },
   nobody_home: {
@@ -64,11 +64,11 @@ export const notifications = {
     bm: 'I ka wari seginna i ma',
     en: 'Your money was sent back',
   },
-  delivery_offered: { fr: 'Une course est proposée', bm: 'Ci kura bɛ yen', en: 'A delivery is on offer' },
+  delivery_offered: { fr: 'Une course est proposée', bm: 'Ci kura bɛ yen', en: 'A job is on offer' },
   delivery_withdrawn: {
     fr: 'Votre course est annulée',
     bm: 'I ka ci dankarila',
-    en: 'Your delivery was called off',
+    en: 'Your job was cancelled',
   },
   consultation_booked: {
     fr: 'Un rendez-vous est pris',
@@ -78,11 +78,11 @@ export const notifications = {
   consultation_started: {
     fr: 'Le médecin vous attend',
     bm: 'Dɔgɔtɔrɔ b’i makɔnɔ',
-    en: 'The doctor is ready for you',
+    en: 'The doctor is waiting for you',
   },
   consultation_cancelled: {
     fr: 'Une consultation est annulée',
-    bm: 'Ɲɔgɔnkunbɛn dɔ dankarila',
+    bm: 'Lajɛli dɔ dankarila',
     en: 'A consultation was cancelled',
   },
   patient_waiting: {
@@ -96,7 +96,7 @@ export const notifications = {
     en: 'Your prescription has arrived',
   },
   prescription_revoked: {
-    fr: 'Le médecin a retiré une ordonnance',
+    fr: 'Le médecin a révoqué une ordonnance',
     bm: 'Dɔgɔtɔrɔ ye furasansɛbɛn dɔ dankari',
     en: 'The doctor revoked a prescription',
   },
@@ -118,7 +118,7 @@ export const notifications = {
   },
   complaint_answered: {
     fr: 'Le support vous a répondu',
-    bm: 'I ka makasi jaabira',
+    bm: 'Dɛmɛbagaw y’i jaabi',
     en: 'Support has replied',
   },
   guardianship_ending: {

@@ -17,7 +17,7 @@ export const orders = {
   step_paid: { fr: 'Payée', bm: 'A sarala', en: 'Paid' },
   step_preparing: { fr: 'En préparation', bm: 'A bɛ ka labɛn', en: 'Being prepared' },
   step_ready: { fr: 'Prête', bm: 'A labɛnna', en: 'Ready' },
-  step_out_for_delivery: { fr: 'En route', bm: 'A bɛ sira la', en: 'On its way' },
+  step_out_for_delivery: { fr: 'En route', bm: 'A bɛ sira la', en: 'On the way' },
   step_delivered: { fr: 'Livrée', bm: 'A sera', en: 'Delivered' },
   step_picked_up: { fr: 'Retirée', bm: 'A tara', en: 'Collected' },
   step_cancelled: { fr: 'Annulée', bm: 'A dankarila', en: 'Cancelled' },
@@ -30,7 +30,7 @@ export const orders = {
   step_courier_left: {
     fr: 'Le livreur a rendu la course',
     bm: 'Mototigi ye ci bila',
-    en: 'The courier gave it back',
+    en: 'The courier gave the job back',
   },
   step_nobody_home: { fr: 'Personne à l’adresse', bm: 'Mɔgɔ ma sɔrɔ so', en: 'Nobody home' },
   step_handover_released: { fr: 'Code débloqué', bm: 'Kɔdi dayɛlɛla', en: 'Code unlocked' },
@@ -40,12 +40,12 @@ export const orders = {
   money_pending: { fr: 'En attente', bm: 'Makɔnɔli', en: 'Waiting' },
   money_succeeded: { fr: 'Payé', bm: 'A sarala', en: 'Paid' },
   money_failed: { fr: 'Refusé', bm: 'A ma ɲɛ', en: 'Declined' },
-  money_owed: { fr: 'En cours', bm: 'A bɛ sira la', en: 'On its way' },
+  money_owed: { fr: 'En cours', bm: 'A bɛ sira la', en: 'On the way' },
   money_settled: { fr: 'Remboursé', bm: 'A seginna', en: 'Refunded' },
   refund_cancelled: { fr: 'Remboursement', bm: 'Wari seginni', en: 'Refund' },
   refund_switched_to_pickup: {
     fr: 'Frais de livraison rendus',
-    bm: 'Moto sara seginni',
+    bm: 'Laseli sara seginni',
     en: 'Delivery fee refund',
   },
   refund_unexpected_payment: {
@@ -62,15 +62,15 @@ export const orders = {
   courier: { fr: 'Livreur', bm: 'Mototigi', en: 'Courier' },
   patient: { fr: 'Patient', bm: 'Banabaatɔ', en: 'Patient' },
   callName: { fr: 'Appeler {{name}}', bm: '{{name}} wele', en: 'Call {{name}}' },
-  priority: { fr: 'Prioritaire', bm: 'Teliman', en: 'Priority' },
+  priority: { fr: 'Prioritaire', bm: 'Joona', en: 'Priority' },
   bulk: { fr: 'En gros', bm: 'Caman', en: 'Bulk' },
-  mode_delivery: { fr: 'Livraison', bm: 'Ka na so', en: 'Delivery' },
+  mode_delivery: { fr: 'Livraison', bm: 'Laseli', en: 'Delivery' },
   mode_pickup: { fr: 'Retrait', bm: 'Ka taa a ta', en: 'Pick-up' },
-  deliveryFee: { fr: 'Livraison', bm: 'Moto sara', en: 'Delivery' },
+  deliveryFee: { fr: 'Livraison', bm: 'Laseli', en: 'Delivery' },
   free: { fr: 'Offerte', bm: 'Gansan', en: 'Free' },
 
   payment: { fr: 'Paiement', bm: 'Sarali', en: 'Payment' },
-  howToGet: { fr: 'Livraison ou retrait', bm: 'Ka na so walima ka taa a ta', en: 'Delivery or pick-up' },
+  howToGet: { fr: 'Livraison ou retrait', bm: 'Laseli walima ka taa a ta', en: 'Delivery or pick-up' },
   spokenModes: {
     fr: 'À gauche, un livreur vient chez vous. À droite, vous passez à la pharmacie.',
     bm: 'Numan fɛ, mototigi bɛ na i ka so. Kinin fɛ, i yɛrɛ bɛ taa faramasi la.',
@@ -83,13 +83,13 @@ export const orders = {
   },
   noCourier: {
     fr: 'Aucun livreur n’est en service. La livraison peut tarder : pensez au retrait.',
-    bm: 'Mototigi si tɛ baara la sisan. A bɛ se ka mɛn: i bɛ se ka taa a ta.',
+    bm: 'Mototigi si tɛ baara la sisan. A bɛ se ka mɛɛn: i bɛ se ka taa a ta.',
     en: 'No courier is on shift. Delivery may be slow: consider pick-up.',
   },
   giveAddress: { fr: 'Indiquer l’adresse', bm: 'Sigiyɔrɔ jira', en: 'Give the address' },
   spokenAddress: {
     fr: 'Touchez le bouton du bas pour nous dire où livrer.',
-    bm: 'Duguma butɔn digi k’i sigiyɔrɔ jira an na.',
+    bm: 'Digi duguma butɔn kan k’i sigiyɔrɔ jira an na.',
     en: 'Touch the bottom button to tell us where to deliver.',
   },
   payWith: { fr: 'Payer avec', bm: 'Sara cogo', en: 'Pay with' },
@@ -103,12 +103,12 @@ export const orders = {
   pay: { fr: 'Payer {{amount}}', bm: '{{amount}} sara', en: 'Pay {{amount}}' },
   spokenPay_delivery: {
     fr: 'Le total est de {{amount}}, livraison comprise. Vérifiez l’adresse, puis touchez le bouton du bas pour payer.',
-    bm: 'Kasabi ye {{amount}} ye, moto sara b’a la. Sigiyɔrɔ lajɛ, i ka duguma butɔn digi k’a sara.',
+    bm: 'Kasabi ye {{amount}} ye, laseli sara b’a la. Sigiyɔrɔ lajɛ, ka digi duguma butɔn kan k’a sara.',
     en: 'The total is {{amount}}, with delivery. Check the address, then touch the bottom button to pay.',
   },
   spokenPay_pickup: {
     fr: 'Le total est de {{amount}}, à retirer à la pharmacie. Touchez le bouton du bas pour payer.',
-    bm: 'Kasabi ye {{amount}} ye, i bɛ taa furaw ta faramasi la. Duguma butɔn digi k’a sara.',
+    bm: 'Kasabi ye {{amount}} ye, i bɛ taa furaw ta faramasi la. Digi duguma butɔn kan k’a sara.',
     en: 'The total is {{amount}}, to collect at the pharmacy. Touch the bottom button to pay.',
   },
   payQuestion: { fr: 'Payer maintenant ?', bm: 'K’a sara sisan wa?', en: 'Pay now?' },
@@ -174,12 +174,12 @@ export const orders = {
   },
   paidText_delivery: {
     fr: '{{pharmacy}} prépare vos médicaments. Un livreur vous les apportera.',
-    bm: '{{pharmacy}} bɛ i ka furaw labɛn. Mototigi bɛna na n’u ye.',
+    bm: '{{pharmacy}} b’i ka furaw labɛn. Mototigi bɛna na n’u ye.',
     en: '{{pharmacy}} is preparing your medicines. A courier will bring them.',
   },
   paidText_pickup: {
     fr: '{{pharmacy}} prépare vos médicaments. Nous vous dirons quand passer.',
-    bm: '{{pharmacy}} bɛ i ka furaw labɛn. N’u labɛnna, an b’a fɔ i ye.',
+    bm: '{{pharmacy}} b’i ka furaw labɛn. N’u labɛnna, an b’a fɔ i ye.',
     en: '{{pharmacy}} is preparing your medicines. We will tell you when to come.',
   },
   follow: { fr: 'Suivre ma commande', bm: 'N ka sanni lajɛ', en: 'Follow my order' },
@@ -234,7 +234,7 @@ export const orders = {
     bm: 'Mototigi bɛna segin. I bɛ se ka taa a ta fana.',
     en: 'A courier will come again. You can also switch to pick-up.',
   },
-  now_out_for_delivery: { fr: 'En route', bm: 'A bɛ sira la', en: 'On its way' },
+  now_out_for_delivery: { fr: 'En route', bm: 'A bɛ sira la', en: 'On the way' },
   next_out_for_delivery: {
     fr: 'Gardez votre téléphone près de vous.',
     bm: 'I ka telefɔni to i kɛrɛ fɛ.',
@@ -266,8 +266,8 @@ export const orders = {
     en: 'Show this code at the counter',
   },
   lockedHelp: {
-    fr: 'Trop de codes faux ont été essayés. Signalez un problème pour que l’assistance débloque la remise.',
-    bm: 'Kɔdi filila siɲɛ caman. Makasi ci walasa dɛmɛbagaw k’a dayɛlɛ.',
+    fr: 'Trop de codes faux ont été essayés. Signalez un problème pour que le support débloque la remise.',
+    bm: 'Fili kɛra kɔdi la siɲɛ caman. Makasi ci walasa dɛmɛbagaw k’a dayɛlɛ.',
     en: 'Too many wrong codes were tried. Report a problem so that support can unlock the handover.',
   },
   followCourier: { fr: 'Suivre le livreur', bm: 'Mototigi lajɛ', en: 'Follow the courier' },
@@ -288,7 +288,7 @@ export const orders = {
   paidOn: { fr: 'Payé le {{date}}', bm: 'A sarala {{date}}', en: 'Paid on {{date}}' },
   spokenReceipt: {
     fr: 'Voici votre reçu de {{amount}}. Touchez le bouton du bas pour l’envoyer à quelqu’un.',
-    bm: 'I ka fakitiri filɛ, {{amount}}. Duguma butɔn digi k’a ci mɔgɔ ma.',
+    bm: 'I ka fakitiri filɛ, {{amount}}. Digi duguma butɔn kan k’a ci mɔgɔ ma.',
     en: 'Here is your receipt for {{amount}}. Touch the bottom button to send it to someone.',
   },
 
@@ -300,12 +300,12 @@ export const orders = {
   },
   switchRefund: {
     fr: 'Les mêmes médicaments vous attendront à {{pharmacy}}. Les {{amount}} de livraison vous seront remboursés.',
-    bm: 'Fura kelenw bɛna i makɔnɔ {{pharmacy}} la. Moto sara, {{amount}}, bɛna segin i ma.',
+    bm: 'O fura kelenw bɛna i makɔnɔ {{pharmacy}} la. Laseli sara, {{amount}}, bɛna segin i ma.',
     en: 'The same medicines will wait for you at {{pharmacy}}. The {{amount}} delivery fee will be refunded.',
   },
   switchFree: {
     fr: 'Les mêmes médicaments vous attendront à {{pharmacy}}. Vous gardez votre livraison offerte.',
-    bm: 'Fura kelenw bɛna i makɔnɔ {{pharmacy}} la. I ka moto gansan bɛ to i bolo.',
+    bm: 'O fura kelenw bɛna i makɔnɔ {{pharmacy}} la. I ka laseli gansan bɛ to i bolo.',
     en: 'The same medicines will wait for you at {{pharmacy}}. You keep your free delivery.',
   },
   switchYes: { fr: 'Oui, je passe la prendre', bm: 'Ɔwɔ, n bɛ taa a ta', en: 'Yes, I will collect it' },
@@ -333,7 +333,7 @@ export const orders = {
     bm: 'Wari bɛna segin banabaatɔ ma, a bɛna i ka kun kalan.',
     en: 'The patient will be refunded, and will read your reason.',
   },
-  reason: { fr: 'Motif', bm: 'A kun', en: 'Reason' },
+  reason: { fr: 'Motif', bm: 'Kun', en: 'Reason' },
   reasonStock: { fr: 'Rupture de stock', bm: 'Fura banna', en: 'Out of stock' },
   reasonAsked: { fr: 'Demande du patient', bm: 'Banabaatɔ y’a ɲini', en: 'The patient asked' },
   cancelledBy_patient: {
@@ -347,7 +347,7 @@ export const orders = {
     en: 'Cancelled by the pharmacy.',
   },
   cancelledBy_support: {
-    fr: 'Annulée par l’assistance.',
+    fr: 'Annulée par le support.',
     bm: 'Dɛmɛbagaw y’a dankari.',
     en: 'Cancelled by support.',
   },
@@ -365,13 +365,13 @@ export const orders = {
   mine: { fr: 'Mes commandes', bm: 'N ka sanniw', en: 'My orders' },
   spokenMine: {
     fr: 'Voici vos commandes, la plus récente en haut. Touchez-en une pour l’ouvrir.',
-    bm: 'I ka sanniw filɛ, kura bɛ sanfɛ. Dɔ digi k’a dayɛlɛ.',
+    bm: 'I ka sanniw filɛ, kura bɛ sanfɛ. Digi dɔ kan k’a dayɛlɛ.',
     en: 'Here are your orders, newest first. Touch one to open it.',
   },
   none: { fr: 'Pas encore de commande', bm: 'Sanni ma kɛ fɔlɔ', en: 'No orders yet' },
   noneText: {
     fr: 'Photographiez une ordonnance : les pharmacies proches vous donnent leur prix.',
-    bm: 'Furasansɛbɛn foto ta: faramasi surunw bɛ u ka sɔngɔ fɔ i ye.',
+    bm: 'Furasansɛbɛn foto ta: faramasi surunw b’u ka sɔngɔ fɔ i ye.',
     en: 'Photograph a prescription, and nearby pharmacies will give you their price.',
   },
 
@@ -384,7 +384,7 @@ export const orders = {
     bm: 'Sanni o sanni sarala, o bɛ na yan.',
     en: 'Each order arrives here as soon as it is paid.',
   },
-  empty_ready: { fr: 'Aucun paquet en attente', bm: 'Foroko si tɛ makɔnɔni na', en: 'No parcels waiting' },
+  empty_ready: { fr: 'Aucun paquet en attente', bm: 'Foroko si tɛ makɔnɔli la', en: 'No parcels waiting' },
   emptyText_ready: {
     fr: 'Les commandes prêtes restent ici jusqu’à leur remise.',
     bm: 'Sanni labɛnnenw bɛ to yan fo u ka di.',
@@ -422,7 +422,7 @@ export const orders = {
   checkCode: { fr: 'Valider le code', bm: 'Kɔdi sɛgɛsɛgɛ', en: 'Check the code' },
   noCamera: { fr: 'Pas d’accès à la caméra', bm: 'Kamera tɛ sɔrɔ', en: 'No access to the camera' },
   noCameraText: {
-    fr: 'Tapez le code écrit sous le QR, ou autorisez la caméra dans les réglages.',
+    fr: 'Écrivez le code placé sous le QR, ou autorisez la caméra dans les réglages.',
     bm: 'Kɔdi min bɛ QR jukɔrɔ, o sɛbɛn, walima yamaruya di kamera ma.',
     en: 'Type the code under the QR, or allow the camera in your settings.',
   },
@@ -445,7 +445,7 @@ export const orders = {
   lastWeek: { fr: '7 derniers jours', bm: 'Tile 7 tɛmɛnenw', en: 'Last 7 days' },
   takingsHint: {
     fr: 'Médicaments payés, hors livraison et annulations.',
-    bm: 'Fura saralenw, moto sara ni dankarilenw t’a la.',
+    bm: 'Fura saralenw, laseli sara ni dankarilenw t’a la.',
     en: 'Medicines paid for, without delivery or cancellations.',
   },
   dayByDay: { fr: 'Jour par jour', bm: 'Don o don', en: 'Day by day' },
@@ -454,12 +454,12 @@ export const orders = {
 export const ordersErrorMessages = {
   address_needed: {
     fr: 'Dites-nous où livrer.',
-    bm: 'A fɔ an ye furaw ka kan ka taa yɔrɔ min.',
+    bm: 'A fɔ an ye furaw ka kan ka lase yɔrɔ min.',
     en: 'Tell us where to deliver.',
   },
   address_too_far: {
     fr: 'Cette adresse est à plus de {{limit}} km de la pharmacie.',
-    bm: 'Nin yɔrɔ ni faramasi cɛ ka jan ni kilomɛtiri {{limit}} ye.',
+    bm: 'Nin yɔrɔ ni faramasi cɛ ka jan ni kilomɛtɛrɛ {{limit}} ye.',
     en: 'This address is over {{limit}} km from the pharmacy.',
   },
   schedule_invalid: {
@@ -474,7 +474,7 @@ export const ordersErrorMessages = {
   },
   pickup_code_unknown: {
     fr: 'Aucune commande à retirer ici n’a ce code. Elle a peut-être déjà été remise.',
-    bm: 'Nin kɔdi tɛ fura tata si la yan. A bɛ se ka kɛ u dira kaban.',
+    bm: 'Nin kɔdi tɛ sanni si la yan. A bɛ se ka kɛ a dira kaban.',
     en: 'No order waiting here has this code. It may already have been collected.',
   },
   request_already_ordered: {
@@ -489,7 +489,7 @@ export const ordersErrorMessages = {
   },
   payment_pending: {
     fr: 'Un paiement est en cours. Attendez sa réponse.',
-    bm: 'Sarali dɔ bɛ senna. A jaabi makɔnɔ.',
+    bm: 'Sarali dɔ bɛ sen na. A jaabi makɔnɔ.',
     en: 'A payment is under way. Wait for its answer.',
   },
   order_cancelled: {
@@ -520,16 +520,16 @@ export const ordersErrorMessages = {
   order_taken: {
     fr: 'Cette course n’est plus à prendre.',
     bm: 'Nin ci tɛ yen tugun.',
-    en: 'This delivery is no longer on offer.',
+    en: 'This job is no longer on offer.',
   },
   handover_code_wrong: {
     fr: 'Ce code n’est pas le bon. Essais restants : {{triesLeft}}.',
-    bm: 'Nin kɔdi tɛ. Siɲɛ {{triesLeft}} tora.',
+    bm: 'Nin kɔdi ma bɛn. A tɔ ye siɲɛ {{triesLeft}} ye.',
     en: 'That is not the code. Tries left: {{triesLeft}}.',
   },
   handover_locked: {
-    fr: 'Trop de codes faux. L’assistance doit débloquer la remise.',
-    bm: 'Kɔdi filila siɲɛ caman. Fo dɛmɛbagaw k’a dayɛlɛ.',
+    fr: 'Trop de codes faux. Le support doit débloquer la remise.',
+    bm: 'Fili kɛra kɔdi la siɲɛ caman. Fo dɛmɛbagaw k’a dayɛlɛ.',
     en: 'Too many wrong codes. Support must unlock the handover.',
   },
   payment_unavailable: {

@@ -2,26 +2,26 @@ import type { pharmaciesErrors } from '@furasira/contract/routes/pharmacies';
 import type { Messages } from '../message';
 
 export const pharmacies = {
-  onDuty: { fr: 'De garde', bm: 'Su faramasi', en: 'On duty' },
-  duty_now: { fr: 'De garde maintenant', bm: 'Minnu dayɛlɛlen don sisan', en: 'On duty now' },
+  onDuty: { fr: 'De garde', bm: 'Garidi la', en: 'On duty' },
+  duty_now: { fr: 'De garde maintenant', bm: 'Minnu bɛ garidi la sisan', en: 'On duty now' },
   duty_tonight: {
     fr: 'Prennent le relais ce soir',
-    bm: 'Minnu bɛ dayɛlɛ su in na',
+    bm: 'Minnu bɛ garidi ta su in na',
     en: 'Taking over tonight',
   },
-  duty_over: { fr: 'Garde terminée', bm: 'Minnu ka waati banna', en: 'Duty is over' },
+  duty_over: { fr: 'Garde terminée', bm: 'Garidi banna', en: 'Duty is over' },
   count_now: {
     fr: ['{{count}} pharmacie de garde', '{{count}} pharmacies de garde'],
-    bm: 'Faramasi {{count}} dayɛlɛlen don',
+    bm: 'Faramasi {{count}} bɛ garidi la',
     en: ['{{count}} pharmacy on duty', '{{count}} pharmacies on duty'],
   },
   count_tonight: {
     fr: ['{{count}} pharmacie de garde ce soir', '{{count}} pharmacies de garde ce soir'],
-    bm: 'Faramasi {{count}} bɛ dayɛlɛ su in na',
+    bm: 'Faramasi {{count}} bɛ garidi ta su in na',
     en: ['{{count}} pharmacy on duty tonight', '{{count}} pharmacies on duty tonight'],
   },
   count_over: {
-    fr: 'Cette liste est ancienne\u00a0: appelez d’abord',
+    fr: 'Cette liste est ancienne : appelez d’abord',
     bm: 'Nin kunnafoni kɔrɔla: u wele fɔlɔ',
     en: 'This list is old: call first',
   },
@@ -39,12 +39,12 @@ export const pharmacies = {
   },
   spokenCall: {
     fr: 'Touchez le bouton bleu pour l’appeler.',
-    bm: 'I bolo da buton bulaman kan k’a wele.',
+    bm: 'Digi butɔn bulaman kan k’a wele.',
     en: 'Touch the blue button to call it.',
   },
   nobodyOnDuty: {
     fr: 'Aucune garde annoncée par ici',
-    bm: 'Su faramasi si ma sɔrɔ yan',
+    bm: 'Garidi faramasi si ma sɔrɔ yan',
     en: 'No duty announced around here',
   },
   nobodyOnDutyText: {
@@ -52,10 +52,10 @@ export const pharmacies = {
     bm: 'Yɔrɔ wɛrɛ lajɛ. N’a ka jugu, dɛmɛ wele joona.',
     en: 'Try another place. If it is serious, call emergency services.',
   },
-  where: { fr: 'Où êtes-vous\u00a0?', bm: 'I bɛ min?', en: 'Where are you?' },
+  where: { fr: 'Où êtes-vous ?', bm: 'I bɛ min?', en: 'Where are you?' },
   whereText: {
     fr: 'Choisissez votre quartier pour voir les pharmacies de garde les plus proches.',
-    bm: 'I ka kin sugandi walasa ka su faramasi surunw ye.',
+    bm: 'I ka kin sugandi walasa ka garidi faramasi surunw ye.',
     en: 'Choose your district to see the nearest pharmacies on duty.',
   },
 
@@ -73,7 +73,7 @@ export const pharmacies = {
     bm: 'A sɛbɛn walasa ka garidi ta',
     en: 'Add it to go on duty',
   },
-  takings: { fr: 'Recettes', bm: 'Wari sɔrɔlen', en: 'Takings' },
+  takings: { fr: 'Recettes', bm: 'Sɔrɔ', en: 'Takings' },
   takingsFact: { fr: 'Vos ventes', bm: 'I ye min feere', en: 'Your sales' },
   pin: { fr: 'Position', bm: 'Sigiyɔrɔ', en: 'Location' },
   pinMoved: {
@@ -83,12 +83,12 @@ export const pharmacies = {
   },
   tapMap: {
     fr: 'Touchez la carte pour placer votre porte.',
-    bm: 'I bolo da ja kan, faramasi da bɛ yɔrɔ min na.',
+    bm: 'Digi dugu ja kan faramasi da yɔrɔ la.',
     en: 'Touch the map to place your door.',
   },
   standAtDoor: {
-    fr: 'Placez-vous à la porte de la pharmacie, puis touchez «\u00a0Je suis sur place\u00a0».',
-    bm: 'I jɔ faramasi da la, k’i bolo da «N bɛ yen sisan» kan.',
+    fr: 'Placez-vous à la porte de la pharmacie, puis touchez « Je suis sur place ».',
+    bm: 'I jɔ faramasi da la, ka digi « N bɛ yen sisan » kan.',
     en: 'Stand at the pharmacy’s door, then touch “I am there now”.',
   },
   iAmHere: { fr: 'Je suis sur place', bm: 'N bɛ yen sisan', en: 'I am there now' },
@@ -121,7 +121,7 @@ export const pharmacies = {
     bm: 'Garidi waati la, faramasi dayɛlɛlen don tuma bɛɛ.',
     en: 'While on duty you are open, whatever these hours say.',
   },
-  holidays: { fr: 'Jours fériés', bm: 'Seli donw', en: 'Public holidays' },
+  holidays: { fr: 'Jours fériés', bm: 'Selidonw', en: 'Public holidays' },
   opening_closed: { fr: 'Fermé', bm: 'Datugulen', en: 'Closed' },
   opening_hours: { fr: 'Ouvert', bm: 'Dayɛlɛlen', en: 'Open' },
   opening_allDay: { fr: '24\u00a0h/24', bm: 'Su ni tile', en: '24 hours' },
@@ -129,9 +129,9 @@ export const pharmacies = {
   closes: { fr: 'Ferme à', bm: 'A bɛ datugu', en: 'Closes at' },
   nextDay: { fr: 'Le lendemain', bm: 'O dugujɛ', en: 'The next day' },
   timeInvalid: {
-    fr: 'Écrivez l’heure ainsi\u00a0: 8 ou 830.',
-    bm: 'Lɛrɛ sɛbɛn tan: 8 walima 830.',
-    en: 'Write the time like 8 or 830.',
+    fr: 'Écrivez l’heure ainsi : 8 ou 830.',
+    bm: 'Lɛrɛ sɛbɛn, i n’a fɔ 8 walima 830.',
+    en: 'Type the time like 8 or 830.',
   },
   mondayToFriday: {
     fr: 'Pareil du lundi au vendredi',
@@ -145,7 +145,7 @@ export const pharmacies = {
   nextMonth: { fr: 'Mois suivant', bm: 'Kalo nata', en: 'Next month' },
   tapWeek: {
     fr: 'Touchez une semaine pour choisir vos gardes.',
-    bm: 'I bolo da dɔgɔkun kan k’i ka garidiw sugandi.',
+    bm: 'Digi dɔgɔkun kan k’i ka garidiw sugandi.',
     en: 'Touch a week to choose your duty.',
   },
   weekOf: { fr: 'Semaine du {{date}}', bm: 'Dɔgɔkun: {{date}}', en: 'Week of {{date}}' },
@@ -157,7 +157,7 @@ export const pharmacies = {
   takeWeek: { fr: 'Prendre la semaine', bm: 'Dɔgɔkun bɛɛ ta', en: 'Take the week' },
   takeWeekNote: {
     fr: 'Les nuits, le week-end et les jours fériés.',
-    bm: 'Suw, dɔgɔkunlaban ani seli donw.',
+    bm: 'Suw, dɔgɔkunlaban ani selidonw.',
     en: 'Nights, the weekend and public holidays.',
   },
   freeWeek: { fr: 'Libérer la semaine', bm: 'Dɔgɔkun bila', en: 'Free the week' },
@@ -173,15 +173,15 @@ export const pharmacies = {
   allStock: { fr: 'Tout', bm: 'U bɛɛ', en: 'All' },
   available: { fr: 'Disponible', bm: 'A bɛ yen', en: 'Available' },
   soldOut: { fr: 'En rupture', bm: 'A banna', en: 'Sold out' },
-  availableNamed: { fr: 'Disponible\u00a0: {{name}}', bm: 'A bɛ yen: {{name}}', en: 'Available: {{name}}' },
+  availableNamed: { fr: 'Disponible : {{name}}', bm: 'A bɛ yen: {{name}}', en: 'Available: {{name}}' },
   priceOf: { fr: 'Prix de {{name}}', bm: '{{name}} sɔngɔ', en: 'Price of {{name}}' },
   priceInvalid: {
     fr: 'Écrivez un prix en francs, comme 1500.',
     bm: 'Sɔngɔ sɛbɛn sefawari la, i n’a fɔ 1500.',
-    en: 'Write a price in francs, such as 1500.',
+    en: 'Type a price in francs, such as 1500.',
   },
   retryPrice: {
-    fr: 'Prix non enregistré\u00a0: réessayer',
+    fr: 'Prix non enregistré : réessayer',
     bm: 'Sɔngɔ ma mara: a kɛ tugunni',
     en: 'Price not saved: retry',
   },
@@ -191,10 +191,10 @@ export const pharmacies = {
     bm: 'N’i y’i ka sɔngɔw sɛbɛn, banabaatɔw b’i sɔrɔ.',
     en: 'With your prices, patients find you and your quotes fill themselves in.',
   },
-  notStocked: { fr: 'Pas dans votre stock', bm: 'A tɛ i ka furaw la', en: 'Not in your stock' },
+  notStocked: { fr: 'Pas dans votre stock', bm: 'A t’i ka furaw la', en: 'Not in your stock' },
   notStockedText: {
-    fr: 'Vous le vendez\u00a0? Ajoutez-le avec son prix.',
-    bm: 'I b’a feere wa? A fara u kan n’a sɔngɔ ye.',
+    fr: 'Vous le vendez ? Ajoutez-le avec son prix.',
+    bm: 'I b’a feere wa? A n’a sɔngɔ fara u kan.',
     en: 'Do you sell it? Add it with its price.',
   },
   nothingSoldOut: { fr: 'Aucune rupture', bm: 'Foyi ma ban', en: 'Nothing sold out' },
@@ -203,7 +203,7 @@ export const pharmacies = {
     bm: 'Fura minnu banna, olu bɛ ye yan.',
     en: 'Products that you mark as sold out gather here.',
   },
-  addMedicine: { fr: 'Ajouter un médicament', bm: 'Fura dɔ fara u kan', en: 'Add a medicine' },
+  addMedicine: { fr: 'Ajouter un médicament', bm: 'Fura fara a kan', en: 'Add a medicine' },
   searchCatalogue: { fr: 'Nom du médicament', bm: 'Fura tɔgɔ', en: 'Medicine name' },
   addHint: {
     fr: 'Écrivez la marque ou le nom générique.',
@@ -212,7 +212,7 @@ export const pharmacies = {
   },
   narrowSearch: {
     fr: 'Ajoutez le dosage ou la forme pour voir les autres.',
-    bm: 'A hakɛ walima a cogoya sɛbɛn ka tɔw ye.',
+    bm: 'A barika walima a cogoya sɛbɛn ka tɔw ye.',
     en: 'Add the strength or form to see the others.',
   },
   notInCatalogue: {
@@ -224,7 +224,7 @@ export const pharmacies = {
   addToStock: { fr: 'Ajouter au stock', bm: 'A fara furaw kan', en: 'Add to stock' },
   remove: { fr: 'Retirer', bm: 'A bɔ', en: 'Remove' },
   removeNamed: { fr: 'Retirer {{name}}', bm: '{{name}} bɔ', en: 'Remove {{name}}' },
-  removeQuestion: { fr: 'Retirer ce produit\u00a0?', bm: 'Ka nin fura bɔ wa?', en: 'Remove this product?' },
+  removeQuestion: { fr: 'Retirer ce produit ?', bm: 'Ka nin fura bɔ wa?', en: 'Remove this product?' },
   removeText: {
     fr: '{{name}} et son prix quitteront votre stock.',
     bm: '{{name}} n’a sɔngɔ bɛ bɔ i ka furaw la.',
@@ -253,19 +253,19 @@ export const pharmacies = {
     bm: 'Minnu ka kan ka sɔrɔ a kɔnɔ',
     en: 'The columns it needs',
   },
-  column_name: { fr: 'Désignation', bm: 'Fura tɔgɔ («Désignation»)', en: 'Product' },
+  column_name: { fr: 'Désignation', bm: 'Fura tɔgɔ (« Désignation »)', en: 'Product' },
   example_name: {
-    fr: 'Avec le dosage\u00a0: Doliprane 500\u00a0mg cp',
-    bm: 'N’a hakɛ ye: Doliprane 500\u00a0mg cp',
+    fr: 'Avec le dosage : Doliprane 500\u00a0mg cp',
+    bm: 'N’a barika ye: Doliprane 500\u00a0mg cp',
     en: 'With its strength: Doliprane 500\u00a0mg tab',
   },
-  column_price: { fr: 'Prix de vente', bm: 'Sɔngɔ («Prix»)', en: 'Price' },
+  column_price: { fr: 'Prix de vente', bm: 'Sɔngɔ (« Prix »)', en: 'Price' },
   example_price: {
-    fr: 'En francs\u00a0: 1\u00a0500\u00a0F',
+    fr: 'En francs : 1\u00a0500\u00a0F',
     bm: 'Sefawari la: 1\u00a0500\u00a0F',
     en: 'In francs: 1\u00a0500\u00a0F',
   },
-  column_quantity: { fr: 'Quantité', bm: 'Hakɛ («Quantité»)', en: 'Quantity' },
+  column_quantity: { fr: 'Quantité', bm: 'Hakɛ (« Quantité »)', en: 'Quantity' },
   example_quantity: {
     fr: 'Facultative. Zéro veut dire en rupture.',
     bm: 'Wajibi tɛ. Fu kɔrɔ ye ko a banna.',
@@ -327,32 +327,32 @@ export const pharmacies = {
     en: 'This name is not in the catalogue.',
   },
   outcome_other_strength: {
-    fr: 'Ce dosage n’est pas au catalogue. Il y a\u00a0:',
-    bm: 'Nin hakɛ ma sɔrɔ. Minnu bɛ yen:',
+    fr: 'Ce dosage n’est pas au catalogue. Il y a :',
+    bm: 'Nin barika ma sɔrɔ. Minnu bɛ yen:',
     en: 'This strength is not in the catalogue. It has:',
   },
   outcome_other_form: {
-    fr: 'Cette forme n’est pas au catalogue. Il y a\u00a0:',
+    fr: 'Cette forme n’est pas au catalogue. Il y a :',
     bm: 'Nin cogoya ma sɔrɔ. Minnu bɛ yen:',
     en: 'This form is not in the catalogue. It has:',
   },
   outcome_other_pack: {
-    fr: 'Ce conditionnement n’est pas au catalogue. Il y a\u00a0:',
+    fr: 'Ce conditionnement n’est pas au catalogue. Il y a :',
     bm: 'Nin buwati ma sɔrɔ. Minnu bɛ yen:',
     en: 'This pack is not in the catalogue. It has:',
   },
   outcome_ambiguous: {
-    fr: 'Précisez le dosage, la forme ou la boîte\u00a0:',
-    bm: 'A hakɛ, a cogoya walima a buwati fɔ:',
+    fr: 'Précisez le dosage, la forme ou la boîte :',
+    bm: 'A barika, a cogoya walima a buwati fɔ:',
     en: 'Give the strength, form or pack:',
   },
   outcome_bad_price: {
-    fr: 'Ce n’est pas un prix en francs entiers\u00a0: {{hint}}',
+    fr: 'Ce n’est pas un prix en francs entiers : {{hint}}',
     bm: 'Nin tɛ sɔngɔ ye: {{hint}}',
     en: 'This is not a price in whole francs: {{hint}}',
   },
   outcome_bad_quantity: {
-    fr: 'Ce n’est ni une quantité, ni oui ou non\u00a0: {{hint}}',
+    fr: 'Ce n’est ni une quantité, ni oui ou non : {{hint}}',
     bm: 'Nin tɛ hakɛ ye: {{hint}}',
     en: 'This is neither a quantity nor yes or no: {{hint}}',
   },
@@ -407,13 +407,13 @@ export const pharmaciesErrorMessages = {
     en: 'This file has no rows to import.',
   },
   table_column_missing: {
-    fr: 'Il manque la colonne «\u00a0{{column}}\u00a0». Écrivez ce titre en haut de la colonne.',
-    bm: '«{{column}}» ma sɔrɔ. O tɔgɔ sɛbɛn a yɔrɔ sanfɛ.',
+    fr: 'Il manque la colonne « {{column}} ». Écrivez ce titre en haut de la colonne.',
+    bm: '« {{column}} » ma sɔrɔ. O tɔgɔ sɛbɛn a yɔrɔ sanfɛ.',
     en: 'The “{{column}}” column is missing. Write that title at the top of the column.',
   },
   table_column_twice: {
-    fr: 'Deux colonnes peuvent être «\u00a0{{column}}\u00a0». Renommez-en une.',
-    bm: '«{{column}}» bɛ yɔrɔ fila la. Kelen tɔgɔ yɛlɛma.',
+    fr: 'Deux colonnes peuvent être « {{column}} ». Renommez-en une.',
+    bm: '« {{column}} » bɛ yɔrɔ fila la. Kelen tɔgɔ yɛlɛma.',
     en: 'Two columns could be “{{column}}”. Rename one.',
   },
   table_malformed: {
@@ -423,7 +423,7 @@ export const pharmaciesErrorMessages = {
   },
   table_cell_too_long: {
     fr: 'La ligne {{line}} a une case de plus de {{limit}} caractères.',
-    bm: 'Sira {{line}} yɔrɔ dɔ tɛmɛna sigini {{limit}} kan.',
+    bm: 'Sira {{line}} yɔrɔ dɔ tɛmɛna sigiden {{limit}} kan.',
     en: 'Row {{line}} has a cell of more than {{limit}} characters.',
   },
   table_too_long: {

@@ -2,7 +2,7 @@ import type { placesErrors } from '@furasira/contract/routes/places';
 import type { Messages } from '../message';
 
 export const places = {
-  whichDistrict: { fr: 'Quel quartier ?', bm: 'Kin jumɛn?', en: 'Which district?' },
+  whichDistrict: { fr: 'Quel quartier ?', bm: 'Kin jumɛn?', en: 'Which district?' },
   search: { fr: 'Quartier ou ville', bm: 'Kin walima dugu', en: 'District or town' },
   useGps: { fr: 'Utiliser ma position', bm: 'N bɛ yɔrɔ min na', en: 'Use my location' },
   myPosition: { fr: 'Ma position', bm: 'N sigiyɔrɔ', en: 'My location' },
@@ -41,8 +41,8 @@ export const places = {
 
   address: { fr: 'Adresse', bm: 'Sigiyɔrɔ', en: 'Address' },
   addresses: { fr: 'Mes adresses', bm: 'N ka sigiyɔrɔw', en: 'My addresses' },
-  whereTo: { fr: 'Où livrer ?', bm: 'A ka lase min?', en: 'Where to?' },
-  addAddress: { fr: 'Ajouter une adresse', bm: 'Sigiyɔrɔ kura fara', en: 'Add an address' },
+  whereTo: { fr: 'Où livrer ?', bm: 'A ka lase min?', en: 'Where to?' },
+  addAddress: { fr: 'Ajouter une adresse', bm: 'Sigiyɔrɔ kura', en: 'Add an address' },
   older: { fr: 'Voir les plus anciennes', bm: 'Kɔrɔlenw lajɛ', en: 'Show older ones' },
   noAddress: { fr: 'Aucune adresse', bm: 'Sigiyɔrɔ si tɛ yen', en: 'No address yet' },
   noAddressText: {
@@ -64,7 +64,7 @@ export const places = {
   yourDoor: { fr: 'Votre porte', bm: 'I ka so da', en: 'Your door' },
   landmark: { fr: 'Point de repère', bm: 'Taamasiyɛn', en: 'Landmark' },
   landmarkHint: {
-    fr: 'Par exemple : porte bleue, derrière le marché.',
+    fr: 'Par exemple : porte bleue, derrière le marché.',
     bm: 'Misali la: da bulaman, sugu kɔfɛ.',
     en: 'For example: blue door, behind the market.',
   },
@@ -75,7 +75,7 @@ export const places = {
   },
   phone: { fr: 'Numéro à appeler', bm: 'Nimɔrɔ min bɛ wele', en: 'Number to call' },
   deleteQuestion: {
-    fr: 'Supprimer cette adresse ?',
+    fr: 'Supprimer cette adresse ?',
     bm: 'Ka nin sigiyɔrɔ jɔsi wa?',
     en: 'Delete this address?',
   },
@@ -86,12 +86,12 @@ export const places = {
   },
   spokenPicker: {
     fr: 'Touchez l’adresse où livrer, ou ajoutez-en une.',
-    bm: 'Furaw ka lase yɔrɔ min, digi o kan, walima sigiyɔrɔ kura fara.',
+    bm: 'Furaw ka lase yɔrɔ min, digi o kan, walima sigiyɔrɔ kura fara u kan.',
     en: 'Touch the address to deliver to, or add one.',
   },
   spokenAddresses: {
     fr: 'Voici vos adresses de livraison. Touchez-en une pour la changer, ou le bouton bleu pour en ajouter.',
-    bm: 'I ka sigiyɔrɔw filɛ. Digi dɔ kan k’a yɛlɛma, walima digi butɔn bulaman kan ka kura fara.',
+    bm: 'I ka sigiyɔrɔw filɛ. Digi dɔ kan k’a yɛlɛma, walima digi butɔn bulaman kan ka kura fara u kan.',
     en: 'These are your delivery addresses. Touch one to change it, or the blue button to add one.',
   },
   spokenEditor: {

@@ -33,12 +33,12 @@ export const slots = {
   doctorName: { fr: 'Dr {{name}}', bm: 'Dɔgɔtɔrɔ {{name}}', en: 'Dr {{name}}' },
   when: { fr: 'Quand ?', bm: 'Tuma jumɛn?', en: 'When?' },
   earliest: { fr: 'Au plus tôt', bm: 'Waati fɔlɔ', en: 'The earliest' },
-  yourAppointment: { fr: 'Votre rendez-vous', bm: 'I ka waati', en: 'Your booking' },
+  yourAppointment: { fr: 'Votre rendez-vous', bm: 'I ka ɲɔgɔnkunbɛn', en: 'Your appointment' },
   hereIsNext: { fr: 'Voici le suivant.', bm: 'Nata filɛ.', en: 'Here is the next one.' },
   book: { fr: 'Réserver à {{time}}', bm: '{{time}} minɛ', en: 'Book {{time}}' },
   proposalSpoken: {
     fr: '{{name}} peut vous recevoir. {{when}}. {{mode}}. Touchez le bouton bleu pour réserver.',
-    bm: '{{name}} bɛ se k’i lajɛ. {{when}}. {{mode}}. Butɔn bulaman digi ka waati minɛ.',
+    bm: '{{name}} bɛ se k’i lajɛ. {{when}}. {{mode}}. Digi butɔn bulaman kan ka waati minɛ.',
     en: '{{name}} can see you. {{when}}. {{mode}}. Touch the blue button to book.',
   },
 
@@ -46,7 +46,7 @@ export const slots = {
   noneTitle: { fr: 'Aucun créneau publié', bm: 'Waati si ma da fɔlɔ', en: 'No slots published' },
   noneText: {
     fr: 'Indiquez vos jours et vos heures une fois : les patients pourront réserver.',
-    bm: 'I ka baaradonw n’i ka waatiw fɔ siɲɛ kelen: banabaatɔw na se k’u minɛ.',
+    bm: 'I ka baaradonw n’i ka waatiw fɔ siɲɛ kelen: banabaatɔw bɛna se k’u minɛ.',
     en: 'Give your days and hours once, and patients can book.',
   },
   publishTitle: { fr: 'Publier des créneaux', bm: 'Waatiw da', en: 'Publish slots' },
@@ -82,7 +82,7 @@ export const slots = {
   clearDay: { fr: 'Libérer cette journée', bm: 'Nin don waatiw bɔ', en: 'Clear this day' },
   clearDayText: {
     fr: 'Les créneaux libres sont retirés. Les rendez-vous déjà pris restent.',
-    bm: 'Waati lankolonw bɛ bɔ. Ɲɔgɔnkunbɛn minɛlenw bɛ to yen.',
+    bm: 'Waati lankolonw bɛ bɔ. Ɲɔgɔnkunbɛn minɛnenw bɛ to yen.',
     en: 'The free slots are removed. Bookings already made stay.',
   },
   practice: { fr: 'Ma fiche', bm: 'N ka kunnafoniw', en: 'My profile' },
@@ -96,7 +96,7 @@ export const slots = {
   placeMissing: {
     fr: 'Écrivez le lieu et son quartier.',
     bm: 'Yɔrɔ n’a kin sɛbɛn.',
-    en: 'Write the place and its district.',
+    en: 'Type the place and its district.',
   },
   homeVisits: { fr: 'Je me déplace à domicile', bm: 'N bɛ taa mɔgɔw ka so', en: 'I make home visits' },
 } satisfies Messages;

@@ -65,18 +65,18 @@ export const subscriptions = {
   },
   pharmacyLocations: {
     fr: 'Les pharmacies sur la carte',
-    bm: 'Ka faramasiw sigiyɔrɔ ye',
+    bm: 'Ka faramasiw ye dugu ja kan',
     en: 'Pharmacies on the map',
   },
   dependants: {
     fr: 'Vos enfants et vos proches',
-    bm: 'I denw ni i somɔgɔw',
+    bm: 'I denw n’i somɔgɔw',
     en: 'Your children and relatives',
   },
   messages: { fr: 'Écrire aux médecins', bm: 'Ka bataki ci dɔgɔtɔrɔw ma', en: 'Write to doctors' },
   emergencyChat: {
     fr: 'Écrire au médecin de garde',
-    bm: 'Ka dɔgɔtɔrɔ sɔrɔ joona',
+    bm: 'Ka garidi dɔgɔtɔrɔ sɔrɔ',
     en: 'Write to the on-call doctor',
   },
   pharmacyNames: { fr: 'Le nom des pharmacies', bm: 'Ka faramasiw tɔgɔ ye', en: 'Pharmacies’ names' },
@@ -86,7 +86,7 @@ export const subscriptions = {
     bm: 'Laseli kelen ye gansan ye kalo o kalo',
     en: 'One free delivery a month',
   },
-  bulkOrders: { fr: 'Commandes en gros', bm: 'Ka hakɛ ba san', en: 'Bulk orders' },
+  bulkOrders: { fr: 'Commandes en gros', bm: 'Ka caman san', en: 'Bulk orders' },
   scheduledDelivery: {
     fr: 'Livraison au jour choisi',
     bm: 'Ka laseli don sugandi',

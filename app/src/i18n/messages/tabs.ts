@@ -14,7 +14,7 @@ export const tabs = {
   quotes: { fr: 'Devis', bm: 'Sɔngɔw', en: 'Quotes' },
   orders: { fr: 'Ventes', bm: 'Feerew', en: 'Orders' },
   pharmacy: { fr: 'Officine', bm: 'Faramasi', en: 'Shop' },
-  deliveries: { fr: 'Courses', bm: 'Ciw', en: 'Deliveries' },
+  deliveries: { fr: 'Courses', bm: 'Ciw', en: 'Jobs' },
   day: { fr: 'Ma journée', bm: 'Bi baara', en: 'My day' },
   agenda: { fr: 'Agenda', bm: 'Bi baara', en: 'Agenda' },
   slots: { fr: 'Créneaux', bm: 'Waatiw', en: 'Slots' },
