@@ -43,6 +43,12 @@ export const home = {
     bm: 'Fura dɔw, ani laseli',
     en: 'Incomplete, with delivery',
   },
+  draft: { fr: 'Ordonnance à envoyer', bm: 'Furasansɛbɛn ma ci fɔlɔ', en: 'Prescription to send' },
+  draftText: {
+    fr: 'Votre photo est gardée. Reprenez où vous en étiez.',
+    bm: 'I ka foto maralen don. Taa ɲɛfɛ.',
+    en: 'Your photo is kept. Carry on where you left off.',
+  },
   invitation: { fr: 'Une ordonnance ?', bm: 'Furasansɛbɛn b’i bolo wa?', en: 'A prescription?' },
   invitationText: {
     fr: 'Prenez-la en photo, comparez les prix, et on vous livre.',

@@ -68,6 +68,7 @@ export const places = {
     bm: 'Misali la: da bulaman, sugu kɔfɛ.',
     en: 'For example: blue door, behind the market.',
   },
+  callOnArrival: { fr: 'Appelez-moi en arrivant', bm: 'N’i sera, n wele', en: 'Call me when you arrive' },
   landmarkMissing: {
     fr: 'Donnez un repère, pour que le livreur vous trouve.',
     bm: 'Taamasiyɛn dɔ di, walasa mototigi k’i sɔrɔ.',
@@ -98,6 +99,11 @@ export const places = {
     fr: 'Vérifiez le quartier. Écrivez un repère et le numéro à appeler, puis touchez le bouton bleu.',
     bm: 'Kin sɛgɛsɛgɛ. Taamasiyɛn ni telefɔni nimɔrɔ sɛbɛn, ka digi butɔn bulaman kan.',
     en: 'Check the district. Type a landmark and the number to call, then touch the blue button.',
+  },
+  spokenEditorPictures: {
+    fr: 'Le livreur viendra ici et vous appellera. Si c’est bon, touchez le bouton bleu.',
+    bm: 'Mototigi bɛna na yan k’i wele. N’a bɛnna, digi butɔn bulaman kan.',
+    en: 'The courier will come here and call you. If that is right, touch the blue button.',
   },
 } satisfies Messages;
 
