@@ -9,7 +9,8 @@ const DIGITS = ['fu', 'kelen', 'fila', 'saba', 'naani', 'duuru', 'wɔɔrɔ', 'wo
 async function countTaps(phone: Phone) {
   const taps = await phone.evaluateHandle(() => {
     const counter = { count: 0 };
-    addEventListener('pointerdown', () => (counter.count += 1), true);
+    // Playwright stops a tap that missed at the window and tries again, so the document hears only one.
+    document.addEventListener('pointerdown', () => (counter.count += 1), true);
     return counter;
   });
   return () => taps.evaluate(({ count }) => count);

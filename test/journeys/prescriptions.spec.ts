@@ -50,7 +50,7 @@ test('the draft, patient and consent survive a kill behind the camera; an unsure
   expect(await staff.call('GET /quote-requests/:id', { params: params! })).toMatchObject({
     age: 12,
     note: 'Allergique à la pénicilline',
-    lines: [{ qty: 2 }, { name: 'Oméprazole', qty: 2 }, { qty: 2 }, { name: 'Balembo', sure: true }],
+    lines: [{ qty: 2 }, { name: 'Oméprazole', qty: 2 }, { qty: 2 }, { name: 'Balembo sirop', sure: true }],
   });
 });
 
