@@ -15,6 +15,7 @@ test('check 1: with a session, the app opens on Home without Sign-in', async ({ 
   await phone.sees('Urgence vitale ? Appelez le 15');
   await expect(phone.button('Ordonnance')).toBeVisible();
   await expect(phone.getByText('Connexion')).toHaveCount(0);
+  await phone.sees('Badalabougou');
   await phone.capture('patient-home-idle');
 
   await phone.touch('Notifications');

@@ -36,6 +36,27 @@ test('a patient and the on-call doctor write live, and a failed message is neith
   await expect(doctor.text('non lu')).toHaveCount(0);
 });
 
+test('an unread message shows on Home and on the doctor’s page until it is read', async ({
+  openPhone,
+  server,
+}) => {
+  const [patient, doctor] = await Promise.all([server.login('premium'), server.login('doctor')]);
+  const phone = await openPhone(patient);
+  const params = await patient.call('POST /emergency/thread');
+  await doctor.call('POST /threads/:id/messages', { params, body: { body: 'Comment va la fièvre ?' } });
+  await expect(phone.button('Dr Kadiatou Sangaré, 1 non lu')).toBeVisible();
+  await phone.capture('patient-home-unread');
+
+  await phone.write('Médicament, médecin…', 'dr sangare');
+  await phone.keyboard.press('Enter');
+  await phone.touch('Messages, 1 non lu');
+  await phone.sees('Comment va la fièvre ?');
+  await phone.touch('Retour');
+  await phone.sees('Écrire un message');
+  await expect(phone.getByText('non lu')).toHaveCount(0);
+  await expect.poll(async () => (await patient.call('GET /notifications/pending')).items).toEqual([]);
+});
+
 test('the emergency numbers are there signed out and offline', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.setReachable(false);

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { expect, test } from '../support/journey';
 import type { Phone } from '../support/phone';
 import { FIXED_READING, photograph, samplePhoto, sendQuote } from '../support/prescriptions';
+import { giveVoices } from '../support/voice';
 
 const AT_FANTAS_HOME = { latitude: 12.6112, longitude: -8.0058 };
 const DIGITS = ['fu', 'kelen', 'fila', 'saba', 'naani', 'duuru', 'wɔɔrɔ', 'wolonfila', 'segin', 'kɔnɔntɔn'];
@@ -14,17 +15,6 @@ async function countTaps(phone: Phone) {
     return counter;
   });
   return () => taps.evaluate(({ count }) => count);
-}
-
-async function giveBambaraVoice(phone: Phone) {
-  let lastSaid = '';
-  await phone.exposeFunction('onSpeech', (text: string) => (lastSaid = text));
-  await phone.addInitScript(`
-    speechSynthesis.getVoices = () => [{ lang: 'bm-ML' }];
-    speechSynthesis.speak = ({ text }) => onSpeech(text);
-  `);
-  await phone.reload();
-  return (words: string) => expect.poll(() => lastSaid).toContain(words);
 }
 
 function countBytes(phone: Phone, apiUrl: string) {
@@ -105,7 +95,7 @@ test.describe(() => {
     ]);
     await patient.call('PATCH /me', { body: { language: 'bm', pictureMode: true } });
     const phone = await openPhone(patient, { geolocation: AT_FANTAS_HOME });
-    const hears = await giveBambaraVoice(phone);
+    const { hears } = await giveVoices(phone, 'bm-ML');
     const taps = await countTaps(phone);
 
     await phone.touch('Furasansɛbɛn foto ta');

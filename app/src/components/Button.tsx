@@ -82,7 +82,7 @@ export function Button({
 
   return (
     <View style={[styles.frame, grow && styles.grow]}>
-      {small ? (
+      {compact ? (
         button
       ) : (
         <WithSpeaker label={label} spoken={spoken}>
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   small: { minHeight: sizes.touch, paddingHorizontal: 14, borderRadius: radii.control },
-  large: { minHeight: sizes.pictureButton },
+  large: { minHeight: sizes.pictureButton, paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
   mainLabel: { fontFamily: fonts.heavy, fontSize: 16 },
   smallLabel: { fontFamily: fonts.heavy, fontSize: 14 },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShortScreen } from '../hooks/useShortScreen';
 import { colors, radii, shadows, space } from '../theme';
 
 /** How far content scrolls under a dock's rounded top. */
@@ -9,9 +10,10 @@ export const DOCK_OVERLAP = radii.hero;
 /** Floats at the foot of a screen, clear of the phone's navigation bar. */
 export function Dock({ style, ...rest }: ViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return (
-    <View style={[styles.dock, { marginBottom: Math.max(bottom + space.xs, space.md) }, style]} {...rest} />
-  );
+  const fit = useShortScreen()
+    ? { padding: 10, marginBottom: Math.max(bottom, space.sm) }
+    : { padding: 14, marginBottom: Math.max(bottom + space.xs, space.md) };
+  return <View style={[styles.dock, fit, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({
@@ -19,7 +21,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginTop: -DOCK_OVERLAP,
     marginHorizontal: space.md,
-    padding: 14,
     borderRadius: radii.hero,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
-import { space } from '../theme';
+import Animated, { css, ZoomIn } from 'react-native-reanimated';
+import { useShortScreen } from '../hooks/useShortScreen';
+import { colors, radii, space } from '../theme';
 import { ArtDisc, type ArtProps } from './art/Art';
 import { Button, type ButtonProps } from './Button';
 import { Column } from './Layout';
@@ -11,16 +12,20 @@ export interface EmptyStateProps {
   art: ArtProps['picture'];
   title: string;
   text: string;
+  /** Ripples around the picture: something is expected at any moment. */
+  live?: boolean;
   action?: ButtonProps | undefined;
 }
 
 /** A picture, a title, a sentence and one button: for what is empty, failed, locked or just done. */
-export function EmptyState({ art, title, text, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ art, title, text, live, action }: EmptyStateProps): ReactNode {
+  const short = useShortScreen();
   return (
-    <Column gap="gutter" justify="center" style={styles.frame}>
+    <Column gap={short ? 'md' : 'gutter'} justify="center" style={[styles.frame, !short && styles.roomy]}>
       <Column gap="sm" align="center">
         <Animated.View entering={art === 'success' ? ZoomIn.duration(350) : undefined} style={styles.picture}>
-          <ArtDisc picture={art} size={132} />
+          {live && <Animated.View style={motion.ripple} />}
+          <ArtDisc picture={art} size={short ? 96 : 132} />
         </Animated.View>
         <Text variant="title" centered>
           {title}
@@ -34,7 +39,23 @@ export function EmptyState({ art, title, text, action }: EmptyStateProps): React
   );
 }
 
+const motion = css.create({
+  ripple: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.round,
+    backgroundColor: colors.aqua,
+    animationName: {
+      from: { opacity: 0.35, transform: [{ scale: 0.95 }] },
+      to: { opacity: 0, transform: [{ scale: 1.3 }] },
+    },
+    animationDuration: 1600,
+    animationIterationCount: 'infinite',
+  },
+});
+
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, paddingVertical: space.xl, paddingHorizontal: space.md },
+  frame: { flexGrow: 1 },
+  roomy: { paddingVertical: space.xl, paddingHorizontal: space.md },
   picture: { marginBottom: space.sm },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInputProps } from 'react-native';
+import { useReadAloud } from '../hooks/useSpeak';
 import { colors, fonts, radii, sizes, space, tones } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Input } from './Input';
@@ -16,6 +17,7 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function FieldError({ error }: Pick<FieldProps, 'error'>): ReactNode {
+  useReadAloud(error || undefined);
   return error ? (
     <Text variant="label" role="alert" color={tones.bad.text}>
       {error}

@@ -8,6 +8,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccent, usePreferences } from '../context/preferences';
 import { useNavigator } from '../hooks/navigation';
+import { useShortScreen } from '../hooks/useShortScreen';
+import type { Spoken } from '../hooks/useSpeak';
 import { colors, radii, sizes, space } from '../theme';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Row } from './Layout';
@@ -21,11 +23,11 @@ export function useInTabs(): boolean {
 /** The top of a screen, clear of the notch. A dark one has the role's colours and a rounded foot. */
 export function HeaderFrame({ dark, children }: { dark: boolean; children: ReactNode }): ReactNode {
   const { header } = useAccent();
-  const { top } = useSafeAreaInsets();
+  const paddingTop = useSafeAreaInsets().top + (useShortScreen() ? space.xs : space.md);
   return (
     <LinearGradient
       colors={dark ? header : [colors.page, colors.page]}
-      style={[styles.frame, dark && styles.dark, { paddingTop: top + space.md }]}
+      style={[styles.frame, dark && styles.dark, { paddingTop }]}
     >
       {useIsFocused() && <StatusBar style={dark ? 'light' : 'dark'} />}
       {children}
@@ -36,7 +38,7 @@ export function HeaderFrame({ dark, children }: { dark: boolean; children: React
 export interface HeaderProps {
   title: string;
   /** What matters on this screen and what to do next, for the speaker button. */
-  spoken?: string | undefined;
+  spoken?: Spoken | undefined;
   action?: Omit<IconButtonProps, 'look'> | undefined;
   /** Stays under the title while the page scrolls. On a staff screen it stands on the dark ground. */
   pinned?: ReactNode;
@@ -48,11 +50,12 @@ export function Header({ title, spoken, action, pinned }: HeaderProps): ReactNod
   const hasBack = !useInTabs() && navigator.canGoBack();
   const dark = usePreferences(({ role }) => role !== 'patient');
   const look = dark ? 'glass' : 'square';
+  const side = [styles.side, (hasBack || action !== undefined || Boolean(spoken)) && styles.taken];
 
   return (
     <HeaderFrame dark={dark}>
       <Row gap="sm">
-        <Row style={styles.side}>
+        <Row style={side}>
           {hasBack && (
             <IconButton
               look={look}
@@ -62,10 +65,17 @@ export function Header({ title, spoken, action, pinned }: HeaderProps): ReactNod
             />
           )}
         </Row>
-        <Text variant="title" role="heading" color={dark ? colors.white : colors.navy} centered grow>
+        <Text
+          variant="title"
+          role="heading"
+          color={dark ? colors.white : colors.navy}
+          centered
+          grow
+          maxFontSizeMultiplier={1.1}
+        >
           {title}
         </Text>
-        <Row gap="sm" style={styles.side}>
+        <Row gap="sm" style={side}>
           {action && <IconButton look={look} {...action} />}
           {spoken ? <Speaker look={look} text={spoken} /> : null}
         </Row>
@@ -83,5 +93,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.header,
     borderBottomRightRadius: radii.header,
   },
-  side: { minWidth: sizes.touch, minHeight: sizes.touch },
+  side: { minHeight: sizes.touch },
+  taken: { minWidth: sizes.touch },
 });

@@ -2,23 +2,27 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccent } from '../context/preferences';
+import { useShortScreen } from '../hooks/useShortScreen';
 import { colors, radii, space } from '../theme';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { Detail, Text } from './Text';
 
 interface Props {
   overline?: string | undefined;
   title: string;
   subtitle?: string | undefined;
+  /** An explanation, hidden in picture mode. */
+  detail?: string | undefined;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** A headline for a dark ground: a hero, or a staff screen's header. */
-export function Headline({ overline, title, subtitle, leading, trailing }: Props): ReactNode {
+export function Headline({ overline, title, subtitle, detail, leading, trailing }: Props): ReactNode {
   const { highlight } = useAccent();
+  const short = useShortScreen();
   return (
-    <Row gap="lg">
+    <Row gap={short ? 'md' : 'lg'}>
       {leading}
       <Column grow style={styles.words}>
         {overline ? (
@@ -26,7 +30,7 @@ export function Headline({ overline, title, subtitle, leading, trailing }: Props
             {overline}
           </Text>
         ) : null}
-        <Text variant="title" color={colors.white}>
+        <Text variant={short ? 'heading' : 'title'} color={colors.white}>
           {title}
         </Text>
         {subtitle ? (
@@ -34,6 +38,7 @@ export function Headline({ overline, title, subtitle, leading, trailing }: Props
             {subtitle}
           </Text>
         ) : null}
+        {detail ? <Detail color={colors.onDark}>{detail}</Detail> : null}
       </Column>
       {trailing}
     </Row>

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePictureMode } from '../context/preferences';
-import { colors, radii, sizes, tones, type Tone } from '../theme';
+import { colors, radii, sizes, space, tones, type Tone } from '../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -20,10 +20,10 @@ export function Icon({
 
 /** An icon on a tinted square, to lead a row. */
 export function IconTile({ name, tone = 'brand' }: { name: IconName; tone?: Tone }): ReactNode {
-  const side = usePictureMode() ? sizes.pictureButton : sizes.touch;
+  const side = usePictureMode() ? sizes.button : sizes.touch;
   return (
     <View style={[styles.tile, { width: side, height: side, backgroundColor: tones[tone].fill }]}>
-      <Icon name={name} size={side / 2} color={tones[tone].text} />
+      <Icon name={name} size={side - space.xl} color={tones[tone].text} />
     </View>
   );
 }

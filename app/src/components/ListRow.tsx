@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePictureMode } from '../context/preferences';
 import { colors, sizes, type Tone } from '../theme';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -29,6 +30,8 @@ export function ListRow({
   ...content
 }: RowContent & { trailing?: ReactNode; onPress?: () => void }): ReactNode {
   const { title, subtitle, detail, icon, tone, leading } = content;
+  // In picture mode the speaker takes the chevron's place.
+  const hasChevron = !usePictureMode() && onPress !== undefined;
   const row = (
     <Row style={styles.row}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
@@ -38,7 +41,7 @@ export function ListRow({
         {detail ? <Detail>{detail}</Detail> : null}
       </Column>
       {trailing}
-      {onPress && <Icon name="chevron-forward" size={18} color={colors.faint} />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color={colors.faint} />}
     </Row>
   );
   if (!onPress) return row;

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../hooks/useSpeak';
 import { errorMessage } from '../services/api-error';
 import { probe, useOnline } from '../services/online';
 import { EmptyState } from './EmptyState';
@@ -9,16 +10,23 @@ import { Skeleton } from './Skeleton';
 
 export type PendingQuery = Pick<UseQueryResult, 'error'> & { refetch: () => Promise<unknown> };
 
+function useFailure({ error }: PendingQuery): string | undefined {
+  const { t } = useTranslation();
+  if (!useOnline()) return t('errors.offline');
+  return error ? errorMessage(error) : undefined;
+}
+
 /** What stands in for a query that has no data: a skeleton, or why it failed and a way to retry. */
 export function Pending({ query }: { query: PendingQuery }): ReactNode {
   const { t } = useTranslation();
-  const online = useOnline();
-  if (online && !query.error) return <Skeleton />;
+  const failure = useFailure(query);
+  useAnnouncement(failure);
+  if (!failure) return <Skeleton />;
   return (
     <EmptyState
       art="offline"
       title={t('common.loadFailed')}
-      text={online ? errorMessage(query.error) : t('errors.offline')}
+      text={failure}
       action={{
         label: t('common.retry'),
         icon: 'refresh',
@@ -30,7 +38,7 @@ export function Pending({ query }: { query: PendingQuery }): ReactNode {
 
 export function PendingScreen({ title, query }: { title: string; query: PendingQuery }): ReactNode {
   return (
-    <Screen title={title}>
+    <Screen title={title} spoken={useFailure(query)}>
       <Pending query={query} />
     </Screen>
   );

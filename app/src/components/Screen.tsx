@@ -23,6 +23,12 @@ interface Props extends HeaderProps {
   savedAt?: number;
 }
 
+/** Comes before the content, so that a failure announced from there has the last word. */
+function Announcement({ spoken }: Pick<Props, 'spoken'>): ReactNode {
+  useAnnouncement(spoken);
+  return null;
+}
+
 export function Screen({
   children,
   dock,
@@ -37,10 +43,10 @@ export function Screen({
   const pageScroll = usePageScroll(onRefresh);
   const inTabs = useInTabs();
   const online = useOnline();
-  useAnnouncement(headerProps.spoken);
 
   return (
     <View style={styles.screen}>
+      <Announcement spoken={headerProps.spoken} />
       {header ?? <Header {...headerProps} />}
       {!online && <OfflineRibbon savedAt={savedAt} />}
       {fill ? (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccent } from '../context/preferences';
+import { useAccent, usePictureMode } from '../context/preferences';
 import { colors, radii, space } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -23,6 +23,7 @@ export function Segmented<Value extends string>({
   capsule,
 }: Props<Value>): ReactNode {
   const { strong } = useAccent();
+  const iconSize = usePictureMode() ? 36 : 20;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, capsule && styles.capsule]}>
       {options.map((option) => {
@@ -41,8 +42,8 @@ export function Segmented<Value extends string>({
               selected && { backgroundColor: capsule ? colors.navy : strong },
             ]}
           >
-            {option.icon && <Icon name={option.icon} size={20} color={ink} />}
-            <Text variant="label" color={ink} centered>
+            {option.icon && <Icon name={option.icon} size={iconSize} color={ink} />}
+            <Text variant="label" color={ink} centered maxFontSizeMultiplier={1.15}>
               {option.label}
             </Text>
           </Touchable>

@@ -9,8 +9,7 @@ import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactN
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePictureMode } from '../context/preferences';
-import { useSpeak } from '../hooks/useSpeak';
+import { useReadAloud, type Spoken } from '../hooks/useSpeak';
 import { colors, radii, space } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -24,7 +23,7 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   /** Said by its speaker button, and unasked in picture mode. */
-  spoken?: string | undefined;
+  spoken?: Spoken | undefined;
   children?: ReactNode;
 }
 
@@ -48,8 +47,7 @@ function ShownSheet({
   const { t } = useTranslation();
   const modal = useRef<BottomSheetModal>(null);
   const { top, bottom } = useSafeAreaInsets();
-  const speak = useSpeak();
-  const announcement = usePictureMode() && open ? spoken : undefined;
+  useReadAloud(spoken, open);
 
   const closeOnBack = useEffectEvent(() => {
     onClose();
@@ -63,10 +61,6 @@ function ShownSheet({
     const back = BackHandler.addEventListener('hardwareBackPress', () => closeOnBack());
     return () => back.remove();
   }, [open]);
-
-  useEffect(() => {
-    if (announcement) speak(announcement);
-  }, [announcement, speak]);
 
   return (
     <BottomSheetModal

@@ -1,12 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePictureMode } from '../context/preferences';
-import { useSpeak } from '../hooks/useSpeak';
+import { useSpeak, type Spoken } from '../hooks/useSpeak';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Column, Row } from './Layout';
 
 interface Props {
-  text: string;
+  text: Spoken;
   /** The control that it speaks for. Without one it speaks for the screen. */
   about?: string;
   look?: IconButtonProps['look'];
@@ -14,7 +15,7 @@ interface Props {
 
 export function Speaker({ text, about, look }: Props): ReactNode {
   const { t } = useTranslation();
-  const speak = useSpeak();
+  const speak = useSpeak(useIsFocused());
   return (
     <IconButton
       icon={about ? 'volume-high' : 'volume-high-outline'}
@@ -32,7 +33,7 @@ export function WithSpeaker({
   children,
 }: {
   label: string;
-  spoken?: string;
+  spoken?: Spoken;
   children: ReactNode;
 }): ReactNode {
   if (!usePictureMode()) return children;

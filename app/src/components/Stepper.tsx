@@ -39,4 +39,4 @@ export function Stepper({ label, value, onChange, min = 1, max, format = String 
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 32 } });
+const styles = StyleSheet.create({ value: { minWidth: 32, fontVariant: ['tabular-nums'] } });

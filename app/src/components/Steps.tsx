@@ -15,7 +15,11 @@ export function Steps({ steps, reached }: { steps: readonly string[] | number; r
         <Column key={index} gap="xs" grow>
           <View style={[styles.bar, index < reached && { backgroundColor: strong }]} />
           {label ? (
-            <Text variant="caption" color={index < reached ? strong : colors.faint}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.1}
+              color={index < reached ? strong : colors.faint}
+            >
               {label}
             </Text>
           ) : null}

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useReadAloud } from '../hooks/useSpeak';
 import { radii, shadows, space } from '../theme';
 import type { ToastTone } from '../utils/toast';
 import { Notice } from './Notice';
 
-function draw({ type, text1 = '', isVisible }: ToastConfigParams<unknown>): ReactNode {
+function ShownToast({ type, text1 = '', isVisible }: ToastConfigParams<unknown>): ReactNode {
+  // It stays mounted once hidden, so the voice finishes a sentence that outlasts the toast.
+  useReadAloud(isVisible && type !== 'good' ? text1 : undefined);
   return (
     isVisible && (
       <View style={styles.toast}>
@@ -15,6 +18,8 @@ function draw({ type, text1 = '', isVisible }: ToastConfigParams<unknown>): Reac
     )
   );
 }
+
+const draw = (toast: ToastConfigParams<unknown>): ReactNode => <ShownToast {...toast} />;
 
 // `success` is the library's type until the first toast is shown.
 const config = { good: draw, bad: draw, moving: draw, success: draw };

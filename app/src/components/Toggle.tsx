@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useAccent } from '../context/preferences';
+import { useAccent, usePictureMode } from '../context/preferences';
 import { colors, radii } from '../theme';
+import { Icon } from './Icon';
 import { ListRow, spokenRow, type RowContent } from './ListRow';
 import { WithSpeaker } from './Speaker';
 import { Touchable } from './Touchable';
@@ -48,10 +49,14 @@ export function Switch({
 
 /** A whole row that switches. */
 export function Toggle({ value, onChange, disabled, ...content }: Props & RowContent): ReactNode {
+  const { icon, ...words } = content;
+  // Picture mode's speaker takes the room of the icon's tile.
+  const row =
+    usePictureMode() && icon ? { ...words, leading: <Icon name={icon} color={colors.blue} /> } : content;
   return (
     <WithSpeaker label={content.title} spoken={spokenRow(content)}>
       <Switch label={content.title} value={value} onChange={onChange} disabled={disabled}>
-        <ListRow {...content} trailing={<Track on={value} />} />
+        <ListRow {...row} trailing={<Track on={value} />} />
       </Switch>
     </WithSpeaker>
   );

@@ -5,7 +5,7 @@ import { create, createStore } from 'zustand';
 import { i18n } from '../i18n';
 import { fetchDistrictName } from '../services/places';
 import { serverNow } from '../services/server-clock';
-import { locate, type LocateFailure } from '../utils/locate';
+import { locate, mayLocate, type LocateFailure } from '../utils/locate';
 import { storedValue, useStored } from './stored-values';
 
 export interface Place extends Point {
@@ -59,10 +59,21 @@ async function remember(place: Place | undefined): Promise<Place | undefined> {
 
 export const choosePlace = (): Promise<Place | undefined> => askPlace().then(remember);
 
+function needsFix(): boolean {
+  const known = remembered.get();
+  return !known || (known.locatedAt !== undefined && serverNow().getTime() - known.locatedAt > FIX_FRESH_MS);
+}
+
+/** Follows the phone where location is already allowed. It asks nothing, and leaves a chosen district alone. */
+export async function refreshPlace(): Promise<void> {
+  if (!needsFix() || !(await mayLocate())) return;
+  const found = await locatePlace();
+  if (typeof found !== 'string' && needsFix()) await remember(found);
+}
+
 async function findPlace(): Promise<Place | undefined> {
   const known = remembered.get();
-  const outdated = known?.locatedAt !== undefined && serverNow().getTime() - known.locatedAt > FIX_FRESH_MS;
-  if (known && !outdated) return known;
+  if (!needsFix()) return known;
   const found = await locatePlace();
   return remember(typeof found === 'string' ? (known ?? (await askPlace(found))) : found);
 }

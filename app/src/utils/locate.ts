@@ -1,6 +1,11 @@
 import type { Point } from '@furasira/contract/rules/geo';
 import { isInMali } from '@furasira/contract/rules/places';
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
 export type LocateFailure = 'denied' | 'notFound' | 'abroad';
 
@@ -13,6 +18,12 @@ function within<Result>(milliseconds: number, work: Promise<Result>): Promise<Re
     void work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
+
+export const mayLocate = (): Promise<boolean> =>
+  getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
 
 /** Where in Mali the phone is, or why that cannot be told. It never keeps anyone waiting for long. */
 export async function locate(): Promise<Point | LocateFailure> {

@@ -148,7 +148,7 @@ export const prescriptionsRoutes = {
   'GET /prescriptions/held/:kind/:id': {
     access: patient,
     params: heldPrescription,
-    response: z.object({ fileRefs: z.array(id), lines: z.array(requestLine), fromDoctor: z.boolean() }),
+    response: z.object({ fileRefs: z.array(id), lines: z.array(requestLine) }),
   },
   'POST /prescriptions/held/:kind/:id/send': {
     access: patient,

@@ -17,6 +17,14 @@ export const walletPhone: Drawing = {
     <path d="M43.5 46V36H49M43.5 41H48" fill="none" stroke="#03045E" stroke-width="2.4" stroke-linecap="round" stroke-linejoin="round"/>`,
 };
 
+export const banknotes: Drawing = {
+  ground: 'mint',
+  shapes: `${SHADOW}<rect x="9" y="12" width="46" height="26" rx="4" fill="#6EE7B7" transform="rotate(-9 32 25)"/>
+    <rect x="5" y="22" width="48" height="27" rx="4" fill="#059669"/><circle cx="29" cy="35.5" r="8" fill="#D1FAE5"/>
+    <path d="M12 35.5h.1M46 35.5h.1" stroke="#D1FAE5" stroke-width="4" stroke-linecap="round"/>
+    <circle cx="50" cy="46" r="10" fill="#FFB21A"/><circle cx="50" cy="46" r="6.5" fill="#FFC857"/>`,
+};
+
 export const bankCard: Drawing = {
   ground: 'lilac',
   shapes: `${SHADOW}<rect x="12" y="11" width="44" height="29" rx="6" fill="#03045E" transform="rotate(8 34 25)"/>

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill } from '../index';
+import { Pill, Row } from '../index';
 
 export function ReviewedPill(): ReactNode {
   const { t } = useTranslation();
   return <Pill tone="good" icon="shield-checkmark" label={t('catalogue.reviewed')} />;
 }
 
-export function SalePill({ prescriptionOnly }: { prescriptionOnly: boolean }): ReactNode {
+export function PrescriptionOnlyPill(): ReactNode {
   const { t } = useTranslation();
-  return prescriptionOnly ? (
-    <Pill tone="violet" icon="document-text" label={t('catalogue.prescriptionOnly')} />
-  ) : (
-    <Pill tone="good" icon="checkmark-circle" label={t('catalogue.noPrescription')} />
+  return (
+    <Row>
+      <Pill tone="violet" icon="document-text" label={t('catalogue.prescriptionOnly')} />
+    </Row>
   );
 }

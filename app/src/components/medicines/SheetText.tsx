@@ -8,6 +8,7 @@ import { ReviewedPill } from './MedicinePills';
 
 export function SheetText({ sheet }: { sheet: ReviewedSheet }): ReactNode {
   const { t, i18n } = useTranslation();
+  const { language } = sheet;
   const warnings = sheet.warnings.split('\n').filter((line) => line.trim());
   return (
     <>
@@ -15,17 +16,15 @@ export function SheetText({ sheet }: { sheet: ReviewedSheet }): ReactNode {
         <ReviewedPill />
         <Text variant="small">{formatDate(sheet.reviewedAt)}</Text>
       </Row>
-      {sheet.language !== i18n.language && (
-        <Notice tone="brand" icon="language" text={t('catalogue.frenchOnly')} />
-      )}
+      {language !== i18n.language && <Notice tone="brand" icon="language" text={t('catalogue.frenchOnly')} />}
       <Card>
-        <WithSpeaker label={t('catalogue.uses')} spoken={sheet.uses}>
+        <WithSpeaker label={t('catalogue.uses')} spoken={{ text: sheet.uses, language }}>
           <Text variant="heading">{t('catalogue.uses')}</Text>
         </WithSpeaker>
         <Text>{sheet.uses}</Text>
       </Card>
       <Card attention>
-        <WithSpeaker label={t('catalogue.warnings')} spoken={sheet.warnings}>
+        <WithSpeaker label={t('catalogue.warnings')} spoken={{ text: sheet.warnings, language }}>
           <Text variant="heading">{t('catalogue.warnings')}</Text>
         </WithSpeaker>
         {warnings.map((warning, index) => (

@@ -1,6 +1,7 @@
 import type { Medicine, ReviewedSheet } from '@furasira/contract/routes/catalogue';
 import { medicineTitle } from '@furasira/contract/rules/medicines';
 import { fold } from '@furasira/contract/rules/text';
+import type { Spoken } from '../../hooks/useSpeak';
 import { i18n } from '../../i18n';
 import { joinFacts } from '../../i18n/format';
 
@@ -25,6 +26,7 @@ export function substanceOfBrand({ name, substance }: Medicine): string | undefi
   return fold(name) === fold(substance) ? undefined : substance;
 }
 
-export function spokenSheet({ uses, warnings }: ReviewedSheet): string {
-  return `${uses} ${i18n.t('catalogue.warnings')}. ${warnings}`;
+/** In the sheet's own language, which is French where it has no translation. */
+export function spokenSheet(name: string, { uses, warnings, language }: ReviewedSheet): Spoken {
+  return { language, text: `${name}. ${uses} ${warnings}` };
 }

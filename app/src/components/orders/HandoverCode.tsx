@@ -1,16 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { usePictureMode } from '../../context/preferences';
+import { spellOut } from '../../i18n/format';
 import { colors, radii, space } from '../../theme';
 import { CodeDigits } from '../codes/CodeDigits';
-import { Column, Row } from '../Layout';
-import { Text } from '../Text';
+import { ArtDisc, Column, Row, Speaker, Text } from '../index';
 
 export function HandoverCode({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
+  const digits = <CodeDigits code={code} onDark />;
+  if (usePictureMode()) {
+    return (
+      <Row gap="sm" style={styles.card}>
+        <ArtDisc picture="tracking" size={48} />
+        <Column grow>{digits}</Column>
+        <Speaker
+          about={t('orders.handoverCode')}
+          text={t('orders.spokenHandover', { code: spellOut(code) })}
+        />
+      </Row>
+    );
+  }
   return (
-    <Row wrap gap="sm" justify="space-between" style={styles.card}>
-      <Column gap="none">
+    <Row wrap gap="sm" justify="center" style={styles.card}>
+      <Column gap="none" style={styles.words}>
         <Text variant="overline" color={colors.softAqua}>
           {t('orders.handoverCode')}
         </Text>
@@ -18,11 +32,12 @@ export function HandoverCode({ code }: { code: string }): ReactNode {
           {t('orders.tellCourier')}
         </Text>
       </Column>
-      <CodeDigits code={code} onDark />
+      {digits}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.lg, borderRadius: radii.card, backgroundColor: colors.dusk },
+  card: { padding: 14, borderRadius: radii.card, backgroundColor: colors.dusk },
+  words: { flexGrow: 1 },
 });

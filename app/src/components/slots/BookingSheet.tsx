@@ -6,8 +6,9 @@ import { formatDay, formatDayAndTime, formatTime } from '../../i18n/format';
 import { errorCodeOf, errorMessage, isUnanswered } from '../../services/api-error';
 import { useEarliestSlot, type WantedSlot } from '../../services/slots';
 import { colors } from '../../theme';
-import { Avatar, Button, Hero, ListRow, Notice, Pending, Sheet, Text } from '../index';
+import { Avatar, Button, Hero, Icon, ListRow, Notice, Pending, Sheet, Text } from '../index';
 import { doctorName } from './doctor-name';
+import { DAY_PART_ICONS, dayPartOf, MODE_ICONS } from './slot-icons';
 
 /** The earliest slot that fits is proposed. For a slot that was picked, give its id, and its time as `from`. */
 export type SlotRequest = WantedSlot & { pickedId?: string };
@@ -33,6 +34,7 @@ function Proposal({ slot }: { slot: ProposedSlot }): ReactNode {
   return (
     <>
       <Hero
+        leading={<Icon name={DAY_PART_ICONS[dayPartOf(slot)]} size={32} color={colors.amber} />}
         overline={t(`slots.${slot.mode}`)}
         title={formatDay(slot.startsAt, useNow())}
         trailing={
@@ -45,6 +47,7 @@ function Proposal({ slot }: { slot: ProposedSlot }): ReactNode {
         leading={<Avatar name={name} />}
         title={nameOf(slot)}
         subtitle={slot.mode === 'video' ? t(`slots.${specialty}`) : place}
+        trailing={<Icon name={MODE_ICONS[slot.mode]} size={28} color={colors.blue} />}
       />
     </>
   );
@@ -70,6 +73,7 @@ export function BookingSheet({ request, onClose, booking, onBook, children }: Pr
   const replaced = request && expectedId && slot !== undefined && slot?.id !== expectedId;
   const warning =
     lostRace || replaced ? `${t('errors.slot_taken')} ${slot ? t('slots.hereIsNext') : ''}` : '';
+  const failure = booking.error && !lostRace ? errorMessage(booking.error) : undefined;
   const offer = slot
     ? t('slots.proposalSpoken', {
         name: nameOf(slot),
@@ -86,7 +90,7 @@ export function BookingSheet({ request, onClose, booking, onBook, children }: Pr
         onClose();
       }}
       title={t(pickedId ? 'slots.yourAppointment' : 'slots.earliest')}
-      spoken={earliest.data && `${warning} ${offer}`.trim()}
+      spoken={failure ?? (earliest.data && `${warning} ${offer}`.trim())}
     >
       {warning ? <Notice text={warning} /> : null}
       {slot === undefined && <Pending query={earliest} />}
@@ -95,7 +99,7 @@ export function BookingSheet({ request, onClose, booking, onBook, children }: Pr
         <>
           <Proposal slot={slot} />
           {children}
-          {booking.error && !lostRace && <Notice tone="bad" text={errorMessage(booking.error)} />}
+          {failure ? <Notice tone="bad" text={failure} /> : null}
           <Button
             icon="checkmark-circle"
             label={t('slots.book', { time: formatTime(slot.startsAt) })}

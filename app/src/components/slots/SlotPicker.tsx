@@ -7,18 +7,11 @@ import { formatTime } from '../../i18n/format';
 import { useFreeSlots } from '../../services/slots';
 import { colors, radii, space } from '../../theme';
 import { Column, DayStrip, Icon, Notice, Pending, Row, Text, Touchable } from '../index';
-import { DAY_PART_ICONS, type DayPart } from './slot-icons';
+import { DAY_PART_ICONS, dayPartOf } from './slot-icons';
 
 interface Choosing {
   selectedId?: string | undefined;
   onPick: (slot: Slot) => void;
-}
-
-function dayPartOf({ startsAt }: Slot): DayPart {
-  const hour = new Date(startsAt).getUTCHours();
-  if (hour < 6) return 'night';
-  if (hour < 12) return 'morning';
-  return hour < 18 ? 'afternoon' : 'evening';
 }
 
 function Times({ slots, selectedId, onPick }: Choosing & { slots: Slot[] }): ReactNode {

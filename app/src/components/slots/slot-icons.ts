@@ -30,3 +30,10 @@ export const DAY_PART_ICONS = {
   evening: 'cloudy-night',
 } as const satisfies Record<string, IconName>;
 export type DayPart = keyof typeof DAY_PART_ICONS;
+
+export function dayPartOf({ startsAt }: { startsAt: string }): DayPart {
+  const hour = new Date(startsAt).getUTCHours();
+  if (hour < 6) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}

@@ -77,7 +77,7 @@ export const prescriptions = {
   },
   uploadingSpoken: {
     fr: 'La photo part. Patientez un peu.',
-    bm: 'Foto bɛ ka ci. Makɔnɔni kɛ dɔɔnin.',
+    bm: 'Foto bɛ ka ci. Makɔnɔli kɛ dɔɔnin.',
     en: 'The photo is on its way. Please wait a moment.',
   },
   page_unsent: { fr: 'À envoyer', bm: 'A ma ci fɔlɔ', en: 'Not sent' },
@@ -180,7 +180,7 @@ export const prescriptions = {
     bm: 'Faramasi si dayɛlɛlen tɛ {{km}} km kɔnɔ',
     en: 'No pharmacy open within {{km}} km',
   },
-  seeOnDuty: { fr: 'Voir les pharmacies de garde', bm: 'Su faramasiw lajɛ', en: 'See on-duty pharmacies' },
+  seeOnDuty: { fr: 'Voir les pharmacies de garde', bm: 'Garidi faramasiw', en: 'See on-duty pharmacies' },
   askQuotes: { fr: 'Demander des devis', bm: 'Sɔngɔw ɲini', en: 'Ask for quotes' },
   sendNow: { fr: 'Envoyer sans attendre', bm: 'A ci sisan', en: 'Send without waiting' },
   readyToSend: { fr: 'Prête à envoyer', bm: 'A bɛ se ka ci', en: 'Ready to send' },
@@ -226,7 +226,7 @@ export const prescriptions = {
   },
   tryOnDuty: {
     fr: 'Votre demande reste ouverte. Si c’est pressé, appelez une pharmacie de garde.',
-    bm: 'I ka ɲinini bɛ sen na hali bi. N’i kɔrɔtɔlen don, su faramasi dɔ wele.',
+    bm: 'I ka ɲinini bɛ sen na hali bi. N’i kɔrɔtɔlen don, garidi faramasi dɔ wele.',
     en: 'Your request stays open. If it is urgent, call an on-duty pharmacy.',
   },
   complete: { fr: 'Complet', bm: 'A dafalen', en: 'Complete' },
@@ -254,7 +254,7 @@ export const prescriptions = {
   },
   quoteSpoken: {
     fr: '{{pharmacy}}, {{where}}. {{stock}}. {{amount}}, livraison comprise.',
-    bm: '{{pharmacy}}, {{where}}. {{stock}}. A bɛɛ ye {{amount}} ye, k’a lase i ma.',
+    bm: '{{pharmacy}}, {{where}}. {{stock}}. Kasabi ye {{amount}} ye, laseli sara b’a la.',
     en: '{{pharmacy}}, {{where}}. {{stock}}. {{amount}}, delivery included.',
   },
   chooseSpoken: {
@@ -294,7 +294,7 @@ export const prescriptions = {
   chosen: { fr: 'Devis choisi', bm: 'Sɔngɔ sugandira', en: 'Quote chosen' },
   goPay: { fr: 'Passer au paiement', bm: 'Taa sarali kɛ', en: 'Go to payment' },
   chooseAnother: { fr: 'Changer de devis', bm: 'Sɔngɔ wɛrɛ sugandi', en: 'Choose another quote' },
-  seeOrder: { fr: 'Voir la commande', bm: 'I ka sanni lajɛ', en: 'See the order' },
+  seeOrder: { fr: 'Voir la commande', bm: 'Sanni lajɛ', en: 'See the order' },
   cancelRequest: { fr: 'Annuler la demande', bm: 'Ɲinini dankari', en: 'Cancel the request' },
   cancelTitle: {
     fr: 'Annuler cette demande\u00a0?',
@@ -308,7 +308,7 @@ export const prescriptions = {
   },
   cancelConfirm: { fr: 'Oui, annuler', bm: 'Ɔwɔ, a dankari', en: 'Yes, cancel' },
   expired: { fr: 'Cette demande a expiré', bm: 'Nin ɲinini waati tɛmɛna', en: 'This request has expired' },
-  cancelled: { fr: 'Cette demande est annulée', bm: 'Nin ɲinini dankarira', en: 'This request is cancelled' },
+  cancelled: { fr: 'Cette demande est annulée', bm: 'Nin ɲinini dankarila', en: 'This request is cancelled' },
   sendAgainText: {
     fr: 'Vous pouvez la renvoyer aux pharmacies, sans nouvelle photo.',
     bm: 'I bɛ se k’a ci faramasiw ma tugunni, k’a sɔrɔ i ma foto kura ta.',
@@ -373,7 +373,7 @@ export const prescriptions = {
   priceNeeded: {
     fr: 'Écrivez un prix en francs, ou marquez la ligne manquante.',
     bm: 'Sɔngɔ sɛbɛn sefawari la, walima a fɔ k’a tɛ yen.',
-    en: 'Write a price in francs, or mark the line missing.',
+    en: 'Type a price in francs, or mark the line missing.',
   },
   addLine: { fr: 'Ajouter une ligne', bm: 'Fura fara a kan', en: 'Add a line' },
   offerEquivalent: { fr: 'Proposer un équivalent', bm: 'A ɲɔgɔn jira', en: 'Offer an equivalent' },
@@ -387,7 +387,7 @@ export const prescriptions = {
     bm: '{{name}} ɲɔgɔn ma sɔrɔ i ka fura maralenw na.',
     en: 'Your stock shows no equivalent of {{name}}.',
   },
-  writeAnother: { fr: 'Écrire un autre nom', bm: 'Tɔgɔ wɛrɛ sɛbɛn', en: 'Write another name' },
+  writeAnother: { fr: 'Écrire un autre nom', bm: 'Tɔgɔ wɛrɛ sɛbɛn', en: 'Type another name' },
   sendQuote: { fr: 'Envoyer le devis', bm: 'Sɔngɔ ci', en: 'Send the quote' },
   reviseQuote: { fr: 'Mettre à jour', bm: 'A kuraya', en: 'Update it' },
   quoteSent: { fr: 'Devis envoyé', bm: 'Sɔngɔ cira', en: 'Quote sent' },

@@ -9,7 +9,7 @@ import { useCapabilities, useSendCode } from '../../services/auth';
 export function IdentifierCard({ onSent }: { onSent: (identifier: string) => void }): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const language = usePreferences((preferences) => preferences.language);
+  const { language, pictureMode } = usePreferences();
   const tokenRefused = useSession((session) => session.status === 'signedOut' && session.tokenRefused);
   const hasSms = useCapabilities().data?.sms ?? true;
   const sendCode = useSendCode();
@@ -40,6 +40,7 @@ export function IdentifierCard({ onSent }: { onSent: (identifier: string) => voi
         error={sendCode.error && errorMessage(sendCode.error)}
       />
       <Button
+        icon={pictureMode ? 'arrow-forward' : undefined}
         label={t(isUnanswered(sendCode.error) ? 'common.retry' : 'auth.getCode')}
         busy={sendCode.isPending}
         onPress={submit}

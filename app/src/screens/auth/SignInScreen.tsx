@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -30,7 +31,7 @@ const KEYBOARD_CLEARANCE = 110;
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const speak = useSpeak();
+  const speak = useSpeak(useIsFocused());
   const [firstLaunch] = useState(() => !usePreferences.getState().launchedBefore);
   const welcome = t('auth.spokenSignIn');
 

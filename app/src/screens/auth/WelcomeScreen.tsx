@@ -31,9 +31,9 @@ export function WelcomeScreen(): ReactNode {
       }
     >
       <Hero
-        leading={<ArtDisc picture="family" size={72} />}
+        leading={<ArtDisc picture="family" size={56} />}
         title={t('auth.introduce')}
-        subtitle={t('auth.whyAge')}
+        detail={t('auth.whyAge')}
       />
       <Card>
         <NameField value={name} onChange={setName} required={submitted} />

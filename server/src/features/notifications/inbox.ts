@@ -28,11 +28,11 @@ export const listPending = endpoint('GET /notifications/pending', async ({ db },
     .execute(),
 }));
 
-export const markRead = action('POST /notifications/read', async (tx, { caller }) => {
+export const markRead = action('POST /notifications/read', async (tx, { caller, query }) => {
   await tx.db
     .updateTable('notifications')
     .set({ read: true })
-    .where((eb) => eb.and({ userId: caller.userId, delivered: true, read: false }))
+    .where((eb) => eb.and({ ...query, userId: caller.userId, delivered: true, read: false }))
     .execute();
   tx.announce('notifications', `user:${caller.userId}`);
   return {};

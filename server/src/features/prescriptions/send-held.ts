@@ -8,6 +8,8 @@ import { requireUsablePrescription } from '../consultations/prescription-use';
 import { readOwnPrescription } from '../consultations/read-prescription';
 import { readFiledPrescription } from '../records/file-prescription';
 import { dispatch, type Outgoing } from './dispatch';
+import { readRequest } from './read-request';
+import { isOpenRequest } from './request-status';
 
 type Contents = Pick<Outgoing, 'profileId' | 'fileRefs' | 'doctorPrescriptionId' | 'lines'>;
 
@@ -28,13 +30,29 @@ async function readHeld(tx: Tx, caller: Caller, { kind, id }: HeldPrescription):
 }
 
 export const getHeld = action('GET /prescriptions/held/:kind/:id', async (tx, { caller, params }) => {
-  const { fileRefs, lines, doctorPrescriptionId } = await readHeld(tx, caller, params);
-  return { fileRefs, lines, fromDoctor: doctorPrescriptionId !== null };
+  const { fileRefs, lines } = await readHeld(tx, caller, params);
+  return { fileRefs, lines };
 });
 
-/** A doctor's lines go as the doctor wrote them. Nothing is filed a second time. */
+function findOpenRequest(
+  tx: Tx,
+  { userId }: Caller,
+  doctorPrescriptionId: string,
+): Promise<{ id: string } | undefined> {
+  return tx.db
+    .selectFrom('prescriptionRequests')
+    .select('id')
+    .where((eb) => eb.and({ userId, doctorPrescriptionId }))
+    .where(isOpenRequest(tx.now))
+    .executeTakeFirst();
+}
+
+/** A doctor's lines go as written, and asking again leads to the request still open. Nothing is filed twice. */
 export const sendHeld = action('POST /prescriptions/held/:kind/:id/send', async (tx, call) => {
   const held = await readHeld(tx, call.caller, call.params);
+  const open =
+    held.doctorPrescriptionId && (await findOpenRequest(tx, call.caller, held.doctorPrescriptionId));
+  if (open) return readRequest(tx, call.caller, open.id);
   return dispatch(tx, call, {
     ...held,
     ...call.body,

@@ -1,7 +1,7 @@
 import type { Perk } from '@furasira/contract/rules/tiers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow, Button, Detail, FieldError } from '../../../components';
+import { AmountRow, Button, Detail, DoubleTapGuard, FieldError } from '../../../components';
 import { useActivePatient } from '../../../context/active-patient';
 import { emptyCart, type Cart } from '../../../context/cart';
 import { usePlace } from '../../../context/place';
@@ -70,13 +70,15 @@ export function CartDock({ cart, lines, totalXof }: Props): ReactNode {
         />
       )}
       <FieldError error={online ? blocked && t('cart.blocked') : t('cart.offline')} />
-      <Button
-        icon="bag-check"
-        label={t('cart.order')}
-        busy={ordering.isPending}
-        disabled={!online || blocked}
-        onPress={perk ? () => unlock(order) : order}
-      />
+      <DoubleTapGuard>
+        <Button
+          icon="bag-check"
+          label={t('cart.order')}
+          busy={ordering.isPending}
+          disabled={!online || blocked}
+          onPress={perk ? () => unlock(order) : order}
+        />
+      </DoubleTapGuard>
     </>
   );
 }

@@ -8,7 +8,6 @@ import { DayStrip, RowsCard, SectionLabel, Toggle } from '../../../components';
 import { PatientPicker } from '../../../components/family/PatientPicker';
 import { ModePicker } from '../../../components/orders/ModePicker';
 import { changeCart, type Cart } from '../../../context/cart';
-import { usePictureMode } from '../../../context/preferences';
 import { usePerk } from '../../../context/upgrade';
 import { useNow } from '../../../hooks/useNow';
 
@@ -22,12 +21,10 @@ function PerkToggle({
 }: ComponentProps<typeof Toggle> & { perk: Perk }): ReactNode {
   const { t } = useTranslation();
   const { has, unlock } = usePerk(perk);
-  // Picture mode's speaker takes the room of the tile.
-  const tile = usePictureMode() ? undefined : icon;
   return (
     <Toggle
       {...toggle}
-      icon={tile && (has ? tile : 'lock-closed')}
+      icon={has ? icon : 'lock-closed'}
       tone={has ? 'brand' : 'neutral'}
       detail={has ? detail : t('subscriptions.comesWith', { tier: t(`subscriptions.${PERK_TIERS[perk]}`) })}
       onChange={(on) => (on ? unlock(() => onChange(true)) : onChange(false))}

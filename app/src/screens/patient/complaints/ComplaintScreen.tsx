@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Hero, PendingScreen, Screen, Steps } from '../../../components';
 import { Exchange } from '../../../components/complaints/Exchange';
 import type { ScreenProps } from '../../../hooks/navigation';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
 import { useComplaint } from '../../../services/complaints';
 
 const STATUSES = ['received', 'in_review', 'closed'] as const;
@@ -10,6 +11,7 @@ const STATUSES = ['received', 'in_review', 'closed'] as const;
 export function ComplaintScreen({ route, navigation }: ScreenProps<'Complaint'>): ReactNode {
   const { t } = useTranslation();
   const complaint = useComplaint(route.params.complaintId);
+  useMarkSeen(route.params.complaintId);
   if (!complaint.data) return <PendingScreen title={t('complaints.one')} query={complaint} />;
 
   const { subject, status, reply, orderId } = complaint.data;

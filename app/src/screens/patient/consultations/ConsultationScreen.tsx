@@ -18,6 +18,7 @@ import { CallStage } from '../../../components/calls/CallStage';
 import { CancelConsultation } from '../../../components/consultations/CancelConsultation';
 import { doctorName } from '../../../components/slots/doctor-name';
 import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
 import { useNow } from '../../../hooks/useNow';
 import { formatDayAndTime, joinFacts } from '../../../i18n/format';
 import { useConsultation, useConsultationStep } from '../../../services/consultations';
@@ -79,7 +80,12 @@ function ConsultationProgress({ consultation }: { consultation: Consultation }):
         title={name}
         subtitle={joinFacts(t(`slots.${doctor.specialty}`), t(`slots.${mode}`))}
       />
-      <EmptyState art={STAGE_ART[stage]} title={title} text={text} />
+      <EmptyState
+        live={status === 'waiting' || stage === 'calling'}
+        art={STAGE_ART[stage]}
+        title={title}
+        text={text}
+      />
       <RowsCard>
         <ListRow icon="person" title={t('family.for', { name: patient.name })} detail={reason} />
         {mode === 'in_person' && <ListRow icon="location" title={doctor.place} />}
@@ -92,6 +98,7 @@ function ConsultationProgress({ consultation }: { consultation: Consultation }):
 export function ConsultationScreen({ route: { params } }: ScreenProps<'Consultation'>): ReactNode {
   const { t } = useTranslation();
   const consultation = useConsultation(params.consultationId);
+  useMarkSeen(params.consultationId);
   if (!consultation.data) return <PendingScreen title={t('consultations.title')} query={consultation} />;
   return <ConsultationProgress key={params.consultationId} consultation={consultation.data} />;
 }

@@ -11,10 +11,12 @@ import {
 } from '../../../components/consultations/PrescriptionBody';
 import { doctorName } from '../../../components/slots/doctor-name';
 import type { ScreenProps } from '../../../hooks/navigation';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
 import { useNow } from '../../../hooks/useNow';
 import { i18n } from '../../../i18n';
 import { formatDate, formatDayAndTime, joinFacts, spellOut } from '../../../i18n/format';
 import { useDoctorPrescription } from '../../../services/consultations';
+import { AskQuotesButton } from './AskQuotesButton';
 
 function whyUnusable({ status, statusAt, replacementId }: DoctorPrescription, now: Date): string | undefined {
   if (status === 'valid') return undefined;
@@ -31,6 +33,7 @@ export function DoctorPrescriptionScreen({
   const { t } = useTranslation();
   const now = useNow();
   const query = useDoctorPrescription(params.prescriptionId);
+  useMarkSeen(params.prescriptionId);
   const title = t('consultations.prescriptionTitle');
   if (!query.data) return <PendingScreen title={title} query={query} />;
 
@@ -44,13 +47,7 @@ export function DoctorPrescriptionScreen({
       onPress={() => navigation.setParams({ prescriptionId: replacementId })}
     />
   ) : (
-    !unusable && (
-      <Button
-        icon="paper-plane"
-        label={t('consultations.askQuotes')}
-        onPress={() => navigation.navigate('Capture', { doctorPrescriptionId: id })}
-      />
-    )
+    !unusable && <AskQuotesButton prescriptionId={id} />
   );
 
   return (

@@ -2,29 +2,19 @@ import type { Doctor } from '@furasira/contract/routes/consultations';
 import { MODES_BY_ROLE, type SlotMode } from '@furasira/contract/rules/slots';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Button,
-  Hero,
-  ListRow,
-  PendingScreen,
-  RowsCard,
-  Screen,
-  Segmented,
-} from '../../../components';
+import { Avatar, Button, Hero, PendingScreen, Screen, Segmented } from '../../../components';
 import type { SlotRequest } from '../../../components/slots/BookingSheet';
 import { doctorName } from '../../../components/slots/doctor-name';
 import { MODE_ICONS } from '../../../components/slots/slot-icons';
 import { SlotPicker } from '../../../components/slots/SlotPicker';
-import { usePerk } from '../../../context/upgrade';
-import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
+import type { ScreenProps } from '../../../hooks/navigation';
 import { useDoctor } from '../../../services/consultations';
+import { useUnreadThreads } from '../../../services/messages';
 import { ConsultationBooking } from './ConsultationBooking';
+import { MessageDoctor } from './MessageDoctor';
 
 function DoctorProfile({ doctor, askWhen }: { doctor: Doctor; askWhen: boolean | undefined }): ReactNode {
   const { t } = useTranslation();
-  const navigator = useNavigator();
-  const messages = usePerk('messages');
   const practitionerId = doctor.id;
   // Until a mode is chosen, "When?" looks in both.
   const [chosenMode, setChosenMode] = useState<SlotMode>();
@@ -32,6 +22,8 @@ function DoctorProfile({ doctor, askWhen }: { doctor: Doctor; askWhen: boolean |
   const mode = chosenMode ?? doctor.modes[0] ?? 'video';
   const name = doctorName(doctor.name);
   const specialty = t(`slots.${doctor.specialty}`);
+  const unread = useUnreadThreads().find((thread) => thread.name === doctor.name);
+  const messages = <MessageDoctor doctorId={doctor.id} unread={unread} />;
 
   return (
     <Screen
@@ -46,19 +38,12 @@ function DoctorProfile({ doctor, askWhen }: { doctor: Doctor; askWhen: boolean |
       }
     >
       <Hero
-        leading={<Avatar name={doctor.name} size={64} />}
+        leading={<Avatar name={doctor.name} size={56} />}
         overline={specialty}
         title={name}
         subtitle={doctor.place}
       />
-      <RowsCard>
-        <ListRow
-          icon={messages.has ? 'chatbubbles' : 'lock-closed'}
-          title={t('consultations.message')}
-          subtitle={messages.has ? undefined : t('consultations.messageLocked')}
-          onPress={() => messages.unlock(() => navigator.navigate('Thread', { doctorId: doctor.id }))}
-        />
-      </RowsCard>
+      {unread && messages}
       <Segmented<SlotMode>
         label={t('slots.modes')}
         options={MODES_BY_ROLE.doctor.map((value) => ({
@@ -75,6 +60,7 @@ function DoctorProfile({ doctor, askWhen }: { doctor: Doctor; askWhen: boolean |
         selectedId={request?.pickedId}
         onPick={({ id, startsAt }) => setRequest({ practitionerId, mode, from: startsAt, pickedId: id })}
       />
+      {!unread && messages}
       <ConsultationBooking request={request} onClose={() => setRequest(undefined)} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { useNow } from '../../../hooks/useNow';
 import { formatDayAndTime } from '../../../i18n/format';
 import { useDoctors, type DoctorSearch } from '../../../services/consultations';
 import { useEarliestSlot } from '../../../services/slots';
+import { VoiceSearch } from '../home/VoiceSearch';
 import { ConsultationBooking } from './ConsultationBooking';
 import { DoctorCard } from './DoctorCard';
 
@@ -94,6 +95,7 @@ export function DoctorsScreen({ route: { params }, navigation }: ScreenProps<'Do
           value={typed}
           onChange={search}
           onSubmit={openNamedDoctor}
+          trailing={<VoiceSearch look="tint" />}
         />
       }
     >
@@ -109,7 +111,7 @@ export function DoctorsScreen({ route: { params }, navigation }: ScreenProps<'Do
           />
         )}
         empty={{
-          art: 'search',
+          art: 'doctor',
           title: t('consultations.noDoctorTitle'),
           text: t('consultations.noDoctorText'),
           action: { icon: 'people', label: t('consultations.allDoctors'), onPress: () => search('') },

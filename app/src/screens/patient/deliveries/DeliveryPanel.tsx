@@ -13,10 +13,10 @@ import {
   Row,
   Steps,
   Text,
-  WithSpeaker,
 } from '../../../components';
 import { HandoverCode } from '../../../components/orders/HandoverCode';
 import { useNavigator } from '../../../hooks/navigation';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
 import { colors } from '../../../theme';
 import { callPhone } from '../../../utils/links';
@@ -28,13 +28,13 @@ const PROGRESS = { steps: 5, reached: 4 };
 interface Props {
   order: Order;
   headline: string;
-  spokenCode: string;
   onShowDetails: () => void;
 }
 
-export function DeliveryPanel({ order, headline, spokenCode, onShowDetails }: Props): ReactNode {
+export function DeliveryPanel({ order, headline, onShowDetails }: Props): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const short = useShortScreen();
   const { name, phone } = order.courier ?? {};
   return (
     <>
@@ -43,7 +43,7 @@ export function DeliveryPanel({ order, headline, spokenCode, onShowDetails }: Pr
           <Text variant="title" role="heading">
             {headline}
           </Text>
-          <AwaitedPill party="courier" />
+          {!short && <AwaitedPill party="courier" />}
         </Row>
         <Text variant="small">
           {joinFacts(pharmacyName(order.pharmacy), t('deliveries.number', { number: order.number }))}
@@ -61,11 +61,7 @@ export function DeliveryPanel({ order, headline, spokenCode, onShowDetails }: Pr
           />
         </Notice>
       )}
-      {order.handoverCode ? (
-        <WithSpeaker label={t('orders.handoverCode')} spoken={spokenCode}>
-          <HandoverCode code={order.handoverCode} />
-        </WithSpeaker>
-      ) : null}
+      {order.handoverCode ? <HandoverCode code={order.handoverCode} /> : null}
       <ListRow
         leading={name ? <Avatar name={name} /> : undefined}
         title={name ?? t('deliveries.yourCourier')}

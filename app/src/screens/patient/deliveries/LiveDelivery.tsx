@@ -71,7 +71,6 @@ export function LiveDelivery({
         <DeliveryPanel
           order={order}
           headline={arriving ? t('deliveries.arriving') : onTheWay}
-          spokenCode={spokenCode}
           onShowDetails={onShowDetails}
         />
       </ScrollView>

@@ -54,9 +54,9 @@ export function FamilyScreen(): ReactNode {
       }
     >
       <Hero
-        leading={<ArtDisc picture="family" size={72} />}
+        leading={<ArtDisc picture="family" size={56} />}
         title={t(adult ? 'family.heroTitle' : 'family.minorTitle')}
-        subtitle={adult ? t('family.heroText') : forMinor}
+        detail={adult ? t('family.heroText') : forMinor}
       />
       {relatives.map((relative) => (
         <ComingOfAgeNotice key={relative.profileId} relative={relative} />

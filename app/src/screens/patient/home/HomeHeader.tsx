@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HeaderFrame, Icon, IconButton, Row, Speaker, Text, Touchable } from '../../../components';
 import { PatientSheet } from '../../../components/family/PatientSheet';
 import { useActivePatient } from '../../../context/active-patient';
-import { choosePlace, usePlace } from '../../../context/place';
+import { choosePlace, refreshPlace, usePlace } from '../../../context/place';
 import { usePictureMode } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
 import { useNow } from '../../../hooks/useNow';
@@ -12,6 +12,7 @@ import { useEmergencyNumbers } from '../../../services/auth';
 import { usePendingNotifications } from '../../../services/notifications';
 import { colors, radii, space } from '../../../theme';
 import { HomeSearch } from './HomeSearch';
+import { VoiceSearch } from './VoiceSearch';
 
 function greetingAt(now: Date): 'morning' | 'midday' | 'afternoon' | 'evening' {
   const hour = now.getUTCHours();
@@ -27,10 +28,18 @@ function Greeting(): ReactNode {
   const greeting = t(`home.${greetingAt(useNow())}`);
   return (
     <>
-      <Touchable label={t('home.choosePatient', { name })} onPress={() => setChoosing(true)} style={styles.greeting}>
-        <Text variant="label" color={isSelf ? colors.onDark : colors.amber}>{isSelf ? greeting : t('home.actingFor')}</Text>
+      <Touchable
+        label={t('home.choosePatient', { name })}
+        onPress={() => setChoosing(true)}
+        style={styles.greeting}
+      >
+        <Text variant="label" color={isSelf ? colors.onDark : colors.amber}>
+          {isSelf ? greeting : t('home.actingFor')}
+        </Text>
         <Row gap="xs">
-          <Text variant="display" color={colors.white} numberOfLines={1} style={styles.shrinks}>{name.split(' ')[0]}</Text>
+          <Text variant="display" color={colors.white} numberOfLines={1} style={styles.shrinks}>
+            {name.split(' ')[0]}
+          </Text>
           <Icon name="chevron-down" size={18} color={colors.softAqua} />
         </Row>
       </Touchable>
@@ -42,10 +51,17 @@ function Greeting(): ReactNode {
 function PlaceButton(): ReactNode {
   const { t } = useTranslation();
   const name = usePlace()?.name;
+  useEffect(() => void refreshPlace(), []);
   return (
-    <Touchable label={name ? t('home.changePlace', { name }) : t('home.place')} onPress={() => void choosePlace()} style={[styles.pill, styles.place]}>
+    <Touchable
+      label={name ? t('home.changePlace', { name }) : t('home.place')}
+      onPress={() => void choosePlace()}
+      style={[styles.pill, styles.place]}
+    >
       <Icon name="location" size={16} color={colors.softAqua} />
-      <Text variant="label" color={colors.white} numberOfLines={2} style={styles.shrinks}>{name ?? t('home.place')}</Text>
+      <Text variant="label" color={colors.white} numberOfLines={2} style={styles.shrinks}>
+        {name ?? t('home.place')}
+      </Text>
     </Touchable>
   );
 }
@@ -54,16 +70,30 @@ function Bell(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const unread = usePendingNotifications().data?.items.filter(({ delivered }) => delivered).length;
-  return <IconButton look="glass" icon="notifications-outline" label={t('notifications.title')} count={unread} onPress={() => navigator.navigate('Notifications')} />;
+  return (
+    <IconButton
+      look="glass"
+      icon="notifications-outline"
+      label={t('notifications.title')}
+      count={unread}
+      onPress={() => navigator.navigate('Notifications')}
+    />
+  );
 }
 
 function EmergencyButton(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
-    <Touchable label={t('messages.emergency')} onPress={() => navigator.navigate('Emergency')} style={[styles.pill, styles.emergency]}>
+    <Touchable
+      label={t('messages.emergency')}
+      onPress={() => navigator.navigate('Emergency')}
+      style={[styles.pill, styles.emergency]}
+    >
       <Icon name="call" color={colors.white} />
-      <Text variant="heading" color={colors.white}>{useEmergencyNumbers().ambulance}</Text>
+      <Text variant="heading" color={colors.white}>
+        {useEmergencyNumbers().ambulance}
+      </Text>
     </Touchable>
   );
 }
@@ -74,7 +104,7 @@ export function HomeHeader({ spoken }: { spoken: string }): ReactNode {
       <HeaderFrame dark>
         <Row gap="sm" wrap justify="flex-end">
           <Greeting />
-          <HomeSearch />
+          <VoiceSearch look="glass" />
           <Bell />
           <EmergencyButton />
         </Row>
@@ -90,8 +120,8 @@ export function HomeHeader({ spoken }: { spoken: string }): ReactNode {
       </Row>
       <Row gap="sm">
         <Column grow>
-<HomeSearch />
-</Column>
+          <HomeSearch />
+        </Column>
         <Speaker look="glass" text={spoken} />
       </Row>
     </HeaderFrame>

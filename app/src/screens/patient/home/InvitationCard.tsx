@@ -6,16 +6,25 @@ import { ArtDisc, Column, Text, Touchable } from '../../../components';
 import { useNavigator } from '../../../hooks/navigation';
 import { colors, radii, space } from '../../../theme';
 
-/** Stands where the live card will, while nothing is under way. */
-export function InvitationCard(): ReactNode {
+/** Stands where the live card will, while nothing is under way, and leads back to a photo not yet sent. */
+export function InvitationCard({ about }: { about: 'invitation' | 'draft' }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
-    <Touchable label={t('home.invitation')} onPress={() => navigator.navigate('Capture')}>
-      <LinearGradient colors={[colors.blue, colors.deepBlue]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
+    <Touchable label={t(`home.${about}`)} onPress={() => navigator.navigate('Capture')}>
+      <LinearGradient
+        colors={[colors.blue, colors.deepBlue]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.card}
+      >
         <Column gap="xs" grow>
-          <Text variant="title" color={colors.white}>{t('home.invitation')}</Text>
-          <Text variant="small" color={colors.white}>{t('home.invitationText')}</Text>
+          <Text variant="title" color={colors.white}>
+            {t(`home.${about}`)}
+          </Text>
+          <Text variant="small" color={colors.white}>
+            {t(`home.${about}Text`)}
+          </Text>
         </Column>
         <ArtDisc picture="prescription" size={88} />
       </LinearGradient>
@@ -24,5 +33,11 @@ export function InvitationCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.gutter, borderRadius: radii.card },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.gutter,
+    borderRadius: radii.card,
+  },
 });

@@ -62,8 +62,8 @@ export function ServiceTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -space.md, rowGap: space.lg, marginBottom: space.sm },
-  small: { alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
+  grid: { marginHorizontal: -space.md, marginBottom: -space.xs },
+  small: { alignItems: 'center', justifyContent: 'flex-start', gap: 6, marginBottom: space.lg },
   largeGrid: { margin: -6 },
   largeCell: { width: '50%', padding: 6 },
   large: {

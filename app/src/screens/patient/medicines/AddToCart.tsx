@@ -3,20 +3,23 @@ import type { Offer } from '@furasira/contract/routes/pharmacies';
 import { LIMITS } from '@furasira/contract/rules/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, Notice, Text } from '../../../components';
+import { Button, ConfirmSheet, Detail, Notice } from '../../../components';
 import { describeOffer } from '../../../components/medicines/describe-offer';
 import { addToCart, emptyCart, useCart } from '../../../context/cart';
 import { usePerk } from '../../../context/upgrade';
 import { useNavigator } from '../../../hooks/navigation';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
 
 export function AddToCart({ medicine, offer }: { medicine: Medicine; offer: Offer }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const short = useShortScreen();
   const cart = useCart();
   const multiLine = usePerk('multiLineCart');
   const [askingToMove, setAskingToMove] = useState(false);
   const holdsOthers = cart?.lines.some((line) => line.medicine.id !== medicine.id) ?? false;
+  const mayReplace = holdsOthers && !multiLine.has;
   const samePharmacy = cart?.pharmacy.id === offer.pharmacy.id;
 
   function add(): void {
@@ -39,9 +42,9 @@ export function AddToCart({ medicine, offer }: { medicine: Medicine; offer: Offe
 
   return (
     <>
-      <Text variant="small" centered>
-        {joinFacts(pharmacyName(offer.pharmacy), describeOffer(offer))}
-      </Text>
+      {!(short && mayReplace) && (
+        <Detail centered>{joinFacts(pharmacyName(offer.pharmacy), !short && describeOffer(offer))}</Detail>
+      )}
       <Button
         icon="basket"
         label={
@@ -51,7 +54,7 @@ export function AddToCart({ medicine, offer }: { medicine: Medicine; offer: Offe
         }
         onPress={holdsOthers ? () => multiLine.unlock(samePharmacy ? add : () => setAskingToMove(true)) : add}
       />
-      {holdsOthers && !multiLine.has && (
+      {mayReplace && (
         <Button look="link" icon="swap-horizontal" label={t('cart.replace')} onPress={replace} />
       )}
       <ConfirmSheet

@@ -1,22 +1,27 @@
 import type { Medicine } from '@furasira/contract/routes/catalogue';
 import type { ReactNode } from 'react';
 import { Card, Column, Detail, Icon, Row, Text, WithSpeaker } from '../../../components';
-import { describePack, shownTitle, substanceOfBrand } from '../../../components/medicines/describe-medicine';
+import {
+  describePack,
+  fitsBesidePicture,
+  shownTitle,
+  substanceOfBrand,
+} from '../../../components/medicines/describe-medicine';
 import { FormPicture } from '../../../components/medicines/FormPicture';
-import { SalePill } from '../../../components/medicines/MedicinePills';
+import { PrescriptionOnlyPill } from '../../../components/medicines/MedicinePills';
 import { usePictureMode } from '../../../context/preferences';
 import { colors } from '../../../theme';
 
 export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPress: () => void }): ReactNode {
   const large = usePictureMode();
-  const Layout = large ? Column : Row;
+  const Layout = large && !fitsBesidePicture(medicine.name) ? Column : Row;
   const substance = substanceOfBrand(medicine);
   const label = `${shownTitle(medicine)}, ${describePack(medicine)}`;
   return (
     <WithSpeaker label={label}>
       <Card label={label} onPress={onPress}>
         <Layout>
-          <FormPicture form={medicine.form} size={large ? 84 : 56} />
+          <FormPicture form={medicine.form} size={56} />
           <Column grow gap="xs">
             <Text variant="strong">{shownTitle(medicine)}</Text>
             {substance ? (
@@ -25,11 +30,7 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
               </Detail>
             ) : null}
             <Text variant="small">{describePack(medicine)}</Text>
-            {medicine.prescriptionOnly && (
-              <Row>
-                <SalePill prescriptionOnly />
-              </Row>
-            )}
+            {medicine.prescriptionOnly && <PrescriptionOnlyPill />}
           </Column>
           {!large && <Icon name="chevron-forward" size={18} color={colors.faint} />}
         </Layout>

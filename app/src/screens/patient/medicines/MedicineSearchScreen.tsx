@@ -16,6 +16,7 @@ import { usePictureMode } from '../../../context/preferences';
 import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useMedicineSearch } from '../../../services/catalogue';
+import { VoiceSearch } from '../home/VoiceSearch';
 import { FamilyGrid } from './FamilyGrid';
 import { MedicineCard } from './MedicineCard';
 
@@ -63,7 +64,14 @@ export function MedicineSearchScreen({ navigation, route }: ScreenProps<'Medicin
       fill={searching}
       title={t(family ? `catalogue.family_${family}` : 'catalogue.medicines')}
       spoken={t(searching ? resultsSpoken : 'catalogue.searchSpoken')}
-      pinned={<SearchBar label={t('catalogue.searchLabel')} value={typed} onChange={setTyped} />}
+      pinned={
+        <SearchBar
+          label={t('catalogue.searchLabel')}
+          value={typed}
+          onChange={setTyped}
+          trailing={<VoiceSearch look="tint" />}
+        />
+      }
       dock={
         cart && (
           <Button

@@ -1,18 +1,19 @@
 import type { ResponseOf } from '@furasira/contract/api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
-  Card,
   Chip,
   Column,
+  Detail,
   Hero,
   Icon,
-  IconTile,
   Row,
   SectionLabel,
   Sheet,
   Strip,
   Text,
+  Touchable,
   WithSpeaker,
 } from '../../../components';
 import {
@@ -23,17 +24,15 @@ import {
   substanceOfBrand,
 } from '../../../components/medicines/describe-medicine';
 import { FormPicture } from '../../../components/medicines/FormPicture';
-import { ReviewedPill, SalePill } from '../../../components/medicines/MedicinePills';
+import { PrescriptionOnlyPill } from '../../../components/medicines/MedicinePills';
 import { SheetText } from '../../../components/medicines/SheetText';
-import { usePictureMode } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
 import { joinFacts } from '../../../i18n/format';
-import { colors } from '../../../theme';
+import { colors, radii, space } from '../../../theme';
 
 export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medicines/:id'> }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const pictureMode = usePictureMode();
   const [reading, setReading] = useState(false);
   const { sheet, equivalents } = medicine;
   const isShared = (name: string): boolean =>
@@ -42,42 +41,40 @@ export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medic
   return (
     <>
       <Hero
-        leading={fitsBesidePicture(medicine.name) && <FormPicture form={medicine.form} size={64} />}
+        leading={fitsBesidePicture(medicine.name) && <FormPicture form={medicine.form} size={56} />}
         overline={t(`catalogue.family_${medicine.family}`)}
         title={shownTitle(medicine)}
-        subtitle={describePack(medicine)}
+        subtitle={joinFacts(substanceOfBrand(medicine), describePack(medicine))}
       >
-        <Row wrap gap="sm">
-          <SalePill prescriptionOnly={medicine.prescriptionOnly} />
-          <Text variant="label" color={colors.onDark}>
-            {substanceOfBrand(medicine)}
-          </Text>
-        </Row>
-      </Hero>
-
-      {sheet && (
-        <>
-          <WithSpeaker label={t('catalogue.readSheet')}>
-            <Card label={t('catalogue.readSheet')} onPress={() => setReading(true)}>
-              <Row>
-                {!pictureMode && <IconTile name="book" />}
-                <Column grow gap="xs" align="flex-start">
-                  <Text variant="strong">{t('catalogue.readSheet')}</Text>
-                  <ReviewedPill />
-                </Column>
-                <Icon name="chevron-forward" size={18} color={colors.faint} />
-              </Row>
-            </Card>
+        {medicine.prescriptionOnly && <PrescriptionOnlyPill />}
+        {sheet && (
+          <WithSpeaker label={t('catalogue.readSheet')} spoken={spokenSheet(medicine.name, sheet)}>
+            <Touchable
+              label={t('catalogue.readSheet')}
+              onPress={() => setReading(true)}
+              style={styles.sheetLink}
+            >
+              <Icon name="shield-checkmark" color={colors.softAqua} />
+              <Column grow gap="none">
+                <Text variant="strong" color={colors.white}>
+                  {t('catalogue.readSheet')}
+                </Text>
+                <Detail color={colors.onDark}>{t('catalogue.reviewed')}</Detail>
+              </Column>
+              <Icon name="chevron-forward" size={18} color={colors.onDark} />
+            </Touchable>
           </WithSpeaker>
-          <Sheet
-            open={reading}
-            onClose={() => setReading(false)}
-            title={medicine.name}
-            spoken={spokenSheet(sheet)}
-          >
-            <SheetText sheet={sheet} />
-          </Sheet>
-        </>
+        )}
+      </Hero>
+      {sheet && (
+        <Sheet
+          open={reading}
+          onClose={() => setReading(false)}
+          title={medicine.name}
+          spoken={spokenSheet(medicine.name, sheet)}
+        >
+          <SheetText sheet={sheet} />
+        </Sheet>
       )}
 
       {equivalents.length > 0 && (
@@ -98,3 +95,15 @@ export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medic
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sheetLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radii.control,
+    backgroundColor: colors.glass,
+  },
+});

@@ -13,7 +13,9 @@ import {
 } from '../../../components';
 import { LockedNotice } from '../../../components/subscriptions/LockedNotice';
 import { choosePlace, ensurePlace, usePlace } from '../../../context/place';
+import { usePictureMode } from '../../../context/preferences';
 import { useNow } from '../../../hooks/useNow';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { formatKm } from '../../../i18n/format';
 import { useOnline } from '../../../services/online';
 import { DUTY_STATES, dutyState } from './duty-state';
@@ -25,6 +27,8 @@ export function OnDutyScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const place = usePlace();
+  const pictureMode = usePictureMode();
+  const short = useShortScreen();
   const online = useOnline();
   const { query, list } = useDutyList();
   const [asked, setAsked] = useState(false);
@@ -61,6 +65,14 @@ export function OnDutyScreen(): ReactNode {
   const advice = nearest
     ? `${t('pharmacies.spokenNearest', { distance: formatKm(nearest.distanceKm) })} ${t('pharmacies.spokenCall')}`
     : t('pharmacies.nobodyOnDutyText');
+  const map = list && (
+    <>
+      <DutyMap pharmacies={firstGroup} you={list.place} now={now} />
+      <LockedNotice perk="pharmacyLocations" />
+    </>
+  );
+  // The nearest pharmacy's Call button is never pushed out of sight by the map.
+  const callFirst = pictureMode || short;
 
   return (
     <Screen fill title={title} savedAt={list?.savedAt} spoken={list ? `${headline}. ${advice}` : whyNoList}>
@@ -77,8 +89,7 @@ export function OnDutyScreen(): ReactNode {
                 title={headline}
                 trailing={<IconButton look="glass" {...changePlace} />}
               />
-              <DutyMap pharmacies={firstGroup} you={list.place} now={now} />
-              <LockedNotice perk="pharmacyLocations" />
+              {!callFirst && map}
             </>
           )
         }
@@ -91,6 +102,7 @@ export function OnDutyScreen(): ReactNode {
             <Card>
               <DutyDetails pharmacy={pharmacy} now={now} />
             </Card>
+            {callFirst && pharmacy === nearest && map}
           </Column>
         )}
       />

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '../../../components';
 import type { ScreenProps } from '../../../hooks/navigation';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
 import { useOrder } from '../../../services/orders';
 import { LiveDelivery } from '../deliveries/LiveDelivery';
 import { Checkout } from '../payment/Checkout';
@@ -15,6 +16,7 @@ import { OrderDetails } from './OrderDetails';
 export function OrderScreen({ route }: ScreenProps<'Order' | 'Payment'>): ReactNode {
   const { t } = useTranslation();
   const query = useOrder(route.params.orderId);
+  useMarkSeen(route.params.orderId);
   const [paying, setPaying] = useState(false);
   const [mapPutAway, setMapPutAway] = useState(false);
 

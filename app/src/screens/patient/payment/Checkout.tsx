@@ -1,10 +1,24 @@
 import type { Order } from '@furasira/contract/routes/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ConfirmSheet, Notice, Screen, SectionLabel, Text } from '../../../components';
+import {
+  ArtDisc,
+  Button,
+  Card,
+  ConfirmSheet,
+  Divider,
+  DoubleTapGuard,
+  Notice,
+  Row,
+  Screen,
+  SectionLabel,
+  Text,
+} from '../../../components';
+import { banknotes } from '../../../components/art/orders';
 import { OrderLines } from '../../../components/orders/OrderLines';
 import { FlowSteps } from '../../../components/prescriptions/FlowSteps';
 import { useNavigator } from '../../../hooks/navigation';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { formatFrancs, joinFacts, pharmacyName } from '../../../i18n/format';
 import { useCapabilities } from '../../../services/auth';
 import { useChangeFulfilment } from '../../../services/orders';
@@ -17,6 +31,7 @@ import { useCheckout } from './useCheckout';
 export function Checkout({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const short = useShortScreen();
   const methods = useCapabilities().data?.paymentMethods ?? ['mobile_money'];
   const change = useChangeFulfilment();
   const { payer, busy, question, dismissQuestion, start, confirm } = useCheckout(order, methods);
@@ -39,24 +54,26 @@ export function Checkout({ order }: { order: Order }): ReactNode {
       pinned={warning ? <Notice tone="bad" text={warning} /> : order.requestId && <FlowSteps step="pay" />}
       dock={
         <>
-          <Totals order={order} />
-          {addressNeeded ? (
-            <Button
-              icon="location"
-              label={t('orders.giveAddress')}
-              busy={change.isPending}
-              onPress={() => navigator.navigate('AddressEditor', {})}
-            />
-          ) : (
-            <Button
-              icon={failed ? 'refresh' : 'lock-closed'}
-              label={failed ? t('common.retry') : t('orders.pay', { amount })}
-              spoken={t('orders.pay', { amount })}
-              busy={busy || change.isPending}
-              disabled={unavailable}
-              onPress={start}
-            />
-          )}
+          {!short && <Totals order={order} />}
+          <DoubleTapGuard>
+            {addressNeeded ? (
+              <Button
+                icon="location"
+                label={t('orders.giveAddress')}
+                busy={change.isPending}
+                onPress={() => navigator.navigate('AddressEditor', {})}
+              />
+            ) : (
+              <Button
+                icon={failed ? 'refresh' : 'wallet'}
+                label={failed ? joinFacts(t('common.retry'), short && amount) : t('orders.pay', { amount })}
+                spoken={t('orders.pay', { amount })}
+                busy={busy || change.isPending}
+                disabled={unavailable}
+                onPress={start}
+              />
+            )}
+          </DoubleTapGuard>
         </>
       }
     >
@@ -72,6 +89,12 @@ export function Checkout({ order }: { order: Order }): ReactNode {
           )}
         </Text>
         <OrderLines lines={order.lines} />
+        {short && (
+          <>
+            <Divider />
+            <Totals order={order} />
+          </>
+        )}
       </Card>
       <CancelOrder order={order} />
 
@@ -82,9 +105,10 @@ export function Checkout({ order }: { order: Order }): ReactNode {
         text={t('orders.payConfirm', { amount })}
         confirm={{ label: t('orders.payYes'), onPress: confirm }}
       >
-        <Text variant="display" centered>
-          {amount}
-        </Text>
+        <Row justify="center">
+          <ArtDisc picture={banknotes} size={72} />
+          <Text variant="display">{amount}</Text>
+        </Row>
       </ConfirmSheet>
     </Screen>
   );

@@ -72,6 +72,7 @@ export function PaymentPending({
       }
     >
       <EmptyState
+        live
         art={method === 'card' ? bankCard : walletPhone}
         title={t(`orders.pending_${method}`)}
         text={t(`orders.pendingText_${method}`, {

@@ -5,7 +5,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ConfirmSheet, Field, FieldError, Screen } from '../../../components';
 import { ensurePlace, justSavedAddress } from '../../../context/place';
+import { usePictureMode } from '../../../context/preferences';
 import type { ScreenProps } from '../../../hooks/navigation';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { formatPhone } from '../../../i18n/format';
 import { useAccount } from '../../../services/account';
 import { errorCodeOf, errorMessage } from '../../../services/api-error';
@@ -15,9 +17,14 @@ import { PinCard } from './PinCard';
 export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressEditor'>): ReactNode {
   const { address } = route.params;
   const { t } = useTranslation();
+  const short = useShortScreen();
   const account = useAccount();
   const [pin, setPin] = useState<Point | undefined>(address);
-  const [landmark, setLandmark] = useState(address?.landmark ?? '');
+  const pictureMode = usePictureMode();
+  // Someone who cannot write a landmark guides the courier by phone.
+  const [landmark, setLandmark] = useState(
+    address?.landmark ?? (pictureMode ? t('places.callOnArrival') : ''),
+  );
   const [phone, setPhone] = useState(formatPhone(address?.phone ?? account.phone ?? ''));
   const [submitted, setSubmitted] = useState(false);
   const [deleting, setDeleting] = useState(false);
@@ -38,8 +45,8 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
   /** Shown by the button, since a small phone may have the field itself out of sight. */
   function whyNotSaved(): string | null {
     if (!pin) return t('places.districtMissing');
-    if (landmarkFault || phoneRefused) return t('errors.invalid_input');
-    return error && errorMessage(error);
+    if (!short && (landmarkFault || phoneRefused)) return null;
+    return landmarkFault || (error && errorMessage(error));
   }
 
   function onSuccess(saved: SavedAddress): void {
@@ -58,7 +65,9 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
   return (
     <Screen
       title={t('places.address')}
-      spoken={t('places.spokenEditor')}
+      spoken={t(
+        pictureMode && !address && account.phone ? 'places.spokenEditorPictures' : 'places.spokenEditor',
+      )}
       dock={
         <>
           <FieldError error={submitted && whyNotSaved()} />

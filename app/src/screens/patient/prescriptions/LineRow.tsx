@@ -3,36 +3,52 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, ListRow, Row, Text } from '../../../components';
+import { fitsBesidePicture } from '../../../components/medicines/describe-medicine';
+import { FormPicture } from '../../../components/medicines/FormPicture';
 import { LineMark } from '../../../components/prescriptions/LineMark';
+import { usePictureMode } from '../../../context/preferences';
 import { joinFacts } from '../../../i18n/format';
 import { space } from '../../../theme';
 import type { ShownLine } from '../../../utils/line-edits';
 
 interface Props {
   line: ShownLine;
-  onEdit?: (() => void) | undefined;
+  onEdit: () => void;
 }
 
 function Quantity({ line: { name, qty }, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" style={onEdit && styles.toEdge}>
+    <Row gap="sm" style={styles.toEdge}>
       <Text variant="heading">× {qty}</Text>
-      {onEdit && (
-        <IconButton
-          look="bare"
-          icon="create-outline"
-          label={t('prescriptions.editLine', { name })}
-          onPress={onEdit}
-        />
-      )}
+      <IconButton
+        look="bare"
+        icon="create-outline"
+        label={t('prescriptions.editLine', { name })}
+        onPress={onEdit}
+      />
     </Row>
   );
 }
 
 export function LineRow({ line, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
-  const { name, dose, form, sure } = line;
+  const { name, dose, form, qty, sure } = line;
+  if (usePictureMode()) {
+    const picture = sure ? (
+      <FormPicture form={form ?? 'other'} size={48} />
+    ) : (
+      <LineMark mark="unsure" size={48} />
+    );
+    return (
+      <ListRow
+        leading={fitsBesidePicture(name) && picture}
+        title={name}
+        subtitle={joinFacts(`${dose} × ${qty}`.trim(), !sure && t('prescriptions.leftToPharmacist'))}
+        onPress={onEdit}
+      />
+    );
+  }
   return (
     <ListRow
       leading={<LineMark mark={sure ? 'available' : 'unsure'} />}

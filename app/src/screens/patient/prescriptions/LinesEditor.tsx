@@ -3,8 +3,9 @@ import { LIMITS } from '@furasira/contract/rules/limits';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Pill, RowsCard, SectionLabel } from '../../../components';
+import { Button, Card, Notice, Pill, RowsCard, SectionLabel } from '../../../components';
 import { LineSheet } from '../../../components/medicines/LineSheet';
+import { usePictureMode } from '../../../context/preferences';
 import type { ShownLine } from '../../../utils/line-edits';
 import { asWritten } from './as-written';
 import { LineRow, UnsureLineCard } from './LineRow';
@@ -17,6 +18,7 @@ interface Props {
 
 export function LinesEditor({ heading, lines, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
+  const pictureMode = usePictureMode();
   const [sheet, setSheet] = useState<{ open: boolean; key: string; line?: ShownLine }>({
     open: false,
     key: '',
@@ -29,7 +31,7 @@ export function LinesEditor({ heading, lines, onEdit }: Props): ReactNode {
     <>
       {lines.length > 0 && (
         <SectionLabel text={heading}>
-          {unsure.length > 0 && (
+          {unsure.length > 0 && !pictureMode && (
             <Pill
               tone="waiting"
               icon="alert-circle"
@@ -45,15 +47,22 @@ export function LinesEditor({ heading, lines, onEdit }: Props): ReactNode {
           ))}
         </RowsCard>
       )}
-      {unsure.map((line) => (
-        <UnsureLineCard
-          key={line.key}
-          line={line}
-          onPick={(name) => onEdit(line.key, { ...line, name, sure: true })}
-          onLeave={() => onEdit(line.key, line)}
-          onEdit={() => edit(line)}
-        />
-      ))}
+      {unsure.map((line) =>
+        pictureMode ? (
+          // Choosing between spellings takes reading, so the line is left to the pharmacist.
+          <Card key={line.key} attention>
+            <LineRow line={line} onEdit={() => edit(line)} />
+          </Card>
+        ) : (
+          <UnsureLineCard
+            key={line.key}
+            line={line}
+            onPick={(name) => onEdit(line.key, { ...line, name, sure: true })}
+            onLeave={() => onEdit(line.key, line)}
+            onEdit={() => edit(line)}
+          />
+        ),
+      )}
       {lines.length < LIMITS.lines ? (
         <Button
           look="link"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ArtDisc, Column, Detail, IconTile, Row, Text } from '../../../components';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { colors, radii, space } from '../../../theme';
 
 const TIPS = [
@@ -13,17 +14,20 @@ const TIPS = [
 
 export function PhotoGuide(): ReactNode {
   const { t } = useTranslation();
+  const short = useShortScreen();
   const { height } = useWindowDimensions();
   return (
     <>
       <Column gap="sm" align="center" justify="center" style={styles.frame}>
-        <ArtDisc picture="prescription" size={Math.round(height / 5.5)} />
-        <Text variant="title" centered>
+        <ArtDisc picture="prescription" size={short ? 80 : Math.round(height / 5.5)} />
+        <Text variant={short ? 'heading' : 'title'} centered>
           {t('prescriptions.guideTitle')}
         </Text>
-        <Detail variant="body" centered>
-          {t('prescriptions.guideText', { pages: REQUEST_RULES.pages })}
-        </Detail>
+        {!short && (
+          <Detail variant="body" centered>
+            {t('prescriptions.guideText', { pages: REQUEST_RULES.pages })}
+          </Detail>
+        )}
       </Column>
       <Row align="flex-start">
         {TIPS.map(({ text, icon, tone }) => (
@@ -42,7 +46,7 @@ export function PhotoGuide(): ReactNode {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    padding: space.gutter,
+    padding: space.md,
     borderRadius: radii.hero,
     borderWidth: 2,
     borderStyle: 'dashed',

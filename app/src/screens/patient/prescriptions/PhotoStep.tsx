@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row, Screen, SectionLabel, type ButtonProps } from '../../../components';
 import { FlowSteps } from '../../../components/prescriptions/FlowSteps';
+import { useCameraAccess } from '../../../hooks/useCameraAccess';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { errorMessage } from '../../../services/api-error';
 import { flawOf, PageCard } from './PageCard';
 import { PhotoGuide } from './PhotoGuide';
-import { useCameraAccess } from './useCameraAccess';
 import { usePages } from './usePages';
 
 export function PhotoStep(): ReactNode {
   const { t } = useTranslation();
+  const short = useShortScreen();
   const camera = useCameraAccess();
   const { pages, progress, error, take, remove, proceed } = usePages(camera.recheck);
   const busy = progress !== undefined;
@@ -34,7 +36,7 @@ export function PhotoStep(): ReactNode {
     if (pages.length === 0) {
       return {
         spoken: t(camera.denied ? 'prescriptions.cameraDenied' : 'prescriptions.photoSpoken'),
-        dock: sourceButtons((rank) => ({ look: rank === 0 ? 'primary' : 'soft' })),
+        dock: sourceButtons((rank) => (rank === 0 ? {} : { look: short ? 'link' : 'soft' })),
       };
     }
     if (error)

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Icon, Row, Text } from '../../../components';
 import { ensurePlace, usePlace } from '../../../context/place';
+import { usePictureMode } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
 import { useReach } from '../../../services/prescriptions';
 import { colors } from '../../../theme';
@@ -21,6 +22,7 @@ interface Props {
 export function SendDock({ onSend, busy, forName, early }: Props): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const pictureMode = usePictureMode();
   const open = useReach(usePlace()).data?.open;
 
   return (
@@ -30,7 +32,7 @@ export function SendDock({ onSend, busy, forName, early }: Props): ReactNode {
           {t('family.for', { name: forName })}
         </Text>
       ) : null}
-      {open !== undefined && (
+      {open !== undefined && !(pictureMode && open > 0) && (
         <Row gap="xs" justify="center">
           <Icon name="storefront-outline" size={16} color={colors.quiet} />
           <Text variant="small" style={styles.reach}>

@@ -11,14 +11,14 @@ import {
   Pill,
   RadioMark,
   Row,
+  Speaker,
   Text,
   Touchable,
-  WithSpeaker,
 } from '../../../components';
 import { describeOffer } from '../../../components/medicines/describe-offer';
 import { usePictureMode } from '../../../context/preferences';
 import { formatFrancs, pharmacyName } from '../../../i18n/format';
-import { tones } from '../../../theme';
+import { space, tones } from '../../../theme';
 import { quoteMarks, replacedName, spokenQuote } from './describe-quote';
 import { QuotePictures } from './QuotePictures';
 
@@ -54,41 +54,53 @@ interface Props {
   onSelect: () => void;
 }
 
+function QuoteSummary({ quote, selected }: Pick<Props, 'quote' | 'selected'>): ReactNode {
+  return (
+    <Column gap="sm">
+      <Row gap="xs" align="flex-start">
+        <Row gap="xs" wrap grow>
+          {quoteMarks(quote).map((mark) => (
+            <Pill key={mark.icon} {...mark} />
+          ))}
+        </Row>
+        <RadioMark selected={selected} />
+      </Row>
+      <Row justify="space-between" gap="sm">
+        <Column gap="none" style={styles.name}>
+          <Text variant="heading">{pharmacyName(quote.pharmacy)}</Text>
+          <Text variant="small">{describeOffer(quote)}</Text>
+        </Column>
+        <Text variant="title">{formatFrancs(totalWithDelivery(quote))}</Text>
+      </Row>
+    </Column>
+  );
+}
+
 export function QuoteCard({ quote, among, selected, onSelect }: Props): ReactNode {
   const pictureMode = usePictureMode();
-  const name = pharmacyName(quote.pharmacy);
   const spoken = spokenQuote(quote);
 
   return (
     <Card selected={selected}>
-      <WithSpeaker label={name} spoken={spoken}>
-        <Touchable role="radio" aria-checked={selected} label={spoken} onPress={onSelect}>
-          <Column gap="sm">
-            {pictureMode ? (
-              <QuotePictures quote={quote} among={among} selected={selected} />
-            ) : (
-              <Row align="flex-start">
-                <Row gap="xs" wrap grow>
-                  {quoteMarks(quote).map((mark) => (
-                    <Pill key={mark.icon} {...mark} />
-                  ))}
-                </Row>
-                <RadioMark selected={selected} />
-              </Row>
-            )}
-            <Row wrap={pictureMode} justify="space-between" gap="sm">
-              <Column gap="none" style={styles.name}>
-                <Text variant="heading">{name}</Text>
-                <Text variant="small">{describeOffer(quote)}</Text>
-              </Column>
-              <Text variant="title">{formatFrancs(totalWithDelivery(quote))}</Text>
-            </Row>
-          </Column>
-        </Touchable>
-      </WithSpeaker>
-      {selected && !pictureMode && <QuoteBill quote={quote} />}
+      <Touchable role="radio" aria-checked={selected} label={spoken} onPress={onSelect}>
+        {pictureMode ? (
+          <QuotePictures quote={quote} among={among} selected={selected} />
+        ) : (
+          <QuoteSummary quote={quote} selected={selected} />
+        )}
+      </Touchable>
+      {pictureMode ? (
+        <Column style={styles.speaker}>
+          <Speaker about={pharmacyName(quote.pharmacy)} text={spoken} />
+        </Column>
+      ) : (
+        selected && <QuoteBill quote={quote} />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+  speaker: { position: 'absolute', right: space.md, bottom: space.md },
+});

@@ -1,12 +1,15 @@
 import type { Quote } from '@furasira/contract/routes/prescriptions';
 import { totalWithDelivery } from '@furasira/contract/rules/quotes';
 import type { ReactNode } from 'react';
-import { Art, Column, Icon, RadioMark, Row } from '../../../components';
-import { Gauge } from '../../../components/prescriptions/Gauge';
+import { StyleSheet, View } from 'react-native';
+import { Art, Column, RadioMark, Row, Text } from '../../../components';
+import { house } from '../../../components/art/places';
 import { LineMark } from '../../../components/prescriptions/LineMark';
-import { colors } from '../../../theme';
+import { formatFrancs, formatKm } from '../../../i18n/format';
+import { colors, radii, sizes, space } from '../../../theme';
 
-const PICTURE = 40;
+const PICTURE = 44;
+const MOST_COINS = 8;
 
 // So that a few hundred metres never look like a long way.
 const LEAST_SCALE_KM = 3;
@@ -17,33 +20,56 @@ interface Props {
   selected: boolean;
 }
 
-/** A quote without words: a mark for each medicine, then its distance and price beside the other quotes'. */
+/** A quote without words: more coins for a dearer one, a mark for each medicine, a longer road for a farther one. */
 export function QuotePictures({ quote, among, selected }: Props): ReactNode {
+  const { distanceKm } = quote.pharmacy;
   const farthest = Math.max(LEAST_SCALE_KM, ...among.map(({ pharmacy }) => pharmacy.distanceKm));
-  const dearest = Math.max(...among.map(totalWithDelivery));
+  const total = totalWithDelivery(quote);
+  const coins = Math.ceil((MOST_COINS * total) / Math.max(...among.map(totalWithDelivery)));
+
   return (
     <Column gap="xs">
-      <Row>
+      <Row gap="sm" wrap>
+        <RadioMark selected={selected} />
+        <Text variant="display">{formatFrancs(total)}</Text>
+        <Row gap="none" style={styles.coins}>
+          {Array.from({ length: coins }, (_, index) => (
+            <View key={index} style={styles.coin} />
+          ))}
+        </Row>
+      </Row>
+      <Row gap="sm">
         <Art picture="medicines" size={PICTURE} />
         <Row gap="none" wrap grow>
           {quote.lines.map(({ availability }, index) => (
-            <LineMark key={index} mark={availability} size={34} />
+            <LineMark key={index} mark={availability} size={36} />
           ))}
         </Row>
-        <RadioMark selected={selected} />
       </Row>
-      <Row>
-        <Art picture="tracking" size={PICTURE} />
-        <Column grow>
-          <Gauge share={quote.pharmacy.distanceKm / farthest} />
-        </Column>
-      </Row>
-      <Row>
-        <Icon name="cash" size={PICTURE} color={colors.green} />
-        <Column grow>
-          <Gauge share={totalWithDelivery(quote) / dearest} color={colors.green} />
-        </Column>
+      <Row gap="xs" style={styles.besideSpeaker}>
+        <Art picture={house} size={PICTURE} />
+        <View style={[styles.road, { flex: distanceKm }]} />
+        <Art picture="onDuty" size={PICTURE} />
+        <Text variant="caption" color={colors.quiet}>
+          {formatKm(distanceKm)}
+        </Text>
+        <View style={{ flex: farthest - distanceKm }} />
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  coins: { marginLeft: 'auto', paddingLeft: 17 },
+  coin: {
+    width: 26,
+    height: 26,
+    marginLeft: -17,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.cream,
+    backgroundColor: colors.amber,
+  },
+  besideSpeaker: { minHeight: sizes.touch, marginRight: sizes.touch },
+  road: { height: 6, marginTop: space.xl, borderRadius: radii.round, backgroundColor: colors.faint },
+});

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Hero, List, PendingScreen, Screen, type EmptyStateProps } from '../../../components';
 import { RequestPhoto } from '../../../components/prescriptions/RequestPhoto';
 import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
 import { useNow } from '../../../hooks/useNow';
 import { formatDuration } from '../../../i18n/format';
 import { useChooseQuote, useQuotes, useRequest } from '../../../services/prescriptions';
@@ -21,17 +22,32 @@ function useWaiting({ sentAt, openPharmacies }: PrescriptionRequest, now: Date):
   const { t } = useTranslation();
   const navigator = useNavigator();
   if (openPharmacies > 0 && now < shift(sentAt ?? now, REQUEST_RULES.patienceMs)) {
-    return { art: 'success', title: t('prescriptions.sentTitle'), text: t('prescriptions.sentText', { count: openPharmacies }) };
+    return {
+      art: 'onDuty',
+      live: true,
+      title: t('prescriptions.sentTitle'),
+      text: t('prescriptions.sentText', { count: openPharmacies }),
+    };
   }
   return {
     art: 'onDuty',
     title: t(openPharmacies > 0 ? 'prescriptions.noAnswerYet' : 'prescriptions.noneOpen'),
     text: t('prescriptions.tryOnDuty'),
-    action: { icon: 'moon', label: t('prescriptions.seeOnDuty'), onPress: () => navigator.navigate('OnDuty') },
+    action: {
+      icon: 'moon',
+      label: t('prescriptions.seeOnDuty'),
+      onPress: () => navigator.navigate('OnDuty'),
+    },
   };
 }
 
-function LiveQuotes({ request, query }: { request: PrescriptionRequest; query: ReturnType<typeof useQuotes> }): ReactNode {
+function LiveQuotes({
+  request,
+  query,
+}: {
+  request: PrescriptionRequest;
+  query: ReturnType<typeof useQuotes>;
+}): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const now = useNow();
@@ -43,7 +59,9 @@ function LiveQuotes({ request, query }: { request: PrescriptionRequest; query: R
   const { id, order, lines, fileRefs, expiresAt } = request;
   const quotes = query.data?.filter((quote) => !order || quote.id === order.quoteId) ?? [];
   const selected = quotes.find(({ pharmacy }) => pharmacy.id === pharmacyId) ?? quotes[0];
-  const count = selected ? t('prescriptions.quotesReceived', { count: quotes.length }) : t('prescriptions.awaitingQuotes');
+  const count = selected
+    ? t('prescriptions.quotesReceived', { count: quotes.length })
+    : t('prescriptions.awaitingQuotes');
   const headline = order ? t('prescriptions.chosen') : count;
   const advice = order ? '' : t('prescriptions.chooseSpoken');
 
@@ -57,8 +75,18 @@ function LiveQuotes({ request, query }: { request: PrescriptionRequest; query: R
     <Screen
       fill
       title={t('prescriptions.quotes')}
-      spoken={selected ? `${headline}. ${spokenQuote(selected)} ${advice}` : query.data && `${waiting.title}. ${waiting.text}`}
-      dock={order ? <ChosenDock order={order} /> : selected && <ChooseButton quote={selected} busy={choice.isPending} onChoose={choose} />}
+      spoken={
+        selected
+          ? `${headline}. ${spokenQuote(selected)} ${advice}`
+          : query.data && `${waiting.title}. ${waiting.text}`
+      }
+      dock={
+        order ? (
+          <ChosenDock order={order} />
+        ) : (
+          selected && <ChooseButton quote={selected} busy={choice.isPending} onChoose={choose} />
+        )
+      }
     >
       <List
         query={query}
@@ -67,14 +95,29 @@ function LiveQuotes({ request, query }: { request: PrescriptionRequest; query: R
         header={
           <Hero
             leading={<RequestPhoto fileRefs={fileRefs} size={52} />}
-            overline={lines.length > 0 ? t('prescriptions.medicines', { count: lines.length }) : t('prescriptions.title')}
+            overline={
+              lines.length > 0
+                ? t('prescriptions.medicines', { count: lines.length })
+                : t('prescriptions.title')
+            }
             title={headline}
-            subtitle={order ? undefined : t('prescriptions.validFor', { duration: formatDuration(Date.parse(expiresAt) - now.getTime()) })}
+            subtitle={
+              order || !selected
+                ? undefined
+                : t('prescriptions.validFor', {
+                    duration: formatDuration(Date.parse(expiresAt) - now.getTime()),
+                  })
+            }
           />
         }
         footer={order ? undefined : <CancelRequest id={id} />}
         renderItem={(quote) => (
-          <QuoteCard quote={quote} among={quotes} selected={quote === selected} onSelect={() => setPharmacyId(quote.pharmacy.id)} />
+          <QuoteCard
+            quote={quote}
+            among={quotes}
+            selected={quote === selected}
+            onSelect={() => setPharmacyId(quote.pharmacy.id)}
+          />
         )}
       />
     </Screen>
@@ -85,6 +128,7 @@ export function QuotesScreen({ route }: ScreenProps<'Quotes'>): ReactNode {
   const { t } = useTranslation();
   const request = useRequest(route.params.requestId);
   const quotes = useQuotes(route.params.requestId);
+  useMarkSeen(route.params.requestId);
   if (!request.data) return <PendingScreen title={t('prescriptions.quotes')} query={request} />;
 
   const { id, status } = request.data;

@@ -50,7 +50,7 @@ function OpenRecord(): ReactNode {
     <Screen
       fill
       title={t('tabs.record')}
-      spoken={t('records.spokenRecord', { name: patient.name })}
+      spoken={`${t(`records.tab_${type}`)}. ${t('records.spokenRecord', { name: patient.name })}`}
       savedAt={record.dataUpdatedAt}
       action={
         hasLock

@@ -2,7 +2,17 @@ import type { Address } from '@furasira/contract/routes/places';
 import { LIMITS } from '@furasira/contract/rules/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, Field, Hero, PendingScreen, Screen, SectionLabel, Segmented } from '../../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  Field,
+  Hero,
+  PendingScreen,
+  Screen,
+  SectionLabel,
+  Segmented,
+} from '../../../components';
 import { PatientPicker } from '../../../components/family/PatientPicker';
 import { AddressPicker } from '../../../components/places/AddressPicker';
 import { BookingSheet, type SlotRequest } from '../../../components/slots/BookingSheet';
@@ -34,9 +44,17 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>): 
   }
 
   return (
-    <Screen title={t('home.wellness')} spoken={t('wellness.spokenProvider', { name })} dock={<Button icon="time" label={t('wellness.soonest')} onPress={propose} />}>
-      <Hero leading={<Avatar name={name} size={64} />} overline={t(`slots.${specialty}`)} title={name} subtitle={place} />
-      <PatientPicker />
+    <Screen
+      title={t('home.wellness')}
+      spoken={t('wellness.spokenProvider', { name })}
+      dock={<Button icon="time" label={t('wellness.soonest')} onPress={propose} />}
+    >
+      <Hero
+        leading={<Avatar name={name} size={56} />}
+        overline={t(`slots.${specialty}`)}
+        title={name}
+        subtitle={place}
+      />
       {homeVisits && (
         <Card>
           <Segmented
@@ -52,7 +70,12 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>): 
         </Card>
       )}
       <SectionLabel text={t('wellness.chooseTime')} />
-      <SlotPicker practitionerId={id} mode="wellness" selectedId={request?.pickedId} onPick={(slot) => propose({ pickedId: slot.id, from: slot.startsAt })} />
+      <SlotPicker
+        practitionerId={id}
+        mode="wellness"
+        selectedId={request?.pickedId}
+        onPick={(slot) => propose({ pickedId: slot.id, from: slot.startsAt })}
+      />
       <BookingSheet
         request={request}
         onClose={() => setRequest(undefined)}
@@ -69,6 +92,7 @@ export function ProviderScreen({ route, navigation }: ScreenProps<'Provider'>): 
           )
         }
       >
+        <PatientPicker />
         <Field label={t('wellness.note')} value={note} onChangeText={setNote} maxLength={LIMITS.textLength} />
       </BookingSheet>
     </Screen>

@@ -7,6 +7,7 @@ import { doctorName } from '../../../components/slots/doctor-name';
 import { LockedNotice } from '../../../components/subscriptions/LockedNotice';
 import { usePerk } from '../../../context/upgrade';
 import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
 import { useAccount } from '../../../services/account';
 import { useMarkThreadRead, useThread, useThreadWith } from '../../../services/messages';
 import { Composer } from './Composer';
@@ -20,7 +21,12 @@ function PatientDock({ thread }: { thread: Thread }): ReactNode {
   if (!thread.emergency || thread.doctorOnCall) return <Composer thread={thread} />;
   return (
     <Notice text={t('messages.offCall')}>
-      <Button compact look="outline" label={t('messages.otherDoctor')} onPress={() => navigator.popTo('Emergency')} />
+      <Button
+        compact
+        look="outline"
+        label={t('messages.otherDoctor')}
+        onPress={() => navigator.popTo('Emergency')}
+      />
     </Notice>
   );
 }
@@ -31,6 +37,7 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>): Reac
   const opened = useThreadWith(params.doctorId);
   const id = params.threadId ?? opened.data?.id;
   const query = useThread(id);
+  useMarkSeen(id);
   const thread = query.data;
   const focused = useIsFocused();
   const { mutate: markRead } = useMarkThreadRead();
@@ -41,8 +48,17 @@ export function ThreadScreen({ route: { params } }: ScreenProps<'Thread'>): Reac
 
   if (!thread) return <PendingScreen title={t('tabs.messages')} query={id ? query : opened} />;
   const parts = isPatient
-    ? { title: doctorName(thread.name), spoken: t('messages.startText'), pinned: thread.emergency && <EmergencyBanner />, dock: <PatientDock thread={thread} /> }
-    : { title: thread.name, pinned: thread.emergency && <Notice tone="bad" text={t('messages.emergency')} />, dock: <Composer thread={thread} /> };
+    ? {
+        title: doctorName(thread.name),
+        spoken: t('messages.startText'),
+        pinned: thread.emergency && <EmergencyBanner />,
+        dock: <PatientDock thread={thread} />,
+      }
+    : {
+        title: thread.name,
+        pinned: thread.emergency && <Notice tone="bad" text={t('messages.emergency')} />,
+        dock: <Composer thread={thread} />,
+      };
 
   return (
     <Screen fill {...parts}>

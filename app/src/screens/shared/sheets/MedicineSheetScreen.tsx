@@ -21,7 +21,7 @@ export function MedicineSheetScreen({ navigation, route }: ScreenProps<'Medicine
   return (
     <Screen
       title={t('catalogue.sheet')}
-      spoken={`${name}. ${spokenSheet(sheet)}`}
+      spoken={spokenSheet(name, sheet)}
       dock={
         signedIn ? (
           <Button

@@ -23,9 +23,9 @@ export function PinPrompt({ title, text, error, refusal, onTyped, children }: Pr
   return (
     <Screen title={t('records.title')} spoken={refusal || error || `${title}. ${text}`}>
       <Hero
-        leading={<ArtDisc picture="lock" size={72} />}
+        leading={<ArtDisc picture="lock" size={56} />}
         title={title}
-        subtitle={refusal ? undefined : text}
+        detail={refusal ? undefined : text}
       />
       {refusal ? (
         <Notice tone="bad" icon="time" text={refusal} />

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, Sheet } from '../../../components';
 import { useDevice } from '../../../device';
 import { showToast } from '../../../utils/toast';
+import { useOpenSearch } from './useOpenSearch';
 
-export function Microphone({ look, onHeard }: { look: 'glass' | 'tint'; onHeard: (sentence: string) => void }): ReactNode {
+export function VoiceSearch({ look }: { look: 'glass' | 'tint' }): ReactNode {
   const { t, i18n } = useTranslation();
   const { speech } = useDevice();
+  const search = useOpenSearch();
   const [available, setAvailable] = useState(false);
   const [listening, setListening] = useState<AbortController>();
 
@@ -19,17 +21,21 @@ export function Microphone({ look, onHeard }: { look: 'glass' | 'tint'; onHeard:
     setListening(attempt);
     speech.hush();
     // No phone recognises Bambara, and names of medicines and people are spelled in French.
-    const sentence = await speech.listen(i18n.language === 'en' ? 'en-GB' : 'fr-FR', attempt.signal).finally(() => setListening(undefined));
+    const sentence = await speech
+      .listen(i18n.language === 'en' ? 'en-GB' : 'fr-FR', attempt.signal)
+      .finally(() => setListening(undefined));
     if (attempt.signal.aborted) return;
-    if (sentence) onHeard(sentence);
+    if (sentence) search(sentence);
     else showToast(t('home.notHeard'), 'moving');
   }
 
   return (
     <>
-      {available && <IconButton look={look} icon="mic" label={t('home.speak')} onPress={() => void listen()} />}
+      {available && (
+        <IconButton look={look} icon="mic" label={t('home.speak')} onPress={() => void listen()} />
+      )}
       <Sheet open={listening !== undefined} onClose={() => listening?.abort()} title={t('home.speak')}>
-        <EmptyState art="voice" title={t('home.listening')} text={t('home.sayWhat')} />
+        <EmptyState live art="voice" title={t('home.listening')} text={t('home.sayWhat')} />
       </Sheet>
     </>
   );

@@ -1,8 +1,7 @@
-import type { HeldPrescription } from '@furasira/contract/routes/prescriptions';
 import type { Point } from '@furasira/contract/rules/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Hero, PendingScreen, RowsCard, Screen } from '../../../components';
+import { EmptyState, Hero, PendingScreen, Screen } from '../../../components';
 import { LeaveGuard } from '../../../components/forms/LeaveGuard';
 import { FlowSteps } from '../../../components/prescriptions/FlowSteps';
 import { RequestPhoto } from '../../../components/prescriptions/RequestPhoto';
@@ -10,12 +9,12 @@ import { useNavigator } from '../../../hooks/navigation';
 import { errorMessage, isUnanswered } from '../../../services/api-error';
 import { useHeldPrescription, useSendHeld } from '../../../services/prescriptions';
 import { applyEdits, type LineEdits } from '../../../utils/line-edits';
-import { LineRow } from './LineRow';
 import { LinesEditor } from './LinesEditor';
 import { SendDock } from './SendDock';
 import { SendOptions } from './SendOptions';
 
-export function SendHeld(params: HeldPrescription): ReactNode {
+export function SendFiled({ recordItemId }: { recordItemId: string }): ReactNode {
+  const params = { kind: 'record', id: recordItemId } as const;
   const { t } = useTranslation();
   const navigator = useNavigator();
   const held = useHeldPrescription(params);
@@ -42,7 +41,6 @@ export function SendHeld(params: HeldPrescription): ReactNode {
   }
   if (!held.data) return <PendingScreen title={title} query={held} />;
 
-  const { fileRefs, fromDoctor } = held.data;
   const lines = applyEdits(held.data.lines, edits);
   const written = note !== '' || Object.keys(edits).length > 0;
   const send = (from: Point): void =>
@@ -59,23 +57,15 @@ export function SendHeld(params: HeldPrescription): ReactNode {
       dock={<SendDock onSend={send} busy={sending.isPending} />}
     >
       <Hero
-        leading={<RequestPhoto fileRefs={fileRefs} size={52} />}
-        overline={t(fromDoctor ? 'prescriptions.fromDoctor' : 'prescriptions.fromRecord')}
+        leading={<RequestPhoto fileRefs={held.data.fileRefs} size={52} />}
+        overline={t('prescriptions.fromRecord')}
         title={t('prescriptions.readyToSend')}
       />
-      {fromDoctor ? (
-        <RowsCard>
-          {lines.map((line) => (
-            <LineRow key={line.key} line={line} />
-          ))}
-        </RowsCard>
-      ) : (
-        <LinesEditor
-          heading={t('prescriptions.medicines', { count: lines.length })}
-          lines={lines}
-          onEdit={(key, line) => setEdits({ ...edits, [key]: line })}
-        />
-      )}
+      <LinesEditor
+        heading={t('prescriptions.medicines', { count: lines.length })}
+        lines={lines}
+        onEdit={(key, line) => setEdits({ ...edits, [key]: line })}
+      />
       <SendOptions note={note} onNote={setNote} />
       <LeaveGuard unsaved={written && (sending.isIdle || sending.isError)} />
     </Screen>
