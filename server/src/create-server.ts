@@ -36,7 +36,9 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
 
   async function close(): Promise<void> {
     realtime.engine.close();
-    await Promise.all([api.close(), worker.stop()]);
+    // A connection that is busy now would be kept alive after its answer, and hold up the stop.
+    const hangingUp = setInterval(() => api.server.closeIdleConnections(), 50);
+    await Promise.all([api.close(), worker.stop()]).finally(() => clearInterval(hangingUp));
     await Promise.all([realtime.close(), extractor.close()]);
     await disconnect(database);
   }

@@ -1,6 +1,10 @@
-import { Logger, run, runOnce, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
+import { Logger, runOnce, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Feature } from './feature';
+import { keepRunning } from './keep-running';
 import type { Services } from './services';
+
+// Under one key, a sweep that failed or is still waiting is replaced by the next.
+const EACH_MINUTE = '* * * * * sweep ?max=1&jobKey=sweep';
 
 export interface Worker {
   /** Runs jobs as they come, and the sweeps each minute. */
@@ -37,12 +41,12 @@ export function createWorker(services: Services, features: Feature[]): Worker {
     logger: new Logger(() => (level: string, message) => log[level === 'error' ? 'error' : 'debug'](message)),
   };
 
-  let runner: Runner | undefined;
+  let runner: Pick<Runner, 'stop'> | undefined;
   return {
     sweep,
     drain: () => runOnce(options),
     async start() {
-      runner = await run({ ...options, concurrency: 4, crontab: '* * * * * sweep ?max=1' });
+      runner = await keepRunning({ ...options, concurrency: 4, crontab: EACH_MINUTE }, log);
     },
     stop: async () => runner?.stop(),
   };

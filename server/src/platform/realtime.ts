@@ -5,25 +5,32 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Authenticate, Caller } from './caller';
+import { listeningPool } from './database/listening-pool';
 
 export type Room = `${'user' | 'session' | 'pharmacy'}:${string}` | `role:${Role}`;
 
 export type Realtime = Server<AppEvents, ServerEvents, DefaultEventsMap, Caller>;
 export type CallerSocket = Socket<AppEvents, ServerEvents, DefaultEventsMap, Caller>;
 
-export async function createRealtime(pool: pg.Pool, log: Logger): Promise<Realtime> {
-  const realtime: Realtime = new Server({
-    adapter: createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'event not shared') }),
-    // Long polling would tie a phone to one process.
-    transports: ['websocket'],
-    serveClient: false,
-    maxHttpBufferSize: 100_000,
+/** Resolves once it hears the other processes. */
+export function createRealtime(pool: pg.Pool, log: Logger): Promise<Realtime> {
+  return new Promise((resolve) => {
+    const realtime: Realtime = new Server({
+      adapter: createAdapter(listeningPool(pool, onListening), {
+        errorHandler: (err) => log.warn({ err }, 'event not shared'),
+      }),
+      // Long polling would tie a phone to one process.
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: 100_000,
+    });
+
+    // After a cut, events and sign-outs have been missed. A phone that reconnects is checked anew, and reloads.
+    function onListening(): void {
+      for (const socket of realtime.sockets.sockets.values()) socket.conn.close();
+      resolve(realtime);
+    }
   });
-  // Until its LISTEN is done, the adapter misses events and cannot give its connection back.
-  await new Promise<void>((listening) =>
-    pool.once('acquire', (client: pg.PoolClient) => client.once('drain', listening)),
-  );
-  return realtime;
 }
 
 function roomsOf({ userId, sessionId, role, pharmacyId }: Caller): Room[] {
