@@ -3,8 +3,8 @@ import { LIMITS } from '@furasira/contract/rules/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 
-// PostgreSQL's words for a NUL character in text, and for a number or date that it cannot hold.
-const UNSTORABLE_VALUES = new Set(['22021', '22P05', '22003', '22008']);
+// PostgreSQL's words for a NUL or half a character in text, and for a number or date that it cannot hold.
+const UNSTORABLE_VALUES = new Set(['22021', '22P05', '22P02', '22003', '22008']);
 
 function describe(error: FastifyError | Refusal): ErrorBody {
   if (error instanceof Refusal) return { error: error.code, details: error.details };
