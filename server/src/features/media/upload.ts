@@ -18,25 +18,23 @@ const PHOTO_TYPES = new Set([
 export const upload = endpoint('POST /media', async ({ db, files, clock }, { caller, request }) => {
   const bytes = await readUpload(request);
   const mime = (await fileTypeFromBuffer(bytes))?.mime ?? '';
-  const fileRef = randomUUID();
+  const photo = PHOTO_TYPES.has(mime) ? await cleanPhoto(bytes, mime) : undefined;
+  if (!photo && mime !== 'application/pdf') throw new Refusal('file_unreadable');
 
-  if (PHOTO_TYPES.has(mime)) {
-    const { full, thumbnail } = await cleanPhoto(bytes, mime);
-    await Promise.all([files.write(fileRef, full), files.write(thumbnailName(fileRef), thumbnail)]);
-  } else if (mime === 'application/pdf') {
-    await files.write(fileRef, bytes);
-  } else {
-    throw new Refusal('file_unreadable');
-  }
-
-  return db
+  // The row comes first: the sweep could never find a file that has none.
+  const file = await db
     .insertInto('media')
     .values({
-      id: fileRef,
+      id: randomUUID(),
       uploaderId: caller.userId,
-      kind: PHOTO_TYPES.has(mime) ? 'photo' : 'pdf',
+      kind: photo ? 'photo' : 'pdf',
       createdAt: clock.now(),
     })
     .returning(['id as fileRef', 'kind'])
     .executeTakeFirstOrThrow();
+  await Promise.all([
+    files.write(file.fileRef, photo?.full ?? bytes),
+    photo && files.write(thumbnailName(file.fileRef), photo.thumbnail),
+  ]);
+  return file;
 });
