@@ -12,8 +12,8 @@ test('signing out leaves nothing for the next person on the phone', async ({ ope
   await phone.getByRole('dialog').getByRole('button', { name: 'Se déconnecter' }).click();
 
   await phone.write('Téléphone ou e-mail', logins.free.phone);
-  const kept = await phone.evaluate(() => [...Object.keys(localStorage), ...Object.keys(sessionStorage)]);
-  expect(kept).toEqual(['preferences', 'apiUrl']);
+  const kept = () => phone.evaluate(() => [...Object.keys(localStorage), ...Object.keys(sessionStorage)]);
+  await expect.poll(kept).toEqual(['preferences', 'apiUrl']);
   await phone.touch('Recevoir mon code');
   await phone.sees('Nous avons envoyé');
   await phone.write('Code à 6 chiffres', server.codes.caught[0]!.code);
@@ -26,6 +26,21 @@ test('signing out leaves nothing for the next person on the phone', async ({ ope
   await phone.touch('Famille');
   await phone.sees('Freemium');
   await phone.capture('patient-family-locked');
+});
+
+test('a sign-out made offline ends the session once the network is back', async ({ openPhone, server }) => {
+  const awa = await server.login('free');
+  const phone = await openPhone(awa);
+  await phone.openTab('Compte');
+  await phone.setReachable(false);
+  await phone.touch('Se déconnecter');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Se déconnecter' }).click();
+  await phone.sees('Connexion');
+  expect(await phone.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain(awa.token);
+  expect((await awa.attempt('GET /me')).status).toBe(200);
+
+  await phone.setReachable(true);
+  await expect.poll(async () => (await awa.attempt('GET /me')).status, { timeout: 20_000 }).toBe(401);
 });
 
 test('an account is renamed, reads the notices, and is deleted after naming whose records go', async ({

@@ -2,13 +2,16 @@ import type { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import type { Device } from '../device';
 import { forgetAccount } from '../device/forget-account';
-import { connection, request } from '../services/http';
+import { connection } from '../services/http';
 import { createQueryCache, keepOffline } from '../services/query-cache';
+import { awaitsRevocation, noteRevocation, sendRevocations } from '../services/revocations';
 import { useClockOffset } from '../services/server-clock';
 import { openSocket, type AppSocket } from '../services/socket';
 import { openVault } from '../services/vault';
+import { usePlaceQuestion } from './place';
 import { usePreferences } from './preferences';
 import { loadStoredValues, storedValue } from './stored-values';
+import { useUpgrade } from './upgrade';
 
 type Session = { cache: QueryClient } & (
   | { status: 'starting' }
@@ -23,10 +26,12 @@ const lastClockOffset = storedValue('clockOffset', 0);
 function showSignIn(tokenRefused: boolean): void {
   useSession.setState({ status: 'signedOut', tokenRefused, cache: createQueryCache() }, true);
   usePreferences.setState({ role: 'patient', pictureMode: false });
+  useUpgrade.setState({ open: false, resume: undefined });
+  usePlaceQuestion.getState()?.answer(undefined);
 }
 
-export async function beginSession(device: Device, token: string): Promise<void> {
-  await device.secureStore.write('token', token);
+async function openSession(device: Device, token: string): Promise<void> {
+  const requests = new AbortController();
   const cache = createQueryCache();
   const vault = await openVault(device.secureStore);
   const [stopSaving] = await Promise.all([keepOffline(cache, vault), loadStoredValues(vault)]);
@@ -36,33 +41,50 @@ export async function beginSession(device: Device, token: string): Promise<void>
   const stopSavingClock = useClockOffset.subscribe((offset) => void lastClockOffset.set(offset));
 
   async function end(tokenRefused: boolean): Promise<void> {
-    if (connection.getState().token !== token) return;
-    connection.setState({ token: undefined, onTokenRefused: undefined });
+    if (requests.signal.aborted) return;
+    requests.abort();
+    connection.setState({ token: undefined, signal: undefined, onTokenRefused: undefined });
     useSession.setState({ status: 'starting', cache: createQueryCache() }, true);
     for (const stop of [close, stopSaving, stopSavingClock]) stop();
-    await Promise.all([vault.destroy(), forgetAccount(device), loadStoredValues(undefined)]);
+    // Noted first, so that the sign-out holds even if what follows is cut short.
+    if (!tokenRefused) await noteRevocation(token).catch(() => undefined);
+    await Promise.allSettled([vault.destroy(), forgetAccount(device), loadStoredValues(undefined)]);
     showSignIn(tokenRefused);
+    sendRevocations();
   }
 
-  connection.setState({ token, onTokenRefused: () => void end(true) });
+  connection.setState({ token, signal: requests.signal, onTokenRefused: () => void end(true) });
   const { socket, close } = openSocket(cache);
   useSession.setState({ status: 'signedIn', cache, socket, end: () => end(false) }, true);
+}
+
+/** After a sign-in. If the token cannot be stored, the session lasts until the app closes. */
+export async function beginSession(device: Device, token: string): Promise<void> {
+  await forgetAccount(device);
+  await device.secureStore.write('token', token).catch(() => undefined);
+  await openSession(device, token);
+}
+
+async function readLiveToken(device: Device): Promise<string | null> {
+  const token = await device.secureStore.read('token').catch(() => null);
+  if (!token || !(await awaitsRevocation(token).catch(() => false))) return token;
+  await forgetAccount(device);
+  return null;
 }
 
 /** At launch. It needs no network: a stored token is trusted until the server refuses it. */
 export async function resumeSession(device: Device, apiUrl: string): Promise<void> {
   connection.setState({ apiUrl });
-  const [token] = await Promise.all([device.secureStore.read('token'), usePreferences.persist.rehydrate()]);
-  if (token) await beginSession(device, token);
+  const [token] = await Promise.all([readLiveToken(device), usePreferences.persist.rehydrate()]);
+  if (token) await openSession(device, token);
   else showSignIn(false);
+  sendRevocations();
 }
 
-/** Leaves nothing of the account on the phone, whether or not the server can be told. */
+/** Leaves nothing of the account on the phone. The server is told as soon as it can be reached. */
 export async function signOut(): Promise<void> {
   const session = useSession.getState();
-  if (session.status !== 'signedIn') return;
-  request('POST /auth/sign-out', {}).catch(() => undefined);
-  await session.end();
+  if (session.status === 'signedIn') await session.end();
 }
 
 export function useSocket(): AppSocket | undefined {

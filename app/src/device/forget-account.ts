@@ -8,7 +8,9 @@ export async function forgetAccount({
   files,
   notifier,
   backgroundLocation,
+  speech,
 }: Device): Promise<void> {
+  speech.hush();
   await Promise.allSettled([
     ...SECRET_NAMES.map((name) => secureStore.remove(name)),
     files.clear(),

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { ScreenName } from '../hooks/navigation';
+import { FromRecord } from '../screens/patient/record/FromRecord';
 import { RoleTabs } from './RoleTabs';
 import type { Audience, ScreenEntry } from './screen-table';
 import { screens } from './screens/index';
@@ -13,7 +14,11 @@ const FIRST_SCREENS: Partial<Record<Audience, ScreenName>> = { visitor: 'SignIn'
 export function AudienceStack({ audience }: { audience: Audience }): ReactNode {
   const first = FIRST_SCREENS[audience] ?? 'Tabs';
   return (
-    <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={first}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <FromRecord routeKey={route.key}>{children}</FromRecord>}
+    >
       {first === 'Tabs' && <Stack.Screen name="Tabs" navigationKey={audience} component={RoleTabs} />}
       {Object.entries<ScreenEntry>(screens)
         .filter(([, screen]) => screen.for.includes(audience))

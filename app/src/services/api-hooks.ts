@@ -12,6 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { isCancel } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { showToast } from '../utils/toast';
@@ -102,6 +103,7 @@ export function useApiMutation<Name extends RouteName>(
     mutationFn: (parts: RequestOf<Name>) =>
       send(name, parts, { headers: { [IDEMPOTENCY_HEADER]: (key.current ??= randomUUID()) } }),
     onSettled(_answer, error) {
+      if (isCancel(error)) return;
       if (error && !inlineError) showToast(errorMessage(error), 'bad');
       if (isUnanswered(error)) return;
       key.current = undefined;

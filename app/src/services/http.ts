@@ -16,6 +16,8 @@ import { followServerClock } from './server-clock';
 interface Connection {
   apiUrl: string;
   token?: string | undefined;
+  /** Aborted at sign-out, so that no late answer acts in the next person's session. */
+  signal?: AbortSignal | undefined;
   onTokenRefused?: (() => void) | undefined;
 }
 
@@ -37,7 +39,7 @@ export async function send<Name extends RouteName>(
   parts: RequestParts,
   config: AxiosRequestConfig = {},
 ): Promise<ResponseOf<Name>> {
-  const { apiUrl, onTokenRefused } = connection.getState();
+  const { apiUrl, signal, onTokenRefused } = connection.getState();
   const { method, path } = addressOf(name, parts.params);
   try {
     const { data, headers } = await axios.request<ResponseOf<Name>>({
@@ -47,6 +49,7 @@ export async function send<Name extends RouteName>(
       params: parts.query,
       data: method === 'GET' ? undefined : (parts.body ?? {}),
       timeout: 20_000,
+      signal,
       ...config,
       headers: Object.assign(authorization(), config.headers),
     });

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { request } from './http';
+import { sendRevocations } from './revocations';
 
 const PROBE_EVERY_MS = 4000;
 
@@ -18,7 +19,9 @@ export function watchConnection(): () => void {
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
+  const stopRevoking = onlineManager.subscribe((online) => online && sendRevocations());
   return () => {
+    stopRevoking();
     clearInterval(timer);
     appState.remove();
   };

@@ -80,6 +80,8 @@ function usePinChange<Input, Result>(
     onSuccess: (result) => onDone(result),
     onError: () => showToast(i18n.t('records.pinNotSaved'), 'bad'),
     onSettled: () => cache.invalidateQueries({ queryKey: PIN_KEY, refetchType: 'all' }),
+    // One at a time, so that quick guesses are each counted.
+    scope: { id: 'pin' },
     gcTime: 0,
   });
 }

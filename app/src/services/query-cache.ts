@@ -1,8 +1,8 @@
 import type { Topic } from '@furasira/contract/events';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { isUnanswered } from './api-error';
+import { errorCodeOf, isUnanswered } from './api-error';
 import type { Vault } from './vault';
 
 declare module '@tanstack/react-query' {
@@ -13,6 +13,12 @@ declare module '@tanstack/react-query' {
 
 export function createQueryCache(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      // A failed reload keeps the last answer, which is wrong once the server has closed the thing to this account.
+      onError(error, query) {
+        if (errorCodeOf(error) === 'not_found') query.setState({ data: undefined });
+      },
+    }),
     defaultOptions: {
       queries: { staleTime: 15_000, retry: (failures, error) => isUnanswered(error) && failures < 2 },
       // An order or a payment is never queued to happen later, unseen.

@@ -1,4 +1,4 @@
-import { addressOf, type RequestOf } from '@furasira/contract/api';
+import { addressOf, type RequestOf, type ResponseOf } from '@furasira/contract/api';
 import { LIMITS } from '@furasira/contract/rules/limits';
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -10,6 +10,7 @@ import { authorization, connection } from './http';
 import { useOnline } from './online';
 
 const RECORD = 'GET /profiles/:id/records';
+const PRESCRIPTION = 'GET /doctor-prescriptions/:id';
 
 /** One person's whole record: every page is loaded, so that all of it can be read offline. */
 export function useRecord(profileId: string): PagedQuery<typeof RECORD> {
@@ -26,13 +27,24 @@ export function useRecord(profileId: string): PagedQuery<typeof RECORD> {
   return record;
 }
 
-/** Drops every other record from memory, and so from the phone. */
-export function keepOnlyRecordsOf(cache: QueryClient, profileIds: string[]): void {
-  cache.removeQueries({
-    queryKey: [RECORD],
-    predicate: ({ queryKey: [, request] }) =>
-      !profileIds.includes((request as RequestOf<typeof RECORD>).params.id),
-  });
+/** Drops from memory, and so from the phone, the records that have closed and the prescriptions read from them. */
+export function forgetClosedRecords(
+  cache: QueryClient,
+  { open, family }: Record<'open' | 'family', string[]>,
+): void {
+  const closed: string[] = [];
+  for (const [queryKey] of cache.getQueriesData({ queryKey: [RECORD] })) {
+    const { id } = (queryKey[1] as RequestOf<typeof RECORD>).params;
+    if (open.includes(id)) continue;
+    closed.push(id);
+    cache.removeQueries({ queryKey });
+  }
+  for (const [queryKey, kept] of cache.getQueriesData<ResponseOf<typeof PRESCRIPTION>>({
+    queryKey: [PRESCRIPTION],
+  })) {
+    if (kept && (closed.includes(kept.profileId) || !family.includes(kept.profileId)))
+      cache.removeQueries({ queryKey });
+  }
 }
 
 export const useAddRecordItem = (): Mutation<'POST /profiles/:id/records'> =>

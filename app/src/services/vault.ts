@@ -6,6 +6,7 @@ import type { SecureStore } from '../device/secure-store';
 
 /** One account's encrypted corner of AsyncStorage. Its key stays in the secure store. */
 export interface Vault {
+  /** What cannot be read or decrypted is absent. */
   getItem: (name: string) => Promise<string | null>;
   setItem: (name: string, value: string) => Promise<void>;
   removeItem: (name: string) => Promise<void>;
@@ -17,10 +18,11 @@ const randomBytes = (length: number = KEY_BYTES): Uint8Array<ArrayBuffer> =>
   getRandomValues(new Uint8Array(length));
 
 async function readOrMakeSecret(secureStore: SecureStore): Promise<string> {
-  const stored = await secureStore.read('vaultKey');
+  const stored = await secureStore.read('vaultKey').catch(() => null);
   if (stored) return stored;
   const secret = `${randomUUID()} ${bytesToHex(randomBytes())}`;
-  await secureStore.write('vaultKey', secret);
+  // A key that cannot be stored still serves until the app closes.
+  await secureStore.write('vaultKey', secret).catch(() => undefined);
   return secret;
 }
 
@@ -31,10 +33,10 @@ export async function openVault(secureStore: SecureStore): Promise<Vault> {
   let destroyed = false;
 
   return {
-    async getItem(name) {
-      const sealed = await AsyncStorage.getItem(prefix + name);
-      return sealed && bytesToUtf8(cipher.decrypt(hexToBytes(sealed)));
-    },
+    getItem: (name) =>
+      AsyncStorage.getItem(prefix + name)
+        .then((sealed) => sealed && bytesToUtf8(cipher.decrypt(hexToBytes(sealed))))
+        .catch(() => null),
     async setItem(name, value) {
       if (!destroyed)
         await AsyncStorage.setItem(prefix + name, bytesToHex(cipher.encrypt(utf8ToBytes(value))));

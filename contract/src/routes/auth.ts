@@ -21,6 +21,12 @@ export const authRoutes = {
     body: z.object({ everywhere: z.boolean().default(false) }),
     response: empty,
   },
+  /** Ends a session by its token's SHA-256, so that a phone which signed out offline need not keep the token. */
+  'POST /auth/revoke': {
+    access: 'public',
+    body: z.object({ tokenDigest: z.hash('sha256') }),
+    response: empty,
+  },
 } as const satisfies RouteTable;
 
 export const authErrors = {

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { ApiClient } from '@furasira/dev/server/api-client';
 import { listen } from '@furasira/test/sockets';
 import { useServer } from '@furasira/test/use-server';
@@ -128,6 +129,18 @@ describe('sessions', () => {
     expect((await user.attempt('GET /me')).error).toBe('signed_out');
     await expect.poll(() => socket.connected).toBe(false);
     await expect(listen(user)).rejects.toThrow('signed_out');
+  });
+
+  test('a token’s digest ends its session and no other, and opens nothing', async () => {
+    const [user, other] = [await server.addUser(), await server.addUser()];
+    const { socket } = await listen(user);
+    const tokenDigest = hash('sha256', user.token!);
+    expect((await new ApiClient(server.url, tokenDigest).attempt('GET /me')).status).toBe(401);
+
+    await server.nobody.call('POST /auth/revoke', { body: { tokenDigest } });
+    expect((await user.attempt('GET /me')).status).toBe(401);
+    expect((await other.attempt('GET /me')).status).toBe(200);
+    await expect.poll(() => socket.connected).toBe(false);
   });
 
   test('a token ends after thirty days unused, and use keeps it alive', async () => {

@@ -11,3 +11,13 @@ export const signOut = endpoint('POST /auth/sign-out', async ({ db, realtime }, 
   realtime.in(room).disconnectSockets(true);
   return {};
 });
+
+export const revokeSession = endpoint('POST /auth/revoke', async ({ db, realtime }, { body }) => {
+  const session = await db
+    .deleteFrom('sessions')
+    .where('tokenHash', '=', Buffer.from(body.tokenDigest, 'hex').toString('base64url'))
+    .returning('id')
+    .executeTakeFirst();
+  if (session) realtime.in(`session:${session.id}`).disconnectSockets(true);
+  return {};
+});

@@ -1,10 +1,13 @@
+import { isMinorAt } from '@furasira/contract/rules/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../../components';
 import { PatientPicker } from '../../../components/family/PatientPicker';
 import { useInTabs } from '../../../components/Header';
 import { choosePatient, usePatients } from '../../../context/active-patient';
+import { useLockStage } from '../../../context/record-lock';
 import { useNavigator } from '../../../hooks/navigation';
+import { useNow } from '../../../hooks/useNow';
 import { useOpenRecords } from '../../../hooks/useOpenRecords';
 import { RecordLock } from './lock/RecordLock';
 
@@ -31,8 +34,18 @@ function ClosedRecord(): ReactNode {
   );
 }
 
-/** Every screen of the record stands behind this: first the right to read it, then the lock. */
-export function RecordGate({ profileId, children }: { profileId: string; children: ReactNode }): ReactNode {
+/** First the right to read a record, then the lock. A minor needs no PIN for their own. */
+export function useRecordAccess(profileId: string): 'closed' | 'locked' | 'open' {
+  const now = useNow();
+  const stage = useLockStage();
   const patient = useOpenRecords().find((person) => person.profileId === profileId);
-  return patient ? <RecordLock patient={patient}>{children}</RecordLock> : <ClosedRecord />;
+  if (!patient) return 'closed';
+  return stage === 'open' || (patient.isSelf && isMinorAt(patient.birthDate, now)) ? 'open' : 'locked';
+}
+
+/** Every screen of the record stands behind this. */
+export function RecordGate({ profileId, children }: { profileId: string; children?: ReactNode }): ReactNode {
+  const access = useRecordAccess(profileId);
+  if (access === 'open') return children;
+  return access === 'locked' ? <RecordLock /> : <ClosedRecord />;
 }

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field, FieldError, Screen, SectionLabel } from '../../../../components';
 import { LeaveGuard } from '../../../../components/forms/LeaveGuard';
+import { interruptedEdit, type Draft } from '../../../../context/record-draft';
 import type { ScreenProps } from '../../../../hooks/navigation';
 import { useNow } from '../../../../hooks/useNow';
 import { useAddRecordItem, useEditRecordItem } from '../../../../services/records';
@@ -11,7 +12,7 @@ import { FileRows } from '../FileRows';
 import { hasCome, PastDateField } from '../PastDateField';
 import { RecordGate } from '../RecordGate';
 import { AttachButtons } from './AttachButtons';
-import { draftOf, entryOf, lacksSubstance, type Draft } from './draft';
+import { draftOf, entryOf, lacksSubstance } from './draft';
 import { LinesEditor } from './LinesEditor';
 import { useAttachment } from './useAttachment';
 import { VaccineNameField } from './VaccineNameField';
@@ -22,10 +23,10 @@ export function RecordEditorScreen({ route, navigation }: ScreenProps<'RecordEdi
   const { t } = useTranslation();
   const now = useNow();
   const [untouched] = useState(() => draftOf(item, now));
-  const [draft, setDraft] = useState(untouched);
+  const [draft, setDraft] = useState(() => interruptedEdit.get()?.draft ?? untouched);
   const [submitted, setSubmitted] = useState(false);
   const change = (changes: Partial<Draft>): void => setDraft((current) => ({ ...current, ...changes }));
-  const attachment = useAttachment((file) =>
+  const attachment = useAttachment({ params: route.params, draft }, (file) =>
     setDraft((current) => ({ ...current, files: [...current.files, file] })),
   );
   const add = useAddRecordItem();

@@ -1,13 +1,7 @@
 import type { RecordEntry, RecordItem } from '@furasira/contract/routes/records';
 import type { RecordType } from '@furasira/contract/rules/records';
 import { dayOf } from '@furasira/contract/rules/time';
-
-export interface Draft extends Pick<RecordItem, 'lines' | 'files'> {
-  /** The title, or a vaccine's name. */
-  name: string;
-  date: string | undefined;
-  note: string;
-}
+import type { Draft } from '../../../../context/record-draft';
 
 export function draftOf(item: RecordItem | undefined, now: Date): Draft {
   return {

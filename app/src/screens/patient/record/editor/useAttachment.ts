@@ -1,11 +1,12 @@
 import type { RecordFile } from '@furasira/contract/routes/records';
 import { LIMITS } from '@furasira/contract/rules/limits';
 import { getDocumentAsync } from 'expo-document-picker';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { interruptedEdit, type RecordEdit } from '../../../../context/record-draft';
 import { errorMessage, isUnanswered } from '../../../../services/api-error';
 import { useUpload } from '../../../../services/media';
-import { pickPhoto, type PhotoSource } from '../../../../utils/pick-photo';
+import { pickPhoto, recoverPhoto, type PhotoSource, type PickedPhoto } from '../../../../utils/pick-photo';
 
 export type FileSource = PhotoSource | 'pdf';
 
@@ -18,7 +19,7 @@ export interface Attachment {
   retry: (() => void) | undefined;
 }
 
-export function useAttachment(onAttached: (file: RecordFile) => void): Attachment {
+export function useAttachment(edit: RecordEdit, onAttached: (file: RecordFile) => void): Attachment {
   const { t } = useTranslation();
   const upload = useUpload();
   const [problem, setProblem] = useState<string>();
@@ -31,8 +32,7 @@ export function useAttachment(onAttached: (file: RecordFile) => void): Attachmen
     });
   }
 
-  async function attachPhoto(source: PhotoSource): Promise<void> {
-    const photo = await pickPhoto(source);
+  function attachPhoto(photo: PickedPhoto): void {
     if (photo.outcome === 'picked') send(photo.uri);
     if (photo.outcome === 'denied') setProblem(t('records.cameraDenied'));
     if (photo.outcome === 'unreadable') setProblem(t('errors.file_unreadable'));
@@ -47,11 +47,22 @@ export function useAttachment(onAttached: (file: RecordFile) => void): Attachmen
     else send(file.uri);
   }
 
+  async function pick(source: FileSource): Promise<void> {
+    upload.reset();
+    await interruptedEdit.set(edit);
+    await (source === 'pdf' ? attachPdf() : pickPhoto(source).then(attachPhoto)).catch(() =>
+      setProblem(t('common.cannotOpen')),
+    );
+    await interruptedEdit.set(undefined);
+  }
+
+  const recover = useEffectEvent(() => {
+    if (interruptedEdit.get()) void interruptedEdit.set(undefined).then(recoverPhoto).then(attachPhoto);
+  });
+  useEffect(() => recover(), []);
+
   return {
-    pick(source) {
-      upload.reset();
-      (source === 'pdf' ? attachPdf() : attachPhoto(source)).catch(() => setProblem(t('common.cannotOpen')));
-    },
+    pick: (source) => void pick(source),
     progress: upload.isPending ? upload.progress : undefined,
     problem,
     retry: upload.isError && isUnanswered(upload.error) ? () => send(upload.variables) : undefined,
