@@ -4,6 +4,7 @@ import { byId, empty, id, instant, longText, pageOf, pageQuery } from '../schema
 
 const thread = z.object({
   id,
+  otherId: id,
   /** The other party's. */
   name: z.string(),
   emergency: z.boolean(),
@@ -29,7 +30,12 @@ export const messagesRoutes = {
   /** Newest first. */
   'GET /threads/:id/messages': { access: parties, params: byId, query: pageQuery, response: pageOf(message) },
   /** A message sent again under the same `id` is stored once. */
-  'POST /threads/:id/messages': { access: parties, params: byId, body: z.object({ id: id.optional(), body: longText }), response: empty },
+  'POST /threads/:id/messages': {
+    access: parties,
+    params: byId,
+    body: z.object({ id: id.optional(), body: longText }),
+    response: empty,
+  },
 } as const satisfies RouteTable;
 
 export const messagesErrors = { nobody_on_call: 409 } as const satisfies ErrorTable;

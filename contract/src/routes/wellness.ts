@@ -9,12 +9,16 @@ import { practitioner } from './slots';
 const provider = practitioner.extend({ homeVisits: z.boolean(), nextSlotAt: instant.nullable() });
 export type Provider = Received<typeof provider>;
 
+/** With an address, a HomeCareVisit; without, a booking at the provider's own place. */
 const visit = z.object({
   id,
   status: z.enum(VISIT_STATUSES),
   startsAt: instant,
   provider: practitioner,
   patientName: z.string(),
+  patientAge: z.number(),
+  /** Whom the provider may call, until the visit is over. */
+  patientPhone: z.string().nullable(),
   note: z.string(),
   address: address.extend({ district: z.string() }).nullable(),
 });
@@ -28,7 +32,12 @@ export const wellnessRoutes = {
   /** With an address, a home visit. */
   'POST /visits': {
     access: ['patient'],
-    body: z.object({ slotId: id, profileId: id, address: address.optional(), note: z.string().trim().max(LIMITS.textLength).default('') }),
+    body: z.object({
+      slotId: id,
+      profileId: id,
+      address: address.optional(),
+      note: z.string().trim().max(LIMITS.textLength).default(''),
+    }),
     response: visit,
   },
   /** Those to confirm, then those to come, then the past. */

@@ -5,7 +5,7 @@ import type { Caller } from '../../platform/caller';
 import type { DB } from '../../platform/database/tables';
 import { endpoint, type Answer } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
-import { openItems, type Reading } from '../records/record-gate';
+import { openProfiles, type Reading } from '../records/record-gate';
 import { isPartyTo } from './access';
 
 type PrescriptionView = Answer<'GET /doctor-prescriptions/:id'>;
@@ -25,11 +25,15 @@ export async function readPrescription(among: Prescriptions, id: string): Promis
 
 /** For its parties, and for whoever may open the record in which it is filed: a minor's guardian. */
 export function readOwnPrescription(reading: Reading, caller: Caller, id: string): Promise<PrescriptionView> {
-  const inOpenRecord = openItems(reading, caller).clearSelect().select('profileId');
   return readPrescription(
     reading.db
       .selectFrom('doctorPrescriptions')
-      .where((eb) => eb.or([isPartyTo('doctorPrescriptions', caller), eb('profileId', 'in', inOpenRecord)])),
+      .where((eb) =>
+        eb.or([
+          isPartyTo('doctorPrescriptions', caller),
+          eb('profileId', 'in', openProfiles(reading, caller)),
+        ]),
+      ),
     id,
   );
 }

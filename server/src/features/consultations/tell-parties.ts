@@ -1,6 +1,7 @@
 import type { NotificationKind } from '@furasira/contract/rules/notifications';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
+import { patientSideOf } from '../family/patient-side';
 
 interface Subject {
   id: string;
@@ -21,13 +22,9 @@ export async function tellParties(
   subject: Subject,
   news: News = {},
 ): Promise<void> {
-  const patientSide = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where((eb) => eb.or([eb('id', '=', subject.userId), eb('profileId', '=', subject.profileId)]))
-    .execute();
+  const patientSide = await patientSideOf(tx.db, subject);
   const parties = [
-    ...patientSide.map(({ id }) => ({ userId: id, kind: news.patient })),
+    ...patientSide.map((userId) => ({ userId, kind: news.patient })),
     ...(subject.doctorId ? [{ userId: subject.doctorId, kind: news.doctor }] : []),
   ];
 

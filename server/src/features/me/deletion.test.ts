@@ -1,8 +1,9 @@
-import { addConsultation } from '@furasira/test/consultations';
+import { addConsultation, PRESCRIBED_LINES } from '@furasira/test/consultations';
 import { addDependant, addNewcomer, addReport, invite, titlesIn } from '@furasira/test/family';
 import { addOrder } from '@furasira/test/orders';
 import { sendRequest } from '@furasira/test/prescriptions';
 import { useServer } from '@furasira/test/use-server';
+import { addProvider } from '@furasira/test/wellness';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
@@ -84,6 +85,54 @@ test('a dependant is removed once their order is closed', async () => {
   await patient.call('POST /orders/:id/cancel', { params });
   await remove();
   expect((await patient.call('GET /family')).relatives).toEqual([]);
+});
+
+test.each(['the account', 'the dependant'])(
+  'those booked for a dependant are told when %s is deleted',
+  async (who) => {
+    const parent = await server.addUser({ tier: 'freemium' });
+    const profileId = await addDependant(parent);
+    const { doctor } = await addConsultation(server, parent, { profileId });
+    const { provider, slotId } = await addProvider(server);
+    await parent.call('POST /visits', { body: { slotId, profileId } });
+
+    if (who === 'the account') await parent.call('DELETE /me');
+    else await parent.call('DELETE /family/:id', { params: { id: profileId } });
+
+    const told = [await doctor.call('GET /notifications'), await provider.call('GET /notifications')];
+    expect(told.flatMap(({ items }) => items.map(({ kind }) => kind))).toEqual(
+      expect.arrayContaining(['consultation_cancelled', 'visit_cancelled']),
+    );
+  },
+);
+
+test('no table names a deleted patient, not even among the answers kept for a doctor’s retry', async () => {
+  const patient = await server.addUser({ name: 'Kadiatou Zerbo' });
+  const { doctor, params } = await addConsultation(server, patient, { status: 'live' });
+  await doctor
+    .withIdempotencyKey(crypto.randomUUID())
+    .call('POST /consultations/:id/prescription', { params, body: { lines: PRESCRIBED_LINES } });
+  await patient.call('DELETE /me');
+
+  const { rows } = await sql`
+    select tablename from pg_tables
+    where case when schemaname = 'public'
+      then query_to_xml(format('select * from %I', tablename), false, false, '')::text like '%Zerbo%' end
+  `.execute(server.db);
+  expect(rows).toEqual([]);
+});
+
+test('two people linked to each other can leave at the same moment', async () => {
+  for (let round = 0; round < 3; round += 1) {
+    const [wife, husband] = [
+      await server.addUser({ tier: 'freemium' }),
+      await server.addUser({ tier: 'freemium' }),
+    ];
+    await invite(wife, husband, { relation: 'spouse' });
+    await invite(husband, wife, { relation: 'spouse' });
+    const answers = await Promise.all([wife.attempt('DELETE /me'), husband.attempt('DELETE /me')]);
+    expect(answers.map(({ status }) => status)).toEqual([200, 200]);
+  }
 });
 
 test('no foreign key stands in the way of deleting a user or a profile', async () => {

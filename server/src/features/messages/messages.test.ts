@@ -49,6 +49,14 @@ test('after Premium lapses, a thread can be read but not written to', async () =
   expect((await patient.attempt('POST /emergency/thread')).error).toBe('upgrade_needed');
 });
 
+test('nothing is written to someone who is no longer a doctor, and could never read it', async () => {
+  const { patient, doctor, params } = await openThread();
+  await server.db.updateTable('users').set({ role: 'patient' }).where('id', '=', doctor.userId).execute();
+  const answer = await patient.attempt('POST /threads/:id/messages', { params, body: { body: 'Docteur ?' } });
+  expect(answer.error).toBe('not_found');
+  expect((await patient.attempt('GET /threads/:id/messages', { params })).status).toBe(200);
+});
+
 test('emergency chat reaches a doctor only while one is on call', async () => {
   const { patient, doctor } = await openThread();
   expect((await patient.attempt('POST /emergency/thread')).error).toBe('nobody_on_call');

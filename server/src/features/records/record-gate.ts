@@ -10,7 +10,7 @@ import type { Tx } from '../../platform/transaction';
 export type Reading = Pick<Tx, 'db' | 'now'>;
 
 /** The one gate: a record opens to its own person, and to their guardian until they come of age. */
-function openProfiles(
+export function openProfiles(
   { db, now }: Reading,
   caller: Caller,
 ): SelectQueryBuilder<DB, 'profiles', { id: string }> {

@@ -1,6 +1,6 @@
 import type { RequestOf } from '@furasira/contract/api';
 import { addDoctorPrescription } from '@furasira/test/consultations';
-import { addDependant, addReport, PDF, titlesIn } from '@furasira/test/family';
+import { addDependant, addNewcomer, addReport, invite, PDF, titlesIn } from '@furasira/test/family';
 import { addPharmacy } from '@furasira/test/pharmacies';
 import { draftRequest, PRESCRIBED, SENT_FROM } from '@furasira/test/prescriptions';
 import type { TestUser } from '@furasira/test/server';
@@ -107,4 +107,25 @@ test('an upload that was never attached is kept for a week', async () => {
   expect(await isOnDisk(fileRef)).toBe(true);
   await server.advance(2 * 24 * 60);
   expect(await isOnDisk(fileRef)).toBe(false);
+});
+
+test('text cut in the middle of an emoji is no server fault', async () => {
+  const patient = await server.addUser();
+  const lines = [{ name: 'Sirop 💊'.slice(0, -1), dose: '', qty: 1 }];
+  const { status } = await patient.attempt('POST /profiles/:id/records', {
+    params: { id: patient.profileId },
+    body: { type: 'prescription', date: '2027-01-05', lines },
+  });
+  expect(status).toBeLessThan(500);
+});
+
+test('once an adult has taken over their profile, their holder can make no code for it', async () => {
+  const holder = await server.addUser({ tier: 'freemium' });
+  const profileId = await addDependant(holder, { birthDate: '1960-05-01', relation: 'parent' });
+  const spare = await holder.call('POST /invites', { body: { profileId } });
+  await invite(holder, await addNewcomer(server), { profileId });
+
+  expect((await holder.attempt('POST /invites', { body: { profileId } })).error).toBe('not_found');
+  const secondAccount = await addNewcomer(server);
+  expect((await secondAccount.attempt('POST /invites/redeem', { body: spare })).error).toBe('invite_invalid');
 });

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { endpoint, type Answer } from '../../platform/http/endpoint';
+import { isOnPatientSide } from '../family/patient-side';
 import { isStandingQuote } from '../prescriptions/list-quotes';
 import { isOpenRequest } from '../prescriptions/request-status';
 import { awaitedParty, type OpenItem } from './awaited-party';
@@ -28,10 +29,10 @@ export const listTracking = endpoint(
       from orders where user_id = ${userId} and closed_at is null
       union all
       select id, mode::text, status::text, starts_at, profile_id, doctor_id, null, null
-      from consultations where (user_id = ${userId} or profile_id = ${profileId}) and status not in ('done', 'cancelled')
+      from consultations where ${isOnPatientSide('consultations', { userId, profileId })} and status not in ('done', 'cancelled')
       union all
       select id, case when address is null then 'wellness' else 'home_care' end, status::text, starts_at, profile_id, provider_id, null, null
-      from visits where (user_id = ${userId} or profile_id = ${profileId}) and status not in ('done', 'cancelled')
+      from visits where ${isOnPatientSide('visits', { userId, profileId })} and status not in ('done', 'cancelled')
     ) as item`.execute(db);
 
     const distance = ({ at }: OpenItem): number => Math.abs(at.getTime() - now.getTime());

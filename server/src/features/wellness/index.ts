@@ -1,10 +1,20 @@
 import type { Feature } from '../../platform/feature';
-import { cancelVisit, closePastVisits, confirmVisit, finishVisit } from './move-visit';
+import { closeOverdueVisits } from './close-overdue';
 import { getProvider, listProviders } from './providers';
 import { getVisit, listVisits } from './read-visits';
 import { requestVisit } from './request-visit';
+import { cancelVisit, confirmVisit, finishVisit } from './steps';
 
 export const wellness: Feature = {
-  endpoints: [listProviders, getProvider, requestVisit, listVisits, getVisit, confirmVisit, finishVisit, cancelVisit],
-  sweeps: [closePastVisits],
+  endpoints: [
+    listProviders,
+    getProvider,
+    requestVisit,
+    listVisits,
+    getVisit,
+    confirmVisit,
+    finishVisit,
+    cancelVisit,
+  ],
+  sweeps: [closeOverdueVisits],
 };

@@ -1,101 +1,55 @@
-import { DAY, shift } from '@furasira/contract/rules/time';
-import { OPEN_VISIT_STATUSES, visitCanMove, type VisitStatus } from '@furasira/contract/rules/visits';
-import { sql } from 'kysely';
-import { action, type Endpoint } from '../../platform/http/endpoint';
-import { Refusal } from '../../platform/refusal';
+import type { VisitStatus } from '@furasira/contract/rules/visits';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { DB, Visits } from '../../platform/database/tables';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
+import { patientSideOf } from '../family/patient-side';
 import { freeSlot } from '../slots/take-slot';
-import { readVisit } from './read-visits';
+
+type VisitRow = Selectable<Visits>;
+type Messengers = Pick<Services, 'push'>;
+
+export function lockOpenVisits(tx: Tx): SelectQueryBuilder<DB, 'visits', VisitRow> {
+  return tx.db
+    .selectFrom('visits')
+    .selectAll()
+    .where(sql<boolean>`status in ('requested', 'confirmed')`)
+    .forNoKeyUpdate();
+}
 
 /** Everyone concerned sees the change; all but its author are notified. */
 export async function tellOfVisit(
   tx: Tx,
-  { push }: Pick<Services, 'push'>,
-  id: string,
+  { push }: Messengers,
+  visit: VisitRow,
   authorId?: string,
 ): Promise<void> {
-  const { status, ...parties } = await tx.db
-    .selectFrom('visits')
-    .leftJoin('users as patient', 'patient.profileId', 'visits.profileId')
-    .select(['status', 'providerId', 'userId', 'patient.id as patientUserId'])
-    .where('visits.id', '=', id)
-    .executeTakeFirstOrThrow();
-
-  for (const userId of new Set(Object.values(parties).filter((party) => party !== null))) {
+  const { id: subjectId, status, providerId } = visit;
+  for (const userId of [providerId, ...(await patientSideOf(tx.db, visit))]) {
     tx.announce('visits', `user:${userId}`);
-    const isNews = status === 'requested' ? userId === parties.providerId : userId !== authorId;
-    if (isNews && status !== 'done')
-      await push.schedule(tx, { userId, kind: `visit_${status}`, subjectId: id });
+    const isNews = status === 'requested' ? userId === providerId : userId !== authorId;
+    if (isNews && status !== 'done') await push.schedule(tx, { userId, kind: `visit_${status}`, subjectId });
   }
 }
 
-async function moveVisit(tx: Tx, id: string, status: VisitStatus): Promise<void> {
-  const visit = await tx.db
-    .selectFrom('visits')
-    .select(['status', 'slotId'])
-    .where('id', '=', id)
-    .forUpdate()
-    .executeTakeFirstOrThrow();
-  if (!visitCanMove(visit.status, status)) throw new Refusal('already_changed');
-  const freed = status === 'cancelled' && visit.slotId;
+/** Changes a locked visit's status, with all that follows from it. */
+export async function moveVisit(
+  tx: Tx,
+  services: Messengers,
+  visit: VisitRow,
+  { status, authorId }: { status: VisitStatus; authorId?: string },
+): Promise<void> {
+  const cancelled = status === 'cancelled';
   await tx.db
     .updateTable('visits')
-    .set({ status, slotId: freed ? null : undefined })
-    .where('id', '=', id)
+    .set({ status, ...(cancelled && { slotId: null }) })
+    .where('id', '=', visit.id)
     .execute();
-  if (freed) await freeSlot(tx, freed);
+  if (cancelled && visit.slotId) await freeSlot(tx, visit.slotId);
+  await tellOfVisit(tx, services, { ...visit, status }, authorId);
 }
 
-function step(route: `POST /visits/:id/${'confirm' | 'finish' | 'cancel'}`, status: VisitStatus): Endpoint {
-  return action(route, async (tx, { caller, params: { id }, services }) => {
-    const visit = await readVisit(tx.db, caller, id);
-    await moveVisit(tx, id, status);
-    await tellOfVisit(tx, services, id, caller.userId);
-    return { ...visit, status };
-  });
-}
-
-export const confirmVisit = step('POST /visits/:id/confirm', 'confirmed');
-export const finishVisit = step('POST /visits/:id/finish', 'done');
-export const cancelVisit = step('POST /visits/:id/cancel', 'cancelled');
-
-/** One that was never confirmed lapses at its hour; a confirmed one counts as done the day after. */
-export function closePastVisits(services: Services): Promise<void> {
-  return services.transact(async (tx) => {
-    const past = await tx.db
-      .selectFrom('visits')
-      .select(['id', 'status'])
-      .where((eb) =>
-        eb.or([
-          eb('status', '=', sql.lit('requested')).and('startsAt', '<', tx.now),
-          eb('status', '=', sql.lit('confirmed')).and('startsAt', '<', shift(tx.now, -DAY)),
-        ]),
-      )
-      .forUpdate()
-      .skipLocked()
-      .execute();
-    for (const { id, status } of past) {
-      await moveVisit(tx, id, status === 'requested' ? 'cancelled' : 'done');
-      await tellOfVisit(tx, services, id);
-    }
-  });
-}
-
-export async function cancelVisitsOf(
-  tx: Tx,
-  services: Pick<Services, 'push'>,
-  providerId: string,
-): Promise<void> {
-  const open = await tx.db
-    .selectFrom('visits')
-    .select('id')
-    .where('providerId', '=', providerId)
-    .where('status', 'in', OPEN_VISIT_STATUSES)
-    .forUpdate()
-    .execute();
-  for (const { id } of open) {
-    await moveVisit(tx, id, 'cancelled');
-    await tellOfVisit(tx, services, id, providerId);
-  }
+export async function cancelVisitsOf(tx: Tx, services: Messengers, providerId: string): Promise<void> {
+  for (const visit of await lockOpenVisits(tx).where('providerId', '=', providerId).execute())
+    await moveVisit(tx, services, visit, { status: 'cancelled', authorId: providerId });
 }

@@ -6,12 +6,27 @@ import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { freeSlots } from '../slots/free-slots';
 
-function providers({ db, clock }: Services): SelectQueryBuilder<DB, 'practitioners' | 'users', Answer<'GET /providers/:id'>> {
-  const nextSlot = freeSlots(db, clock.now()).select('startsAt').where('practitionerId', '=', sql.ref<string>('practitioners.userId')).orderBy('startsAt').limit(1);
+function providers({
+  db,
+  clock,
+}: Services): SelectQueryBuilder<DB, 'practitioners' | 'users', Answer<'GET /providers/:id'>> {
+  const nextSlot = freeSlots(db, clock.now())
+    .select('startsAt')
+    .where('practitionerId', '=', sql.ref<string>('practitioners.userId'))
+    .where('mode', '=', 'wellness')
+    .orderBy('startsAt')
+    .limit(1);
   return db
     .selectFrom('practitioners')
     .innerJoin('users', 'users.id', 'practitioners.userId')
-    .select((eb) => ['users.id', eb.fn.coalesce('name', sql.lit('')).as('name'), 'specialty', 'place', 'homeVisits', nextSlot.as('nextSlotAt')])
+    .select((eb) => [
+      'users.id',
+      eb.fn.coalesce('name', sql.lit('')).as('name'),
+      'specialty',
+      'place',
+      'homeVisits',
+      nextSlot.as('nextSlotAt'),
+    ])
     .where('users.role', '=', sql.lit('provider'));
 }
 

@@ -1,45 +1,49 @@
 import type { Visit } from '@furasira/contract/routes/wellness';
+import { dayOf } from '@furasira/contract/rules/time';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../platform/caller';
-import type { Db } from '../../platform/database/connect';
 import { paginate } from '../../platform/database/paginate';
 import type { DB } from '../../platform/database/tables';
 import { endpoint, type Answer } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
+import { isOnPatientSide } from '../family/patient-side';
+import type { Reading } from '../records/record-gate';
 import { practitionerCard } from '../slots/practitioners';
 
 type VisitAnswer = Answer<'GET /visits/:id'>;
 
+const phoneWhileOpen = sql<string | null>`case when status in ('requested', 'confirmed')
+  then coalesce(address ->> 'phone', (select phone from users where users.id = visits.user_id)) end`;
+
 function visitsOf(
-  db: Db,
-  { role, userId, profileId }: Caller,
+  { db, now }: Reading,
+  caller: Caller,
 ): SelectQueryBuilder<DB, 'visits' | 'profiles', VisitAnswer> {
+  const isProvider = caller.role === 'provider';
   return db
     .selectFrom('visits')
     .innerJoin('profiles', 'profiles.id', 'visits.profileId')
     .select(['visits.id', 'status', 'startsAt', 'note', 'profiles.name as patientName'])
     .select((eb) => [
+      sql<number>`extract(year from age(${dayOf(now)}::date, birth_date))::int`.as('patientAge'),
+      (isProvider ? phoneWhileOpen : sql<string | null>`null`).as('patientPhone'),
       eb.ref('address').$castTo<Visit['address']>().as('address'),
       practitionerCard(eb.ref('visits.providerId')).as('provider'),
     ])
-    .where((eb) =>
-      role === 'provider'
-        ? eb('providerId', '=', userId)
-        : eb('userId', '=', userId).or('profileId', '=', profileId),
-    );
+    .where((eb) => (isProvider ? eb('providerId', '=', caller.userId) : isOnPatientSide('visits', caller)));
 }
 
-export function readVisit(db: Db, caller: Caller, id: string): Promise<VisitAnswer> {
-  return visitsOf(db, caller).where('visits.id', '=', id).executeTakeFirstOrThrow(notFound);
+export function readVisit(reading: Reading, caller: Caller, id: string): Promise<VisitAnswer> {
+  return visitsOf(reading, caller).where('visits.id', '=', id).executeTakeFirstOrThrow(notFound);
 }
 
-export const getVisit = endpoint('GET /visits/:id', ({ db }, { caller, params }) =>
-  readVisit(db, caller, params.id),
+export const getVisit = endpoint('GET /visits/:id', ({ db, clock }, { caller, params }) =>
+  readVisit({ db, now: clock.now() }, caller, params.id),
 );
 
-export const listVisits = endpoint('GET /visits', ({ db }, { caller, query }) =>
+export const listVisits = endpoint('GET /visits', ({ db, clock }, { caller, query }) =>
   paginate(
-    visitsOf(db, caller)
+    visitsOf({ db, now: clock.now() }, caller)
       .orderBy(sql`least(status, 'done')`)
       .orderBy(sql`case when status < 'done' then starts_at end`)
       .orderBy('startsAt', 'desc')

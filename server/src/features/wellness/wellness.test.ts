@@ -25,6 +25,23 @@ test('a provider who makes no home visits is not sent to one, and the slot stays
   expect((await book(patient, slotId)).data).toMatchObject({ status: 'requested', address: null });
 });
 
+test('a provider sees the patient’s age, and a number to call until the visit is over', async () => {
+  const [patient, { provider, slotId }] = [await server.addUser(), await addProvider(server)];
+  const params = (await book(patient, slotId)).data!;
+  expect(await provider.call('POST /visits/:id/confirm', { params })).toMatchObject({
+    patientAge: 37,
+    patientPhone: patient.phone,
+  });
+  expect((await provider.call('POST /visits/:id/finish', { params })).patientPhone).toBeNull();
+});
+
+test('of twelve requests at once from one account, ten are taken', async () => {
+  const patient = await server.addUser();
+  const offers = await Promise.all(Array.from({ length: 12 }, () => addProvider(server)));
+  const answers = await Promise.all(offers.map(({ slotId }) => book(patient, slotId)));
+  expect(answers.flatMap(({ error }) => error ?? [])).toEqual(['too_many_visits', 'too_many_visits']);
+});
+
 test('whatever is tried, a visit only moves forward, and frees its slot exactly when cancelled', async () => {
   const steps = fc.array(fc.constantFrom('confirm', 'finish', 'cancel'), { maxLength: 4 });
   await fc.assert(
