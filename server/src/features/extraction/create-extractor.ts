@@ -2,14 +2,16 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { extname } from 'node:path';
 import type { ExtractedLine, Extractor } from '../../platform/providers/extractor';
-import type { ReadAnswer, ReadRequest } from './reader-process';
+import type { ReadAnswer, ReadCost, ReadRequest } from './reader-process';
 
 const IDLE_MS = 10 * 60_000;
+/** With its default limit, V8 lets several photos' garbage pile up. */
+const SMALL_HEAP = '--max-old-space-size=192';
 
 function startReader(): ChildProcess {
   const extension = extname(new URL(import.meta.url).pathname);
   return fork(new URL(`reader-process${extension}`, import.meta.url), {
-    execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+    execArgv: [SMALL_HEAP, ...(extension === '.ts' ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
   });
 }
@@ -35,7 +37,7 @@ async function rejectOnAbort(signal: AbortSignal): Promise<never> {
  * Reads one photo at a time in a child process, which starts on first use and ends when idle.
  * The models block their thread and hold much memory, and only a process can be stopped mid-read.
  */
-export function createExtractor(): Extractor {
+export function createExtractor(onRead?: (cost: ReadCost) => void): Extractor {
   const closing = new AbortController();
   let reader: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
@@ -58,6 +60,7 @@ export function createExtractor(): Extractor {
     });
     idleTimer = setTimeout(stopReader, IDLE_MS).unref();
     if ('failure' in answer) throw new Error(answer.failure);
+    onRead?.(answer.cost);
     return answer.lines;
   }
 

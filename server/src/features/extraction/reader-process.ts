@@ -1,19 +1,34 @@
 import type { ExtractedLine, KnownMedicine } from '../../platform/providers/extractor';
-import { loadReader } from './load-reader';
+import { findLines } from './lines/find-lines';
+import { buildLexicon } from './lines/lexicon';
+import { loadModels } from './rows/models';
+import { readRows } from './rows/read-rows';
 
 export interface ReadRequest {
   photo: Buffer;
   catalogue: KnownMedicine[];
 }
 
-export type ReadAnswer = { lines: ExtractedLine[] } | { failure: string };
+export interface ReadCost {
+  cpuSeconds: number;
+  /** Of the reader's process, since it started. */
+  peakMegabytes: number;
+}
 
-const loading = loadReader();
+export type ReadAnswer = { lines: ExtractedLine[]; cost: ReadCost } | { failure: string };
+
+const loading = loadModels();
 
 async function answer({ photo, catalogue }: ReadRequest): Promise<ReadAnswer> {
-  const read = await loading;
+  const models = await loading;
+  const start = process.cpuUsage();
   try {
-    return { lines: await read(photo, catalogue) };
+    const lines = await findLines(await readRows(models, photo), buildLexicon(catalogue));
+    const { user, system } = process.cpuUsage(start);
+    return {
+      lines,
+      cost: { cpuSeconds: (user + system) / 1e6, peakMegabytes: process.resourceUsage().maxRSS / 1024 },
+    };
   } catch (error) {
     return { failure: String(error) };
   }

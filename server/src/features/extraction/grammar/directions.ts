@@ -1,6 +1,6 @@
 import { anyOf, costing, either, noting, optional, repeated, sequence } from '../search/pattern';
-import { character, words } from './spelling';
-import { clearGap, digit, DIGITS, gap, smallNumber, space, stray } from './tokens';
+import { character, DIGITS, space, words } from './spelling';
+import { clearGap, digit, gap, smallNumber, stray } from './tokens';
 import { DURATIONS, INTAKES, MOMENTS, PIECES } from './vocabulary';
 
 const duration = sequence(smallNumber, space, words(DURATIONS));
@@ -36,6 +36,7 @@ export const directions = sequence(
     ),
     sequence(intake, words(PIECES), optional(character('s')), gap, schedule),
     sequence(costing(2), schedule),
+    sequence(costing(2), anyOf('123'), space, anyOf('x'), space, anyOf('1234'), clearGap),
     sequence(words('appliquer, prendre, donner, mettre'), gap),
   ),
   repeated(either(schedule, sequence(costing(1), intake, words(INTAKES), gap), stray)),

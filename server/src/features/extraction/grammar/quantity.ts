@@ -1,9 +1,10 @@
 import { anyOf, costing, either, noting, optional, sequence, type Pattern } from '../search/pattern';
-import { character, words } from './spelling';
-import { clearGap, digit, DIGITS, gap, space } from './tokens';
+import { character, DIGITS, space, words } from './spelling';
+import { clearGap, digit, gap } from './tokens';
 import { PACKS, PIECES } from './vocabulary';
 
 const ROMAN_FROM_TWO = ['ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
+const FRENCH_FROM_TWO = ['deux', 'trois', 'quatre', 'cinq', 'six'];
 const RUN_TOGETHER = { i: '2', ii: '3', n: '4', w: '4', m: '6' };
 
 const roman = (numeral: string): Pattern =>
@@ -15,6 +16,7 @@ const leadingZero = optional(character('0'));
 const one = either(
   sequence(leadingZero, digit('1', 'qty')),
   sequence(costing(1), noting('qty', '1'), roman('i')),
+  sequence(costing(1), noting('qty', '1'), words('un, une')),
 );
 const several = either(
   sequence(leadingZero, digit(DIGITS.slice(2), 'qty')),
@@ -25,6 +27,7 @@ const several = either(
   ...ROMAN_FROM_TWO.map((numeral, index) =>
     sequence(costing(1), noting('qty', `${index + 2}`), roman(numeral)),
   ),
+  ...FRENCH_FROM_TWO.map((word, index) => sequence(costing(1), noting('qty', `${index + 2}`), words(word))),
   // The recogniser runs the strokes of a roman numeral together.
   ...Object.entries(RUN_TOGETHER).map(([seen, qty]) =>
     sequence(costing(3.5), noting('qty', qty), roman(seen)),

@@ -10,9 +10,9 @@ import {
 } from '../search/pattern';
 import { directions } from './directions';
 import { counted, labelled, quantity } from './quantity';
-import { words } from './spelling';
+import { DIGITS, LETTERS, space, words } from './spelling';
 import { strength } from './strength';
-import { clearGap, digit, DIGITS, gap, LETTERS, separator, smallNumber, space, stray } from './tokens';
+import { clearGap, digit, gap, separator, smallNumber, stray } from './tokens';
 import { FORMS, PACKS, PIECES } from './vocabulary';
 
 /** How much worse than the plain reading a listed name may fit before the name counts as unlisted. */
@@ -30,13 +30,24 @@ const packSize = sequence(
     words('de, bte de, boîte de, flacon de, tube de'),
   ),
   space,
-  digit(DIGITS),
+  anyOf(DIGITS),
   optional(smallNumber),
   space,
   optional(words('ml, g')),
   gap,
 );
 const asides = repeated(either(form, packSize, stray));
+const volume = sequence(costing(2), anyOf(DIGITS), smallNumber, space, words('ml, cc'), gap);
+/** `30 cp` is no number of packs, and leaves that number in doubt. */
+const tabletCount = sequence(
+  costing(1),
+  noting('stray'),
+  anyOf(DIGITS),
+  anyOf(DIGITS),
+  space,
+  words('cp, cps, cpr, comp, comprimés, gél, gélules'),
+  gap,
+);
 
 /** A mark in the margin, or the cloth's pattern. */
 const scribble = sequence(
@@ -51,6 +62,7 @@ const marker = sequence(
   either(
     anyOf('-.*>+#'),
     sequence(optional(anyOf('01', 1)), digit(DIGITS), either(sequence(space, anyOf(').-/°,')), costing(1))),
+    sequence(costing(1), words('a, b, c, d, e, r, ii, iii, iv, v'), anyOf(')/')),
     words('rp'),
   ),
 );
@@ -70,14 +82,14 @@ const unlistedName = sequence(
 const extraWord = sequence(
   noting('extraWord'),
   noting('stray'),
-  anyOf(LETTERS, 3.3),
+  anyOf(LETTERS, 3),
   repeated(anyOf(LETTERS, 2.3)),
 );
 
 const details = (packs: Pattern): Pattern =>
   sequence(
     asides,
-    optional(sequence(strength, asides)),
+    optional(sequence(strength, repeated(either(form, packSize, volume, tabletCount, stray)))),
     either(
       sequence(packs, asides, optional(directions)),
       sequence(directions, packs, asides),
@@ -88,9 +100,9 @@ const details = (packs: Pattern): Pattern =>
 /** A row that names a medicine, as in `2) Amoxicilline gél 500 mg ..... 02 btes`. */
 export function medicineRow(listedName: Pattern): Pattern {
   const qualified = sequence(
-    optional(sequence(costing(2), extraWord, anyOf(' -'))),
+    optional(sequence(costing(1), extraWord, anyOf(' -'))),
     listedName,
-    optional(sequence(anyOf(' -+'), repeated(anyOf(' -+')), extraWord)),
+    optional(sequence(anyOf(' -+'), repeated(anyOf(' -+')), extraWord, optional(anyOf(' '), 4))),
   );
   const name = sequence(noting('nameStart'), either(qualified, unlistedName), noting('nameEnd'), gap);
   return sequence(

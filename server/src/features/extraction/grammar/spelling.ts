@@ -1,6 +1,9 @@
 import { fold } from '@furasira/contract/rules/text';
 import { anyOf, either, optional, sequence, UNSEEN, type Pattern } from '../search/pattern';
 
+export const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+export const DIGITS = '0123456789';
+
 /** What the recogniser may take a character for, and at what cost. It knows no French and few hands. */
 const MISTAKEN_FOR: Record<string, Record<string, number>> = {
   '0': { o: 0.2, dc: 3 },
@@ -44,11 +47,12 @@ export const character = (written: string, wariness = 1): Pattern =>
     ),
   );
 
-const space = optional(anyOf(' '));
+export const space = optional(anyOf(' '));
 const BETWEEN_WORDS = sequence(space, optional(sequence(anyOf("-/+.,'"), space)));
 
-const letter = (written: string): Pattern =>
-  written === ' ' ? BETWEEN_WORDS : either(character(written), anyOf(UNSEEN));
+const LETTER_PATTERNS = new Map(
+  Array.from(LETTERS + DIGITS, (written) => [written, either(character(written), anyOf(UNSEEN))]),
+);
 
 export function spellingOf(text: string): string {
   return fold(text)
@@ -68,7 +72,7 @@ export function spelled(entries: [spelling: string, then: Pattern][], depth = 0)
     ...Array.from(branches, ([next, group]): Pattern => {
       if (next === '') return either(...group.map(([, then]) => then));
       return sequence(
-        letter(next),
+        LETTER_PATTERNS.get(next) ?? BETWEEN_WORDS,
         either((rest) => spelled(group, depth + 1)(rest)),
       );
     }),

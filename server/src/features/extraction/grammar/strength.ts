@@ -8,19 +8,13 @@ import {
   sequence,
   type Pattern,
 } from '../search/pattern';
-import { character, spelled, spellingOf } from './spelling';
-import { clearGap, digit, DIGITS, gap, space } from './tokens';
+import { character, DIGITS, space, spelled, spellingOf, words } from './spelling';
+import { clearGap, digit, gap } from './tokens';
 import { UNITS } from './vocabulary';
 
 const doseDigit = digit(DIGITS, 'dose');
 const decimals = sequence(noting('dose', ','), anyOf(',.'), doseDigit, repeated(doseDigit));
-const thousands = sequence(
-  anyOf(' '),
-  noting('dose', ' 000'),
-  character('0'),
-  character('0'),
-  character('0'),
-);
+const thousands = sequence(anyOf(' '), noting('dose', '000'), character('0'), character('0'), character('0'));
 const amount = either(
   sequence(digit(DIGITS.slice(1), 'dose'), repeated(doseDigit), either(decimals, repeated(thousands))),
   sequence(digit('0', 'dose'), decimals),
@@ -28,6 +22,7 @@ const amount = either(
 const unit = (lead: string): Pattern =>
   either(
     spelled(UNITS.map((one) => [spellingOf(one.replace('µ', 'u')), noting('dose', lead + one)])),
+    sequence(words('gr'), noting('dose', `${lead}g`)),
     sequence(noting('dose', '%'), character('%')),
   );
 const measure = sequence(amount, space, unit(' '));

@@ -9,12 +9,8 @@ import {
   type Field,
   type Pattern,
 } from '../search/pattern';
-import { character } from './spelling';
+import { character, DIGITS, LETTERS } from './spelling';
 
-export const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
-export const DIGITS = '0123456789';
-
-export const space = optional(anyOf(' '));
 export const separator = either(anyOf(' .'), anyOf("-,:;*='()°>", 0.3));
 export const gap = optional(sequence(separator, repeated(separator)), 0.5);
 /** For where a dropped space would change the meaning: two numbers that touch are most likely one. */

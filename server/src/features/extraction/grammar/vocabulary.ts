@@ -27,4 +27,8 @@ export const MOMENTS = `matin, le matin, midi, soir, le soir, et soir, et le soi
   en IM, en IV, en IVD, en IVL, en SC, IM, IV, IVD, en perfusion, à renouveler, dans chaque oeil,
   dans un verre d'eau, H0, H12, H24`;
 
+/** How a sentence may begin, and a medicine's name does not. */
+export const PROSE = `à, après, arrêter, avant, boire, dans, de, deux, diluer, en, éviter, faire, le, les, ne, par, pendant,
+  pour, prendre, puis, sachet, ampoule, appliquer, si, un, une`;
+
 export const UNITS = ['mg', 'g', 'ml', 'µg', 'mcg', 'UI', 'MUI'];

@@ -15,6 +15,7 @@ describe('how prescribers write', () => {
     ['Paracétamol 500 mg cp B/16 Qté : 3', 'Paracétamol', '500 mg', 3],
     ['Paracétamol 500 mg 1 boîte de 30 comprimés', 'Paracétamol', '500 mg', 1],
     ['Amoxicilline/acide clavulanique 1g/125mg 2 btes', 'Amoxicilline + acide clavulanique', '1 g/125 mg', 2],
+    ['b) Doliprane 1gr deux boîtes', 'Doliprane', '1 g', 2],
     ['-KETOCONAZOLEcreme2%02tubes', 'Kétoconazole', '2%', 2],
     ['Amoxicilline 5OOmg O1 bte', 'Amoxicilline', '500 mg', 1],
   ])('%s', async (row, name, dose, qty) => {
@@ -26,6 +27,8 @@ describe('how prescribers write', () => {
     '2 amp en IM matin et soir',
     '3 cp par jour pendant 10 jours',
     '2 càc x 3/j',
+    "2 sachets dans 1 litre d'eau",
+    '2 comprimés à sucer lentement 3 fois par jour',
   ])('the directions "%s" are neither a quantity nor a line', async (directions) => {
     expect(await read('- SRO', directions)).toMatchObject([{ name: 'SRO', qty: 1 }]);
   });
@@ -41,6 +44,10 @@ describe('how prescribers write', () => {
       { name: 'Paracétamol', qty: 2 },
       { name: 'Amoxicilline', dose: '500 mg', qty: 3 },
     ]);
+  });
+
+  test('a quantity may follow the directions on a row of its own', async () => {
+    expect(await read('Paracétamol 500 mg', '1 cp x 3/j', 'Qté : 2 boîtes')).toMatchObject([{ qty: 2 }]);
   });
 
   test.each([
@@ -84,12 +91,9 @@ describe('never a silent guess', () => {
     expect(await read('Métronidazole [|2]50 mg 1 bte')).toMatchObject([{ dose: '250 mg' }]);
   });
 
-  test.each(['45 btes', '[4|9] btes', '30 comprimés', '2 btes 3 btes'])(
-    'the quantity "%s" is unsure',
-    async (quantity) => {
-      expect(await read(`Paracétamol 500 mg ${quantity}`)).toMatchObject([{ dose: '500 mg', sure: false }]);
-    },
-  );
+  test.each(['45 btes', '[4|9] btes', '2 btes 3 btes'])('the quantity "%s" is unsure', async (quantity) => {
+    expect(await read(`Paracétamol 500 mg ${quantity}`)).toMatchObject([{ dose: '500 mg', sure: false }]);
+  });
 
   test.each([
     'Rabéprazole',
@@ -102,6 +106,10 @@ describe('never a silent guess', () => {
     expect(await read(`- ${name} 500 mg 2 btes`)).toMatchObject([
       { name, dose: '500 mg', qty: 2, sure: false },
     ]);
+  });
+
+  test('a number of tablets is no number of packs', async () => {
+    expect(await read('Paracétamol 500 mg 30 comprimés')).toMatchObject([{ qty: 1, sure: false }]);
   });
 
   test('a smudge does not turn 4 packs into 45', async () => {

@@ -6,6 +6,7 @@ import { search } from '../search/search';
 import type { Lexicon } from './lexicon';
 import { isFormField, isTitle, paperKind } from './paper-kind';
 import { parseLine, type ParsedRow } from './parse-line';
+import { completes, isDirections, isSentence, SIGNS_OF_A_LINE, SIGNS_TO_LOOK_AGAIN, signsIn } from './signs';
 import type { Look } from './vote';
 
 interface ReadRow {
@@ -23,38 +24,12 @@ interface Candidate extends Examined {
   next: ParsedRow | undefined;
 }
 
-const NAME_SIGNS = { sure: 2, likely: 1, faint: 0.5, none: 0 };
-const SIGNS_TO_LOOK_AGAIN = 2;
-const SIGNS_OF_A_LINE = 3;
-
 function examine(lexicon: Lexicon, row: Row, frames: Frame[], earlier: Look[] = []): Examined {
   const looks = [...earlier, { frames, readings: search(frames, lexicon.row) }];
   return { row, looks, ...parseLine(looks, lexicon) };
 }
 
-const hasUnit = ({ line }: ParsedRow): boolean => /[a-z%]/i.test(line.dose);
-const isDirections = (row: ParsedRow | undefined): boolean =>
-  row !== undefined && row.has('directions') && !row.has('name');
-
-/** How many things about a row say that it prescribes something. */
-function signsIn(candidate: Candidate): number {
-  const { match, has, next } = candidate;
-  const signs = [
-    hasUnit(candidate),
-    has('form'),
-    has('pack'),
-    has('marker'),
-    has('directions') || isDirections(next),
-    !has('stray'),
-  ];
-  return NAME_SIGNS[match] + signs.filter(Boolean).length;
-}
-
-/** Whether the lower row gives the strength or the quantity that the upper lacks. */
-function completes(upper: ParsedRow, lower: ParsedRow): boolean {
-  const addsStrength = hasUnit(lower) && !lower.has('directions') && !upper.has('dose') && !upper.has('qty');
-  return !lower.has('name') && (addsStrength || (lower.has('pack') && !upper.has('pack')));
-}
+const signsOf = (candidate: Candidate): number => signsIn(candidate, candidate.next);
 
 function join(lexicon: Lexicon, upper: Examined, lower: Examined): Examined {
   const firstLook = ({ looks }: Examined): Frame[] => looks[0]?.frames ?? [];
@@ -82,22 +57,24 @@ function findCandidates(body: ReadRow[], lexicon: Lexicon): Candidate[] {
     .filter(({ text }) => /\w/.test(text) && !isFormField(text))
     .map(({ row, frames }) => examine(lexicon, row, frames));
   return examined.flatMap((upper, index) => {
-    const next = examined[index + 1];
-    if (isDirections(upper) || signsIn({ ...upper, next }) < SIGNS_TO_LOOK_AGAIN) return [];
-    return { ...(next && completes(upper, next) ? join(lexicon, upper, next) : upper), next };
+    const [next, afterNext] = examined.slice(index + 1);
+    if (isDirections(upper) || signsIn(upper, next) < SIGNS_TO_LOOK_AGAIN) return [];
+    const below = next && isDirections(next) ? [next, afterNext] : [next];
+    const rest = below.find((lower) => lower && completes(upper, lower));
+    return { ...(rest ? join(lexicon, upper, rest) : upper), next };
   });
 }
 
 /** Every row gets a second look before any gets a third, the doubtful first. One that is then sure is left alone. */
 async function lookAgain(candidates: Candidate[], lexicon: Lexicon): Promise<void> {
   const urgency = (candidate: Candidate): number =>
-    candidate.line.sure ? SIGNS_OF_A_LINE : signsIn(candidate);
+    candidate.line.sure ? SIGNS_OF_A_LINE : signsOf(candidate);
   const queue = candidates.toSorted((a, b) => urgency(b) - urgency(a));
   for (const candidate of queue) {
     const frames = await candidate.row(candidate.looks.length);
     if (frames.length === 0) continue;
     Object.assign(candidate, examine(lexicon, candidate.row, frames, candidate.looks));
-    if (!candidate.line.sure && signsIn(candidate) >= SIGNS_OF_A_LINE) queue.push(candidate);
+    if (!candidate.line.sure && signsOf(candidate) >= SIGNS_OF_A_LINE) queue.push(candidate);
   }
 }
 
@@ -107,7 +84,8 @@ function isLine(candidate: Candidate): boolean {
   return (
     fits &&
     has('name') &&
-    signsIn(candidate) >= SIGNS_OF_A_LINE &&
+    !isSentence(candidate) &&
+    signsOf(candidate) >= SIGNS_OF_A_LINE &&
     !looks.some(({ frames }) => isFormField(textOf(frames)))
   );
 }

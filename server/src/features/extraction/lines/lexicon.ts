@@ -31,7 +31,10 @@ function bareName(name: string): string {
   const end = parts.findIndex(
     (part, index) => index > 0 && (/^(-?\d|\()/.test(part) || FORM_WORDS.has(spellingOf(part))),
   );
-  return parts.slice(0, end === -1 ? undefined : end).join(' ');
+  return parts
+    .slice(0, end === -1 ? undefined : end)
+    .join(' ')
+    .replace(/[\s,–-]+$/, '');
 }
 
 export function buildLexicon(catalogue: KnownMedicine[]): Lexicon {

@@ -16,8 +16,7 @@ const MEASUREMENT = /\d(g|mg|ug|ui|mmol|umol)\/d?l|\/mm3/;
 
 const FORM_LABEL =
   /^\W*(nom|prenom|patient|age|sexe|tel|date|adresse|rue|urgences?|allergies?|tdr|dr|cn[o0]m)(?![a-z])/;
-const FORM_WORD =
-  /ordonnance|signature|prescripteur|designation|posologie ?quantite|quantite ?posologie|poids ?:|\d\d\/[01]\d\/20/;
+const FORM_WORD = /ordonnance|signature|prescripteur|designation|^\D*posolog\D*$|poids ?:|\d\d\/[01]\d\/20/;
 
 /** A receipt or a lab result can list medicines too, and may mention the prescription that it follows. */
 export function paperKind(rowTexts: string[]): 'prescription' | 'other' | 'untitled' {

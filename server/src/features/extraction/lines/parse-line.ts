@@ -10,6 +10,8 @@ import { textIn, vote, type Look, type Vote } from './vote';
 export interface ParsedRow {
   line: ExtractedLine;
   match: NameMatch['match'];
+  /** The recogniser hardly hesitated, as with print. */
+  crisp: boolean;
   /** Whether most looks found this on the row. */
   has: (field: Field) => boolean;
 }
@@ -18,7 +20,7 @@ const OTHER_STRENGTH_COST = 3;
 const UNHEARD_OF_STRENGTH_COST = 1.5;
 const SURE_STRENGTH_LEAD = 3;
 /** No list can confirm a quantity, so it has to be plainer to see than a name or a strength. */
-const SURE_QUANTITY_LEAD = { crisp: 3.5, rough: 7 };
+const SURE_QUANTITY_LEAD = { crisp: 3.5, rough: 6 };
 const MOST_USUAL_PACKS = 12;
 const CRISP_TRUST = 1;
 
@@ -65,5 +67,5 @@ export function parseLine(looks: Look[], lexicon: Lexicon): ParsedRow {
     sure,
     suggestions: sure ? [] : name.suggestions,
   };
-  return { line, match: name.match, has };
+  return { line, match: name.match, crisp, has };
 }

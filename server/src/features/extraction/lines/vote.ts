@@ -20,6 +20,8 @@ export interface Vote {
 
 /** No single look can count against a value by more than this. */
 const VETO = 12;
+/** The first look is the quick one. */
+const FIRST_LOOK_WEIGHT = 0.5;
 
 export const textIn =
   (field: Field) =>
@@ -38,8 +40,13 @@ export function vote(
         readings.toReversed().map((reading) => [valueOf(reading), reading.cost - (readings[0]?.cost ?? 0)]),
       ),
   );
+  const weightOf = (index: number): number =>
+    (index === 0 ? FIRST_LOOK_WEIGHT : 1) / (FIRST_LOOK_WEIGHT + looks.length - 1);
   const meanCost = (value: string): number =>
-    ballots.reduce((sum, costs) => sum + Math.min(costs.get(value) ?? VETO, VETO), 0) / ballots.length;
+    ballots.reduce(
+      (sum, costs, index) => sum + weightOf(index) * Math.min(costs.get(value) ?? VETO, VETO),
+      0,
+    );
   const ranked = [...new Set(ballots.flatMap((costs) => [...costs.keys()]))]
     .map((value) => ({ value, cost: priorCost(value) + meanCost(value) }))
     .sort((a, b) => a.cost - b.cost);

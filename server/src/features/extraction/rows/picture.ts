@@ -25,7 +25,8 @@ export function greyAt({ pixels, width, height }: Picture, x: number, y: number)
 
 /** What lies in the box, level and at the given size. `slant` stands leaning letters up. */
 export function cut(picture: Picture, box: Box, width: number, height: number, slant = 0): Picture {
-  const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
+  const cos = Math.cos(box.angle);
+  const sin = Math.sin(box.angle);
   // Several samples a pixel keep thin strokes from vanishing when the picture shrinks.
   const samples = Math.max(1, Math.round(box.height / height - 0.2));
   const pixels = new Uint8ClampedArray(width * height);

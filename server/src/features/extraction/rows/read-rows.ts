@@ -11,7 +11,7 @@ import { viewOf } from './view';
 
 const CLOSE_LOOK_PIXELS = 680_000;
 /** Time grows with the frames read. Past this many, no row gets another look. */
-const FRAME_BUDGET = 1600;
+const FRAME_BUDGET = 1500;
 /** No prescription is this long. Failing is better than giving some of its lines as if they were all. */
 const MOST_FRAMES = 4000;
 const SPACE: Frame = { seen: ' ', options: [[' ', 0]] };
@@ -34,14 +34,20 @@ export async function readRows(models: Models, photo: Buffer): Promise<Row[]> {
   const view = viewOf(picture, page, CLOSE_LOOK_PIXELS);
   const isOnSheet = (box: Box): boolean => onSameSheet(picture, page, view.toPhoto(box));
   const written: Box[] = [];
+  let framesRead = 0;
+
+  // A hard shadow looks like the sheet's edge, so what lies beyond one is judged by how it reads.
+  async function readsAsWriting(box: Box): Promise<boolean> {
+    const { frames } = await glanceAt(models, view, box);
+    framesRead += frames.length;
+    return UNLIKE_CLOTH.test(textOf(frames));
+  }
+
   for (const box of await findBoxes(models, view)) {
-    if (Math.abs(box.angle) > Math.PI / 4) continue;
-    // A hard shadow looks like the sheet's edge, so what lies beyond one is judged by how it reads.
-    if (isOnSheet(box) || UNLIKE_CLOTH.test(textOf((await glanceAt(models, view, box)).frames)))
+    if (Math.abs(box.angle) < Math.PI / 4 && (isOnSheet(box) || (await readsAsWriting(box))))
       written.push(box);
   }
 
-  let framesRead = 0;
   return groupRows(withMissedInk(view, written, isOnSheet)).map((boxes) => async (look) => {
     const framing = FRAMINGS[look];
     if (!framing || (look > 0 && framesRead > FRAME_BUDGET)) return [];
