@@ -7,10 +7,11 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 import { replaceIfUsedFor } from '../consultations/prescription-use';
-import { oweRefund } from '../payments/refunds';
+import { oweBalance } from '../payments/refunds';
 import { notices, staffOf } from './notices';
 import { changeOrder, lockOrder, type OrderRow } from './order-row';
 import { lockPharmacyOrder } from './prepare-order';
+import { sweepOrders } from './sweep-orders';
 
 interface Cancellation {
   by: OrderCanceller;
@@ -33,7 +34,7 @@ export async function cancelOrder(
     courierId: null,
     freeDeliveryMonth: null,
   });
-  if (paidAt && paymentId) await oweRefund(tx, { paymentId, amountXof: order.totalXof, reason: 'cancelled' });
+  if (paidAt && paymentId) await oweBalance(tx, paymentId, 'cancelled');
   if (order.doctorPrescriptionId) await replaceIfUsedFor(tx, services, id);
 
   const staff = paidAt && by !== 'pharmacy' ? await staffOf(tx, pharmacyId) : [];
@@ -64,18 +65,13 @@ export const cancel = action(
   },
 );
 
-export async function cancelUnpaidOrders(services: Services): Promise<void> {
-  const overdue = await services.db
-    .selectFrom('orders')
-    .select('id')
-    .where('status', '=', sql.lit('awaiting_payment'))
-    .where('paymentId', 'is', null)
-    .where('createdAt', '<=', shift(services.clock.now(), -DAY))
-    .execute();
-  for (const key of overdue) {
-    await services.transact(async (tx) => {
-      const order = await lockOrder(tx, key);
-      if (!order.paymentId) await cancelOrder(tx, services, order, { by: 'expiry' });
-    });
-  }
+export function cancelUnpaidOrders(services: Services): Promise<void> {
+  return sweepOrders(
+    services,
+    (eb) =>
+      eb('status', '=', sql.lit('awaiting_payment'))
+        .and('paymentId', 'is', null)
+        .and('createdAt', '<=', shift(services.clock.now(), -DAY)),
+    (tx, order) => cancelOrder(tx, services, order, { by: 'expiry' }),
+  );
 }

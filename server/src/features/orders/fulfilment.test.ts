@@ -1,5 +1,6 @@
 import { DAY, shift } from '@furasira/contract/rules/time';
 import { addDoctorPrescription } from '@furasira/test/consultations';
+import { addCourierOnShift } from '@furasira/test/deliveries';
 import { addOrder, keptByProvider, noticesAbout, twentyAtOnce } from '@furasira/test/orders';
 import { addPharmacy } from '@furasira/test/pharmacies';
 import { useServer } from '@furasira/test/use-server';
@@ -7,11 +8,7 @@ import { expect, test } from 'vitest';
 
 const server = useServer();
 
-async function courierOnShift() {
-  const courier = await server.addUser({ role: 'courier' });
-  await courier.call('PUT /courier/shift', { body: { onShift: true } });
-  return courier;
-}
+const courierOnShift = () => addCourierOnShift(server);
 
 test('a delivery keeps its history, and tells each party in turn', async () => {
   const courier = await courierOnShift();
@@ -121,6 +118,12 @@ test('an order from a doctor’s prescription is ready only once that is verifie
   expect((await finish()).error).toBe('order_unverified');
   await pharmacy.staff.call('POST /doctor-prescriptions/verify', { body: { orderId: params.id } });
   expect((await finish()).status).toBe(200);
+});
+
+test('a second pharmacist’s late "ready" does not call back a parcel that is on the road', async () => {
+  const { pharmacy, params, read } = await addOrder(server, { status: 'out_for_delivery' });
+  const { error } = await pharmacy.staff.attempt('POST /pharmacy/orders/:id/ready', { params });
+  expect([error, (await read()).status]).toEqual(['already_changed', 'out_for_delivery']);
 });
 
 test('the queue puts priority first and later days last', async () => {

@@ -114,6 +114,45 @@ test('a failure that turns into a success unannounced, after the order was paid 
   expect(await keptByProvider(server, order.id)).toBe(5050);
 });
 
+test('a failed attempt gets one last look, and is then left alone', async () => {
+  const { attempt } = await startPaying('decline');
+  const lookUp = vi.spyOn(server.gateway, 'lookUp');
+  onTestFinished(() => lookUp.mockRestore());
+  for (const minutes of [30, 31, 20, 20]) await server.advance(minutes);
+  expect(lookUp.mock.calls.filter(([{ id }]) => id === attempt.id)).toHaveLength(1);
+});
+
+test('a provider that takes only multiples of 5 F is asked for the total rounded down, and gives it all back', async () => {
+  server.services.gateway = { ...server.gateway, stepXof: 5 };
+  server.services.settings.DELIVERY_BASE_XOF += 1;
+  onTestFinished(() => {
+    server.services.gateway = server.gateway;
+    server.services.settings.DELIVERY_BASE_XOF -= 1;
+  });
+  const lines = [{ medicineId: null, name: 'Sirop', qty: 1, priceXof: 1237 }];
+  const { patient, order, params, read } = await addOrder(server, { lines, status: 'paid' });
+  expect(order).toMatchObject({ totalXof: 2038, payments: [{ amountXof: 2035 }] });
+
+  await patient.call('POST /orders/:id/switch-to-pickup', { params });
+  await patient.call('POST /orders/:id/cancel', { params });
+  await server.advance();
+  expect((await read()).refunds).toMatchObject([{ amountXof: 800 }, { amountXof: 1235 }]);
+  expect(await keptByProvider(server, order.id)).toBe(0);
+});
+
+test('an order that cannot be cancelled does not keep the other unpaid ones from expiring', async () => {
+  const orders = [await addOrder(server), await addOrder(server), await addOrder(server)];
+  const damaged = server.db.updateTable('orders').where('id', '=', orders[1]!.order.id);
+  await damaged.set({ steps: 'null' }).execute();
+  const logged = vi.spyOn(server.services.log, 'error').mockReturnValue();
+  await server.advance(25 * 60).finally(() => damaged.set({ steps: '[]' }).execute());
+  expect(logged).toHaveBeenCalledOnce();
+  logged.mockRestore();
+
+  const statuses = await Promise.all(orders.map(async ({ read }) => (await read()).status));
+  expect(statuses).toEqual(['cancelled', 'awaiting_payment', 'cancelled']);
+});
+
 test('another amount than the total pays nothing and goes back', async () => {
   const { attempt, read } = await startPaying('stayPending');
   server.gateway.ledger.get(attempt.id)!.amountXof = 500;

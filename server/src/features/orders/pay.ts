@@ -9,6 +9,7 @@ import { requirePhone } from '../auth/identifier';
 import { requireUsablePrescription } from '../consultations/prescription-use';
 import { askGateway } from '../payments/ask-gateway';
 import { openAttempt, type Attempt } from '../payments/attempts';
+import { transferable } from '../payments/transferable';
 import { checkPayment } from './check-payment';
 import { deliveryTerms } from './delivery-terms';
 import { changeOrder, lockOrder } from './order-row';
@@ -36,10 +37,10 @@ async function openPayment(tx: Tx, call: Call<'POST /orders/:id/pay'>): Promise<
 
   if (hasPerk(caller.tier, 'freeDelivery')) await takeTurn(tx, `free delivery:${caller.userId}`);
   const { freeDeliveryMonth, ...terms } = await deliveryTerms(tx, services.settings, caller, order);
-  const amountXof = order.itemsXof + terms.deliveryFeeXof;
-  if (amountXof !== body.totalXof) {
+  const totalXof = order.itemsXof + terms.deliveryFeeXof;
+  if (totalXof !== body.totalXof) {
     await changeOrder(tx, order, terms);
-    return { newTotalXof: amountXof };
+    return { newTotalXof: totalXof };
   }
 
   const key = request.headers[IDEMPOTENCY_HEADER];
@@ -49,7 +50,7 @@ async function openPayment(tx: Tx, call: Call<'POST /orders/:id/pay'>): Promise<
     requestKey,
     method: body.method,
     phone,
-    amountXof,
+    amountXof: transferable(services, totalXof),
   });
   if (attempt) await changeOrder(tx, order, { ...terms, freeDeliveryMonth, paymentId: attempt.id });
   return { toCharge: attempt };

@@ -6,6 +6,7 @@ import { randomDigits } from '../../platform/random-codes';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { oweRefund } from '../payments/refunds';
+import { transferable } from '../payments/transferable';
 import { notices } from './notices';
 import { changeOrder, lockOrder, type OrderKey } from './order-row';
 import { readOrder } from './read-order';
@@ -29,7 +30,7 @@ export const switchToPickup = action(
   'POST /orders/:id/switch-to-pickup',
   async (tx, { caller, params, services }) => {
     const order = await lockOrder(tx, { id: params.id, userId: caller.userId });
-    const { id, paymentId, deliveryFeeXof } = order;
+    const { id, paymentId } = order;
     if (order.pickupCode) return readOrder(tx.db, caller, id);
     if (order.status === 'out_for_delivery') throw new Refusal('too_late_for_pickup');
     if (!paymentId || !maySwitchToPickup(order)) throw new Refusal('already_changed');
@@ -49,7 +50,8 @@ export const switchToPickup = action(
       },
       'switched_to_pickup',
     );
-    await oweRefund(tx, { paymentId, amountXof: deliveryFeeXof, reason: 'switched_to_pickup' });
+    const amountXof = transferable(services, order.deliveryFeeXof);
+    await oweRefund(tx, { paymentId, amountXof, reason: 'switched_to_pickup' });
     await services.push.schedule(tx, ...notices('delivery_withdrawn', id, order.courierId));
     return readOrder(tx.db, caller, id);
   },

@@ -22,7 +22,10 @@ export const startPreparing = action('POST /pharmacy/orders/:id/prepare', async 
 export const markReady = action(
   'POST /pharmacy/orders/:id/ready',
   async (tx, { caller, params, services }) => {
-    const order = await changeOrder(tx, await lockPharmacyOrder(tx, caller, params.id), { status: 'ready' });
+    const prepared = await lockPharmacyOrder(tx, caller, params.id);
+    // Only its courier brings a parcel back from the road.
+    if (prepared.status === 'out_for_delivery') throw new Refusal('already_changed');
+    const order = await changeOrder(tx, prepared, { status: 'ready' });
     if (order.doctorPrescriptionId && !(await readPharmacyOrder(tx.db, caller, order.id)).verified)
       throw new Refusal('order_unverified');
     await services.push.schedule(tx, ...notices('order_ready', order.id, order.userId));

@@ -27,7 +27,7 @@ async function leaveUnpaid(tx: Tx, { push }: Services, order: OrderRow): Promise
   await push.schedule(tx, ...notices('payment_failed', order.id, order.userId));
 }
 
-/** Settles an attempt and its order together. Only the awaited attempt, for the exact total, pays an order. */
+/** Settles an attempt and its order together. Only the awaited attempt, for the amount asked, pays an order. */
 export function settlePayment(services: Services, asked: Attempt, verdict: Verdict): Promise<void> {
   return services.transact(async (tx) => {
     const order = await lockOrder(tx, { id: asked.orderId });
@@ -37,7 +37,7 @@ export function settlePayment(services: Services, asked: Attempt, verdict: Verdi
     const { id, amountXof } = attempt;
     const received = attempt.status === 'succeeded';
     const awaited = order.status === 'awaiting_payment' && order.paymentId === id;
-    if (awaited && received && amountXof === order.totalXof) return markPaid(tx, services, order);
+    if (awaited && received && amountXof === asked.amountXof) return markPaid(tx, services, order);
 
     if (awaited) await leaveUnpaid(tx, services, order);
     if (received) await oweRefund(tx, { paymentId: id, amountXof, reason: 'unexpected_payment' });

@@ -63,7 +63,7 @@ export function recordVerdict(tx: Tx, attempt: Attempt, verdict: Verdict): Promi
     .updateTable('payments')
     .set(changesFor(verdict, attempt, tx.now))
     .where('id', '=', attempt.id)
-    .where('status', 'in', verdict.status === 'succeeded' ? ['pending', 'failed'] : ['pending'])
+    .where('status', 'in', verdict.status === 'pending' ? ['pending'] : ['pending', 'failed'])
     .returningAll()
     .executeTakeFirst();
 }

@@ -28,6 +28,16 @@ export async function oweRefund(
   await tx.enqueue(settleRefund, id);
 }
 
+/** Owes back all that is still kept of a payment. */
+export async function oweBalance(tx: Tx, paymentId: string, reason: RefundReason): Promise<void> {
+  const { amountXof, refundedXof } = await tx.db
+    .selectFrom('payments')
+    .select(['amountXof', 'refundedXof'])
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow();
+  await oweRefund(tx, { paymentId, reason, amountXof: amountXof - refundedXof });
+}
+
 function changesFor(verdict: Verdict): Updateable<Refunds> {
   switch (verdict.status) {
     case 'pending':

@@ -29,6 +29,8 @@ export type Verdict =
  */
 export interface PaymentGateway {
   methods: PaymentMethod[];
+  /** For a provider that moves only multiples of this many francs. */
+  stepXof?: number;
   charge: (charge: Charge) => Promise<Verdict>;
   refund: (reversal: Reversal) => Promise<Verdict>;
   /** Undefined when the provider has never heard of the transfer. */

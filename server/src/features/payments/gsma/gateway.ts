@@ -38,6 +38,7 @@ export function createGsmaGateway(settings: GsmaSettings): PaymentGateway {
 
   return {
     methods: ['mobile_money'],
+    stepXof: settings.GSMA_STEP_XOF,
 
     charge: ({ id, amountXof, phone }) =>
       submit(
