@@ -18,6 +18,7 @@ create table orders (
   items_xof integer not null check (items_xof > 0),
   delivery_fee_xof integer not null check (delivery_fee_xof >= 0),
   total_xof integer not null generated always as (items_xof + delivery_fee_xof) stored,
+  -- A VIP's firstFreeDeliveryUsedMonth. The order holds it, so that cancelling the order frees it.
   free_delivery_month text,
   -- The live attempt: pending while the order is unpaid, and afterwards the one that paid it.
   payment_id uuid,
@@ -29,6 +30,8 @@ create table orders (
   bulk boolean not null default false,
   scheduled_for timestamptz,
   courier_id uuid references users on delete set null,
+  -- Who is bringing an undelivered parcel back to the pharmacy.
+  returning_courier_id uuid references users on delete set null,
   pickup_code text,
   handover_code text,
   handover_misses smallint not null default 0,
@@ -58,5 +61,7 @@ create index on orders (doctor_prescription_id) where doctor_prescription_id is 
 create index on orders (pharmacy_id, paid_at) where paid_at is not null;
 create index on orders (pharmacy_id) where closed_at is null;
 create index on orders (courier_id, closed_at) where courier_id is not null;
+create index on orders (updated_at) where status = 'ready' and courier_id is not null;
+create index on orders (returning_courier_id) where returning_courier_id is not null;
 create index on orders (created_at) where status = 'awaiting_payment';
 create index on orders (priority desc, paid_at) where status = 'ready' and mode = 'delivery' and courier_id is null;

@@ -1,7 +1,10 @@
 -- A courier is on shift while they have a row here.
 create table courier_shifts (
   courier_id uuid primary key references users on delete cascade,
-  active_at timestamptz not null
+  active_at timestamptz not null,
+  -- Where it started, which says in which town they ride.
+  lat double precision,
+  lng double precision
 );
 
 create table courier_positions (

@@ -109,8 +109,11 @@ test('a courier who refuses location is told so, and can still report nobody hom
   await phone.sees('rapportez le paquet à Pharmacie du Marché');
   await phone.capture('courier-job-nobody-home');
   await phone.touch('Rapporter le paquet');
-  await phone.sees('Prêt à rouler');
   await expect(phone.getByRole('dialog')).toBeHidden();
+  await phone.sees('Déposez-le à Pharmacie du Marché');
+  await phone.capture('courier-job-return');
+  await phone.touch('Paquet déposé');
+  await phone.sees('Prêt à rouler');
   expect((await read()).status).toBe('ready');
   expect((await patient.call('GET /notifications')).items[0]?.kind).toBe('nobody_home');
 });

@@ -23,10 +23,10 @@ function AccountScreens({
     <>
       <AudienceStack audience={audience} />
       <TrayNotifications />
+      {(audience === 'patient' || audience === 'courier') && <PlaceSheet />}
       {audience === 'patient' && (
         <>
           <RecordKeeper />
-          <PlaceSheet />
           <UpgradeSheet />
         </>
       )}

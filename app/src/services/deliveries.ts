@@ -9,9 +9,9 @@ import {
 
 const topics = ['deliveries'] as const;
 
-/** How many couriers could take a delivery now. Undefined until the server has said. */
-export const useCouriersOnShift = (): number | undefined =>
-  useApiQuery('GET /couriers/on-shift', {}, { refetchInterval: 60_000 }).data?.count;
+/** How many couriers could take a delivery from this pharmacy now. Undefined until the server has said. */
+export const useCouriersOnShift = (pharmacyId: string): number | undefined =>
+  useApiQuery('GET /couriers/on-shift', { query: { pharmacyId } }, { refetchInterval: 60_000 }).data?.count;
 
 export const useLastPosition = (orderId: string): Query<'GET /deliveries/:id/position'> =>
   useApiQuery(
@@ -36,7 +36,7 @@ export const useRunTotals = (day: string): Query<'GET /courier/totals'> =>
 export const useSetShift = (): Mutation<'PUT /courier/shift'> =>
   useApiMutation('PUT /courier/shift', { changes: topics });
 
-type JobStep = 'accept' | 'collect' | 'give-back' | 'nobody-home';
+type JobStep = 'accept' | 'collect' | 'give-back' | 'nobody-home' | 'drop-off';
 
 export const useJobStep = (step: JobStep): Mutation<`POST /deliveries/:id/${JobStep}`> =>
   useApiMutation(`POST /deliveries/:id/${step}`, { changes: topics });

@@ -18,9 +18,13 @@ export type DeliveryOffer = Received<typeof offer>;
 
 const job = offer.extend({
   collected: z.boolean(),
+  handoverLocked: z.boolean(),
   address: point.extend({ landmark: z.string(), phone: z.string() }),
 });
 export type DeliveryJob = Received<typeof job>;
+
+const parcelToReturn = offer.pick({ id: true, number: true, pharmacy: true });
+export type ParcelToReturn = Received<typeof parcelToReturn>;
 
 const run = z.object({
   id,
@@ -36,12 +40,21 @@ export type DeliveryRun = Received<typeof run>;
 const courierStep = { access: ['courier'], params: byId, response: empty } as const;
 
 export const deliveriesRoutes = {
-  'GET /couriers/on-shift': { access: 'signedIn', response: z.object({ count: z.number() }) },
+  'GET /couriers/on-shift': {
+    access: 'signedIn',
+    query: z.object({ pharmacyId: id.optional() }),
+    response: z.object({ count: z.number() }),
+  },
   'GET /courier/shift': {
     access: ['courier'],
-    response: z.object({ onShift: z.boolean(), job: job.nullable() }),
+    response: z.object({ onShift: z.boolean(), job: job.nullable(), toReturn: parcelToReturn.nullable() }),
   },
-  'PUT /courier/shift': { access: ['courier'], body: z.object({ onShift: z.boolean() }), response: empty },
+  /** A shift that starts `from` nowhere is offered the parcels of every town. */
+  'PUT /courier/shift': {
+    access: ['courier'],
+    body: z.object({ onShift: z.boolean(), from: point.optional() }),
+    response: empty,
+  },
   'GET /courier/runs': { access: ['courier'], query: pageQuery.extend({ day }), response: pageOf(run) },
   'GET /courier/totals': {
     access: ['courier'],
@@ -64,6 +77,8 @@ export const deliveriesRoutes = {
   'POST /deliveries/:id/give-back': courierStep,
   'POST /deliveries/:id/collect': courierStep,
   'POST /deliveries/:id/nobody-home': courierStep,
+  /** An undelivered parcel is back at its pharmacy. */
+  'POST /deliveries/:id/drop-off': courierStep,
   'POST /deliveries/:id/hand-over': { ...courierStep, body: z.object({ code: z.string().max(20) }) },
   'GET /deliveries/:id/position': {
     access: ['patient'],

@@ -8,3 +8,9 @@ export const POSITION_STALE_MS = 2 * MINUTE;
 
 /** A shift with no run for this long was forgotten, and ends by itself. */
 export const IDLE_SHIFT_MS = 12 * HOUR;
+
+/** A courier who has not reached the pharmacy in this time, to collect a parcel or to return it, is not waited for. */
+export const TRIP_TO_PHARMACY_MS = 2 * HOUR;
+
+/** Couriers are offered the parcels of the pharmacies this near to where their shift started. */
+export const COURIER_REACH_KM = 30;

@@ -23,11 +23,11 @@ async function peekAtOrder(
 
 async function carryOn(stage: Stage, courier: ApiClient, job: DeliveryJob): Promise<unknown> {
   const params = { id: job.id };
-  if (!job.collected) return courier.call('POST /deliveries/:id/collect', { params });
+  if (!job.collected) return courier.attempt('POST /deliveries/:id/collect', { params });
 
   const { sinceLastStepMs, code } = await peekAtOrder(stage, job.id);
   if (sinceLastStepMs > RIDE_MS + AT_THE_DOOR_MS)
-    return courier.call('POST /deliveries/:id/hand-over', { params, body: { code } });
+    return courier.attempt('POST /deliveries/:id/hand-over', { params, body: { code } });
   const position = positionOnRide(job.pharmacy, job.address, sinceLastStepMs / RIDE_MS);
   const at = stage.services.clock.now().toISOString();
   return courier.call('POST /courier/positions', { body: { positions: [{ ...position, at }] } });
@@ -51,8 +51,10 @@ export async function deliverOrders(stage: Stage): Promise<void> {
 
   for (const { id } of played) {
     const courier = await stage.actAs(id);
-    const { onShift, job } = await courier.call('GET /courier/shift');
+    const { onShift, job, toReturn } = await courier.call('GET /courier/shift');
     if (job) await carryOn(stage, courier, job);
+    else if (toReturn)
+      await courier.attempt('POST /deliveries/:id/drop-off', { params: { id: toReturn.id } });
     else if (onShift) await lookForWork(stage, courier, someoneElseRides ? HEAD_START_MS : 0);
     else await courier.call('PUT /courier/shift', { body: { onShift: true } });
   }

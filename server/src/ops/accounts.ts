@@ -12,7 +12,7 @@ export function requireAccount(tx: Tx, who: string): Promise<Account> {
     .selectFrom('users')
     .selectAll()
     .where(kind, '=', value)
-    .forUpdate()
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new Error(`${value} has no account`));
 }
 

@@ -4,6 +4,7 @@ import { Refusal } from '../platform/refusal';
 const REFUSALS: Partial<Record<ErrorCode, (details: ErrorDetails) => string>> = {
   identifier_invalid: () => 'name the person by phone number or e-mail address',
   phone_invalid: () => 'a Malian phone number has 8 digits',
+  job_in_hand: () => 'this courier has a delivery under way: wait for its end, or have support cancel it',
   table_unreadable: () => 'the file is neither CSV nor xlsx: save it as one of these',
   table_empty: () => 'the file has no rows under its header',
   table_column_missing: ({ column }) => `no "${column}" column: docs/imports.md lists the accepted titles`,

@@ -4,9 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { createThrowawayDatabase, dropDatabase } from '@furasira/dev/server/databases';
+import { addConsultation } from '@furasira/test/consultations';
+import { addCourierOnShift } from '@furasira/test/deliveries';
+import { addOrder } from '@furasira/test/orders';
 import { addPharmacy } from '@furasira/test/pharmacies';
 import { listen } from '@furasira/test/sockets';
 import { useServer } from '@furasira/test/use-server';
+import { addVisit } from '@furasira/test/wellness';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { serverPath } from '../platform/paths';
 import { runOps } from './commands';
@@ -113,6 +117,38 @@ test('a change of role ends the person’s sessions and sockets', async () => {
 
   await ops('revoke', 'role', user.phone);
   expect(await account()).toMatchObject({ role: 'patient', pharmacyId: null });
+});
+
+test('neither a courier nor their customer changes role during a delivery', async () => {
+  const courier = await addCourierOnShift(server);
+  const { order, params, patient } = await addOrder(server, { status: 'out_for_delivery', courier });
+  expect((await attempt('revoke', 'role', courier.phone)).stderr).toContain('a delivery under way');
+  expect((await attempt('grant', 'role', patient.phone, 'support')).stderr).toContain('an open order');
+
+  await courier.call('POST /deliveries/:id/hand-over', { params, body: { code: order.handoverCode! } });
+  await ops('revoke', 'role', courier.phone);
+  expect(await patient.call('GET /couriers/on-shift')).toEqual({ count: 0 });
+  await ops('grant', 'role', patient.phone, 'support');
+});
+
+test('the bookings of a doctor or provider end with their role, and the patient is told', async () => {
+  const patient = await server.addUser();
+  const practitioners = [
+    (await addConsultation(server, patient)).doctor,
+    (await addConsultation(server, patient, { status: 'waiting' })).doctor,
+    (await addVisit(server, patient)).provider,
+  ];
+  for (const { phone } of practitioners) await ops('revoke', 'role', phone);
+
+  expect((await patient.call('GET /tracking')).items).toEqual([]);
+  const { items } = await patient.call('GET /notifications');
+  expect(items.filter(({ kind }) => kind.endsWith('_cancelled'))).toHaveLength(3);
+});
+
+test('a gift of a lower tier does not end a higher one', async () => {
+  const vip = await server.addUser({ tier: 'vip' });
+  expect((await attempt('grant', 'tier', vip.phone, 'freemium')).stderr).toContain('a higher tier');
+  expect((await vip.call('GET /me')).tier).toBe('vip');
 });
 
 test('a failure is one line that names the cause, and writes nothing', async () => {

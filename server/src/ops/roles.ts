@@ -1,7 +1,9 @@
 import type { Role } from '@furasira/contract/rules/accounts';
 import { SPECIALTIES_BY_ROLE, type PractitionerRole } from '@furasira/contract/rules/slots';
 import { retirePractitioner } from '../features/consultations/retire-practitioner';
+import { endShift } from '../features/deliveries/shift';
 import { inboxPush } from '../features/notifications/inbox-push';
+import { hasOpenOrdersOrRefunds } from '../features/orders/leaving-account';
 import { enrolPractitioner } from '../features/slots/practitioners';
 import { cancelVisitsOf } from '../features/wellness/move-visit';
 import type { Realtime } from '../platform/realtime';
@@ -12,15 +14,9 @@ import { describePharmacy, loadPharmacyFinder } from './pharmacies';
 
 type RoleOptions = Partial<Record<'name' | 'pharmacy' | 'specialty' | 'place', string>>;
 
-async function requireNoParcel(tx: Tx, courierId: string): Promise<void> {
-  const parcel = await tx.db
-    .selectFrom('orders')
-    .select('id')
-    .where('courierId', '=', courierId)
-    .where('closedAt', 'is', null)
-    .executeTakeFirst();
-  if (parcel)
-    throw new Error('this courier has a delivery under way: wait for its end, or have support cancel it');
+async function requireNoOpenOrder(tx: Tx, userId: string): Promise<void> {
+  if (await hasOpenOrdersOrRefunds(tx.db, userId))
+    throw new Error('this patient has an open order or refund, which staff cannot follow: wait for its end');
 }
 
 /** A socket's rooms and an open app's tabs follow from the role, so a change signs the person out everywhere. */
@@ -32,7 +28,8 @@ async function changeRole(
 ): Promise<void> {
   const { id, role, pharmacyId } = account;
   if (role === next.role && pharmacyId === next.pharmacyId) return;
-  if (role === 'courier') await requireNoParcel(tx, id);
+  if (role === 'patient') await requireNoOpenOrder(tx, id);
+  if (role === 'courier') await endShift(tx, id);
   await cancelVisitsOf(tx, { push: inboxPush }, id);
   await retirePractitioner(tx, { push: inboxPush }, id);
 

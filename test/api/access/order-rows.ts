@@ -34,6 +34,12 @@ async function anAcceptedJob(server: TestServer, courier: TestUser) {
   return { params: (await addOrder(server, { status: 'ready', courier })).params };
 }
 
+async function aParcelToReturn(server: TestServer, courier: TestUser) {
+  const { params } = await addOrder(server, { status: 'out_for_delivery', courier });
+  await courier.call('POST /deliveries/:id/nobody-home', { params });
+  return { params };
+}
+
 async function aFinishedRun(server: TestServer) {
   const { courier, order, params } = await addOrder(server, { status: 'out_for_delivery' });
   await courier.call('POST /deliveries/:id/hand-over', { params, body: { code: order.handoverCode! } });
@@ -119,6 +125,7 @@ export const orderRows: Rows = {
   'POST /deliveries/:id/give-back': owned(COURIER, anAcceptedJob),
   'POST /deliveries/:id/collect': owned(COURIER, anAcceptedJob),
   'POST /deliveries/:id/nobody-home': owned(COURIER, anOrder('out_for_delivery')),
+  'POST /deliveries/:id/drop-off': owned(COURIER, aParcelToReturn),
   'POST /deliveries/:id/hand-over': owned(COURIER, anOrder('out_for_delivery'), ({ order }) => ({
     body: { code: order.handoverCode },
   })),

@@ -87,9 +87,9 @@ export const deliveries = {
     en: 'It will be offered to the other couriers.',
   },
   giveBackCollectedText: {
-    fr: 'Rapportez d’abord le paquet à {{pharmacy}}. Un autre livreur viendra l’y prendre.',
-    bm: 'Segin ni foroko ye {{pharmacy}} la fɔlɔ. Mototigi wɛrɛ bɛna a ta yen.',
-    en: 'First take the parcel back to {{pharmacy}}. Another courier will collect it there.',
+    fr: 'Vous rapporterez le paquet à {{pharmacy}}. Un autre livreur viendra l’y prendre.',
+    bm: 'Segin ni foroko ye {{pharmacy}} la. Mototigi wɛrɛ bɛna a ta yen.',
+    en: 'You will take the parcel back to {{pharmacy}}. Another courier will collect it there.',
   },
   nobodyHome: { fr: 'Client absent', bm: 'Mɔgɔ tɛ so', en: 'Nobody home' },
   nobodyHomeQuestion: { fr: 'Personne ne répond ?', bm: 'Mɔgɔ tɛ jaabi wa?', en: 'Is nobody answering?' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PendingScreen, Screen } from '../../components';
 import { useHandOver, useShift } from '../../services/deliveries';
 import { JobInHand } from './JobInHand';
+import { ReturnTrip } from './ReturnTrip';
 import { ShiftBoard } from './ShiftBoard';
 import { usePositionSharing } from './usePositionSharing';
 
@@ -29,7 +30,8 @@ export function DeliveriesScreen(): ReactNode {
     );
   }
   if (!shift.data) return <PendingScreen title={t('tabs.deliveries')} query={shift} />;
-  const { job, onShift } = shift.data;
+  const { job, toReturn, onShift } = shift.data;
+  if (toReturn) return <ReturnTrip parcel={toReturn} />;
   return job ? (
     <JobInHand key={job.id} job={job} sharing={sharing} handOver={handOver} />
   ) : (

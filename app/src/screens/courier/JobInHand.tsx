@@ -1,15 +1,13 @@
 import type { DeliveryJob } from '@furasira/contract/routes/deliveries';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, Headline, Notice, Row, Screen } from '../../components';
-import { CityMap, useHasMap } from '../../components/map/CityMap';
 import { formatKm, spellOut } from '../../i18n/format';
 import { useJobStep } from '../../services/deliveries';
-import { radii } from '../../theme';
 import { EndJobEarly } from './EndJobEarly';
 import { HandoverSheet, type HandOver } from './HandoverSheet';
 import { NextStop } from './NextStop';
+import { StopsMap } from './StopsMap';
 import type { PositionSharing } from './usePositionSharing';
 
 interface Props {
@@ -23,7 +21,6 @@ export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
   const { t } = useTranslation();
   const collect = useJobStep('collect');
   const [askingCode, setAskingCode] = useState(false);
-  const hasMap = useHasMap(pharmacy, address);
 
   function askCode(): void {
     handOver.reset();
@@ -60,7 +57,7 @@ export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
         )
       }
     >
-      <NextStop job={job} />
+      <NextStop stop={collected ? address : pharmacy} />
       {sharing.refused && (
         <Notice text={t('deliveries.notSharing')}>
           <Button
@@ -72,15 +69,12 @@ export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
           />
         </Notice>
       )}
-      {hasMap && (
-        <CityMap
-          style={styles.map}
-          markers={[
-            { ...pharmacy, id: 'pharmacy', kind: 'pharmacy', label: pharmacy.name, selected: !collected },
-            { ...address, id: 'home', kind: 'home', label: district, selected: collected },
-          ]}
-        />
-      )}
+      <StopsMap
+        markers={[
+          { ...pharmacy, id: 'pharmacy', kind: 'pharmacy', label: pharmacy.name, selected: !collected },
+          { ...address, id: 'home', kind: 'home', label: district, selected: collected },
+        ]}
+      />
       <Row wrap gap="none" justify="center">
         {collected && <EndJobEarly job={job} reason="nobodyHome" />}
         <EndJobEarly job={job} reason="giveBack" />
@@ -94,5 +88,3 @@ export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 220, borderRadius: radii.card } });

@@ -5,16 +5,16 @@ import { Button, Card, ListRow, Row } from '../../components';
 import { formatPhone } from '../../i18n/format';
 import { callPhone, openDirections } from '../../utils/links';
 
-/** The pharmacy until the parcel is collected, then the door. */
-export function NextStop({ job: { collected, pharmacy, address } }: { job: DeliveryJob }): ReactNode {
+/** A pharmacy, or the customer's door. */
+export function NextStop({ stop }: { stop: DeliveryJob['pharmacy' | 'address'] }): ReactNode {
   const { t } = useTranslation();
-  const { phone, ...position } = collected ? address : pharmacy;
+  const { phone } = stop;
   return (
     <Card>
-      {collected ? (
-        <ListRow icon="home" title={address.landmark} subtitle={formatPhone(address.phone)} />
+      {'landmark' in stop ? (
+        <ListRow icon="home" title={stop.landmark} subtitle={formatPhone(stop.phone)} />
       ) : (
-        <ListRow icon="medkit" tone="good" title={pharmacy.name} subtitle={pharmacy.district} />
+        <ListRow icon="medkit" tone="good" title={stop.name} subtitle={stop.district} />
       )}
       <Row wrap gap="sm">
         <Button
@@ -23,7 +23,7 @@ export function NextStop({ job: { collected, pharmacy, address } }: { job: Deliv
           look="soft"
           icon="navigate"
           label={t('common.directions')}
-          onPress={() => openDirections(position)}
+          onPress={() => openDirections(stop)}
         />
         {phone ? (
           <Button

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useTransition, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Headline, List, Screen, Switch } from '../../components';
+import { ensurePlace } from '../../context/place';
 import { useDeliveryOffers, useSetShift } from '../../services/deliveries';
 import { OfferCard } from './OfferCard';
 
@@ -21,7 +22,13 @@ function Offers(): ReactNode {
 export function ShiftBoard({ onShift }: { onShift: boolean }): ReactNode {
   const { t } = useTranslation();
   const { mutate, isPending } = useSetShift();
-  const setShift = (value: boolean): void => mutate({ body: { onShift: value } });
+  const [locating, whileLocating] = useTransition();
+  const endShift = (): void => mutate({ body: { onShift: false } });
+
+  async function startShift(): Promise<void> {
+    const from = await ensurePlace();
+    if (from) mutate({ body: { onShift: true, from } });
+  }
 
   return (
     <Screen
@@ -34,7 +41,7 @@ export function ShiftBoard({ onShift }: { onShift: boolean }): ReactNode {
             title={t('deliveries.onShift')}
             subtitle={t('deliveries.onShiftHint')}
             trailing={
-              <Switch label={t('deliveries.onShift')} value disabled={isPending} onChange={setShift} />
+              <Switch label={t('deliveries.onShift')} value disabled={isPending} onChange={endShift} />
             }
           />
         )
@@ -50,8 +57,8 @@ export function ShiftBoard({ onShift }: { onShift: boolean }): ReactNode {
           action={{
             label: t('deliveries.startShift'),
             icon: 'power',
-            busy: isPending,
-            onPress: () => setShift(true),
+            busy: locating || isPending,
+            onPress: () => whileLocating(startShift),
           }}
         />
       )}

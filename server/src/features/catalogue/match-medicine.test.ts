@@ -94,6 +94,8 @@ describe('a spreadsheet row', () => {
     ['DOLIPRANE 750MG', 'other_strength'],
     ['DOLIPRANE 500MG SUPPO', 'other_form'],
     ['DOLIPRANE', 'ambiguous'],
+    ['KETODERM CREME T/15G', 'ambiguous'],
+    ['BALEMBO SIROP', 'matched'],
     ['Savon de Koulikoro', 'unknown'],
   ])('%s is %s', async (name, outcome) => {
     expect((await createMatcher(server.db)({ name })).outcome).toBe(outcome);

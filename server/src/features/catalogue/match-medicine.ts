@@ -160,7 +160,9 @@ export function createMatcher(db: Db): Matcher {
     const { products, miss } = narrowed.miss ? narrowed : inPack(narrowed.products, label.packFigures);
     const candidates = products.map(({ medicine }) => medicine);
     const [medicine] = candidates;
-    return medicine && !miss && candidates.length === 1
+    // The one strength that the catalogue knows need not be the one on the shelf.
+    const guessed = label.strength.length === 0 && products.some(({ strength }) => strength.length > 0);
+    return medicine && !miss && !guessed && candidates.length === 1
       ? { outcome: 'matched', medicine }
       : { outcome: miss ?? 'ambiguous', candidates };
   };

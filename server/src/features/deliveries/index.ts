@@ -1,10 +1,11 @@
 import type { Feature } from '../../platform/feature';
-import { accept, collect, giveBack, handOver, nobodyHome } from './job-steps';
+import { accept, collect, dropOff, giveBack, handOver, nobodyHome } from './job-steps';
 import { offerScheduledOrders } from './offer-scheduled';
 import { listOffers } from './offers';
 import { eraseStrayPositions, getPosition, reportPositions } from './positions';
 import { getTotals, listRuns } from './runs';
 import { countOnShift, endAbandonedShifts, getShift, setShift } from './shift';
+import { endStalledTrips } from './stalled-trips';
 
 export const deliveries: Feature = {
   endpoints: [
@@ -16,11 +17,12 @@ export const deliveries: Feature = {
     collect,
     giveBack,
     nobodyHome,
+    dropOff,
     handOver,
     reportPositions,
     getPosition,
     listRuns,
     getTotals,
   ],
-  sweeps: [endAbandonedShifts, offerScheduledOrders, eraseStrayPositions],
+  sweeps: [endAbandonedShifts, endStalledTrips, offerScheduledOrders, eraseStrayPositions],
 };

@@ -3,13 +3,14 @@ import { Refusal } from '../../platform/refusal';
 import {
   assignCourier,
   collectParcel,
+  endReturn,
   handOverParcel,
   reportNobodyHome,
-  tellCouriersOnShift,
   unassignCourier,
 } from '../orders/courier-steps';
+import { lockOrder } from '../orders/order-row';
 import { endRun } from './runs';
-import { readJob } from './shift';
+import { requireFreeHands } from './shift';
 
 export const accept = action('POST /deliveries/:id/accept', async (tx, { caller, params: { id } }) => {
   // The row's lock makes one courier's acceptances take turns, so that they hold one job at a time.
@@ -19,8 +20,7 @@ export const accept = action('POST /deliveries/:id/accept', async (tx, { caller,
     .where('courierId', '=', caller.userId)
     .returning('courierId')
     .executeTakeFirstOrThrow(() => new Refusal('off_shift'));
-  const job = await readJob(tx.db, caller.userId);
-  if (job && job.id !== id) throw new Refusal('job_in_hand');
+  await requireFreeHands(tx, caller.userId, id);
   await assignCourier(tx, { id, courierId: caller.userId });
   return {};
 });
@@ -32,9 +32,8 @@ export const collect = action('POST /deliveries/:id/collect', async (tx, { calle
 
 export const giveBack = action('POST /deliveries/:id/give-back', async (tx, { caller, params, services }) => {
   const run = { ...params, courierId: caller.userId };
-  await unassignCourier(tx, run);
+  await unassignCourier(tx, services, await lockOrder(tx, run));
   await endRun(tx, run, 'given_back');
-  await tellCouriersOnShift(tx, services, run.id, run.courierId);
   return {};
 });
 
@@ -44,10 +43,14 @@ export const nobodyHome = action(
     const run = { ...params, courierId: caller.userId };
     await reportNobodyHome(tx, services, run);
     await endRun(tx, run, 'nobody_home');
-    await tellCouriersOnShift(tx, services, run.id, run.courierId);
     return {};
   },
 );
+
+export const dropOff = action('POST /deliveries/:id/drop-off', async (tx, { caller, params, services }) => {
+  await endReturn(tx, services, await lockOrder(tx, { ...params, returningCourierId: caller.userId }));
+  return {};
+});
 
 // Not an `action`: a wrong code is refused, yet the try that it spent is committed.
 export const handOver = endpoint(

@@ -1,6 +1,6 @@
 import { DAY, dayOf, shift } from '@furasira/contract/rules/time';
 import { addCourierOnShift } from '@furasira/test/deliveries';
-import { addOrder } from '@furasira/test/orders';
+import { addOrder, noticesAbout } from '@furasira/test/orders';
 import type { TestUser } from '@furasira/test/server';
 import { useServer } from '@furasira/test/use-server';
 import { describe, expect, test } from 'vitest';
@@ -31,6 +31,18 @@ describe('shifts and offers', () => {
     expect((await courier.call('GET /couriers/on-shift')).count).toBeGreaterThan(0);
     await server.advance(61);
     expect(await courier.call('GET /couriers/on-shift')).toEqual({ count: 0 });
+  });
+
+  test('a courier is offered, told of and counted for the parcels of their own town only', async () => {
+    const inKati = await addCourierOnShift(server, { lat: 12.744, lng: -8.073 });
+    const inSegou = await addCourierOnShift(server, { lat: 13.44, lng: -6.272 });
+    const { params, patient, pharmacy } = await addOrder(server, { status: 'ready' });
+    expect(await offeredIds(inKati)).toContain(params.id);
+    expect(await noticesAbout(inKati, params.id)).toEqual(['delivery_offered']);
+    expect([await offeredIds(inSegou), await noticesAbout(inSegou, params.id)]).toEqual([[], []]);
+    const everywhere = await patient.call('GET /couriers/on-shift');
+    const query = { pharmacyId: pharmacy.id };
+    expect(await patient.call('GET /couriers/on-shift', { query })).toEqual({ count: everywhere.count - 1 });
   });
 
   test('a scheduled order reaches couriers on its day, who are told once', async () => {
@@ -109,6 +121,7 @@ describe('a job', () => {
     expect((await courier.call('GET /courier/shift')).job).toEqual({
       ...offer,
       collected: false,
+      handoverLocked: false,
       address: { ...order.address, district: undefined },
     });
   });
@@ -135,22 +148,73 @@ describe('a job', () => {
     const outcomes = await Promise.all(Array.from({ length: 20 }, () => tryCode(wrong)));
     expect(outcomes.filter(({ error }) => error === 'handover_code_wrong')).toHaveLength(4);
     expect((await tryCode(order.handoverCode!)).error).toBe('handover_locked');
+    expect((await courier.call('GET /courier/shift')).job?.handoverLocked).toBe(true);
+  });
+
+  test('one given back before collection is offered again at once', async () => {
+    const [courier, colleague] = [await addCourierOnShift(server), await addCourierOnShift(server)];
+    const { params, read } = await addOrder(server, { status: 'ready', courier });
+    await courier.call('POST /deliveries/:id/give-back', { params });
+    expect(await read()).toMatchObject({ status: 'ready', courier: null });
+    expect(await offeredIds(colleague)).toContain(params.id);
+    expect(await noticesAbout(colleague, params.id)).toEqual(['delivery_offered', 'delivery_offered']);
   });
 
   test.each([
-    ['give-back', 'ready', 'given_back'],
-    ['give-back', 'out_for_delivery', 'given_back'],
-    ['nobody-home', 'out_for_delivery', 'nobody_home'],
-  ] as const)('%s from %s offers the order again', async (step, status, outcome) => {
-    const courier = await addCourierOnShift(server);
-    const { params, read } = await addOrder(server, { status, courier });
+    ['give-back', 'given_back'],
+    ['nobody-home', 'nobody_home'],
+  ] as const)(
+    'after %s on the road, it is offered again once back at the pharmacy',
+    async (step, outcome) => {
+      const courier = await addCourierOnShift(server);
+      const { params, read } = await addOrder(server, { status: 'out_for_delivery', courier });
+      const colleague = await addCourierOnShift(server);
+      await courier.call(`POST /deliveries/:id/${step}`, { params });
+      expect(await read()).toMatchObject({ status: 'ready', courier: null });
+      expect(await courier.call('GET /courier/shift')).toMatchObject({ job: null, toReturn: params });
+      expect(await offeredIds(colleague)).not.toContain(params.id);
+      expect((await colleague.attempt('POST /deliveries/:id/accept', { params })).error).toBe('order_taken');
+      expect((await colleague.attempt('POST /deliveries/:id/drop-off', { params })).status).toBe(404);
+      const another = await addOrder(server, { status: 'ready' });
+      expect((await courier.attempt('POST /deliveries/:id/accept', another)).error).toBe('job_in_hand');
+
+      await courier.call('POST /deliveries/:id/drop-off', { params });
+      expect(await noticesAbout(colleague, params.id)).toEqual(['delivery_offered']);
+      expect(await offeredIds(colleague)).toContain(params.id);
+      expect(await outcomesOf(courier)).toEqual([outcome]);
+      expect(await courier.call('GET /courier/totals', today())).toEqual({ delivered: 0, distanceKm: 0 });
+    },
+  );
+
+  test('a parcel whose order is cancelled on the road is still taken back, and offered to nobody', async () => {
+    const { params, pharmacy, courier } = await addOrder(server, { status: 'out_for_delivery' });
     const colleague = await addCourierOnShift(server);
-    await courier.call(`POST /deliveries/:id/${step}`, { params });
-    expect((await colleague.call('GET /notifications')).items).toMatchObject([{ kind: 'delivery_offered' }]);
-    expect(await read()).toMatchObject({ status: 'ready', courier: null });
-    expect(await offeredIds(courier)).toContain(params.id);
-    expect(await outcomesOf(courier)).toEqual([outcome]);
-    expect(await courier.call('GET /courier/totals', today())).toEqual({ delivered: 0, distanceKm: 0 });
+    await pharmacy.staff.call('POST /orders/:id/cancel', { params, body: { reason: 'Mauvais paquet' } });
+    expect(await courier.call('GET /courier/shift')).toMatchObject({ job: null, toReturn: params });
+    await courier.call('POST /deliveries/:id/drop-off', { params });
+    expect((await courier.call('GET /courier/shift')).toReturn).toBeNull();
+    expect(await noticesAbout(colleague, params.id)).toEqual([]);
+  });
+
+  test('a courier who never reaches the pharmacy holds an order for two hours at most', async () => {
+    const [silent, colleague] = [await addCourierOnShift(server), await addCourierOnShift(server)];
+    const accepted = await addOrder(server, { status: 'ready', courier: silent });
+    const missed = await addOrder(server, { status: 'out_for_delivery' });
+    const carried = await addOrder(server, { status: 'out_for_delivery' });
+    await missed.courier.call('POST /deliveries/:id/nobody-home', missed);
+    const offered = async () => {
+      const ids = await offeredIds(colleague);
+      return [accepted, missed, carried].map(({ params }) => ids.includes(params.id));
+    };
+
+    await server.advance(119);
+    expect(await offered()).toEqual([false, false, false]);
+    await server.advance(2);
+    expect(await offered()).toEqual([true, true, false]);
+    expect(await noticesAbout(silent, accepted.params.id)).toEqual([
+      'delivery_offered',
+      'delivery_withdrawn',
+    ]);
   });
 
   test.each(['collect', 'give-back', 'nobody-home', 'hand-over'] as const)(

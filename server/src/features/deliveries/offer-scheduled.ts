@@ -1,7 +1,6 @@
 import { dayOf } from '@furasira/contract/rules/time';
 import type { Services } from '../../platform/services';
-import { tellCouriersOnShift } from '../orders/courier-steps';
-import { isOffered } from './offers';
+import { isOffered, offerToCouriers } from '../orders/courier-offers';
 
 /** Nothing happens to an order when its day comes, so this tells the couriers, once. */
 export function offerScheduledOrders(services: Services): Promise<void> {
@@ -22,7 +21,7 @@ export function offerScheduledOrders(services: Services): Promise<void> {
       .execute();
 
     for (const { orderId } of due) {
-      await tellCouriersOnShift(tx, services, orderId);
+      await offerToCouriers(tx, services, orderId);
       tx.announce('deliveries', 'role:courier');
     }
   });

@@ -1,11 +1,9 @@
-import { DAY, dayOf, shift } from '@furasira/contract/rules/time';
-import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { paginate } from '../../platform/database/paginate';
 import type { DB } from '../../platform/database/tables';
 import { endpoint } from '../../platform/http/endpoint';
-
-const order = expressionBuilder<DB, 'orders'>();
+import { isInCourierReach, isOffered } from '../orders/courier-offers';
 
 export const destinationDistrict = sql<string>`orders.address ->> 'district'`;
 
@@ -17,7 +15,7 @@ export const OFFER_COLUMNS = [
   'orders.distanceKm',
   destinationDistrict.as('district'),
   jsonObjectFrom(
-    order
+    expressionBuilder<DB, 'orders'>()
       .selectFrom('pharmacies')
       .select(['name', 'district', 'lat', 'lng', 'phone'])
       .whereRef('pharmacies.id', '=', 'orders.pharmacyId'),
@@ -26,22 +24,15 @@ export const OFFER_COLUMNS = [
     .as('pharmacy'),
 ] as const;
 
-export function isOffered(now: Date): Expression<SqlBool> {
-  return order.and([
-    order('status', '=', sql.lit('ready')),
-    order('mode', '=', sql.lit('delivery')),
-    order('orders.courierId', 'is', null),
-    order.or([order('scheduledFor', 'is', null), order('scheduledFor', '<', shift(dayOf(now), DAY))]),
-  ]);
-}
-
 export const listOffers = endpoint('GET /deliveries/offers', ({ db, clock }, { caller, query }) =>
   paginate(
     db
       .selectFrom('orders')
+      .innerJoin('pharmacies', 'pharmacies.id', 'orders.pharmacyId')
       .innerJoin('courierShifts', (join) => join.on('courierShifts.courierId', '=', caller.userId))
       .select(OFFER_COLUMNS)
       .where(isOffered(clock.now()))
+      .where(isInCourierReach)
       .orderBy('priority', 'desc')
       .orderBy('paidAt')
       .orderBy('number'),

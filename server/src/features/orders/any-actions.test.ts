@@ -51,6 +51,7 @@ const ACTIONS = {
   collect: ({ courier, params }) => courier.attempt('POST /deliveries/:id/collect', { params }),
   giveBack: ({ courier, params }) => courier.attempt('POST /deliveries/:id/give-back', { params }),
   nobodyHome: ({ courier, params }) => courier.attempt('POST /deliveries/:id/nobody-home', { params }),
+  dropOff: ({ courier, params }) => courier.attempt('POST /deliveries/:id/drop-off', { params }),
   handOver: ({ courier, params }, { handoverCode }) =>
     courier.attempt('POST /deliveries/:id/hand-over', { params, body: { code: handoverCode ?? '' } }),
   aDayPasses: () => server.advance(25 * 60),

@@ -8,6 +8,7 @@ import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 import { replaceIfUsedFor } from '../consultations/prescription-use';
 import { oweBalance } from '../payments/refunds';
+import { withoutCourier } from './courier-steps';
 import { notices, staffOf } from './notices';
 import { changeOrder, lockOrder, type OrderRow } from './order-row';
 import { lockPharmacyOrder } from './prepare-order';
@@ -31,8 +32,8 @@ export async function cancelOrder(
     status: 'cancelled',
     cancelledBy: by,
     cancelReason: reason,
-    courierId: null,
     freeDeliveryMonth: null,
+    ...withoutCourier(order),
   });
   if (paidAt && paymentId) await oweBalance(tx, paymentId, 'cancelled');
   if (order.doctorPrescriptionId) await replaceIfUsedFor(tx, services, id);

@@ -1,7 +1,8 @@
-import { HANDOVER_TRIES, isDue } from '@furasira/contract/rules/orders';
+import { HANDOVER_TRIES } from '@furasira/contract/rules/orders';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
+import { isOffered, offerToCouriers } from './courier-offers';
 import { notices } from './notices';
 import { changeOrder, lockOrder, type OrderRow } from './order-row';
 
@@ -11,33 +12,35 @@ export interface Run {
   courierId: string;
 }
 
-export function isOnOffer({ mode, status, courierId, scheduledFor }: OrderRow, now: Date): boolean {
-  return mode === 'delivery' && status === 'ready' && !courierId && isDue(scheduledFor, now);
-}
-
-export async function tellCouriersOnShift(
-  tx: Tx,
-  { push }: Services,
-  orderId: string,
-  except?: string,
-): Promise<void> {
-  const shifts = await tx.db.selectFrom('courierShifts').select('courierId').execute();
-  const couriers = shifts.map(({ courierId }) => courierId).filter((id) => id !== except);
-  await push.schedule(tx, ...notices('delivery_offered', orderId, ...couriers));
-}
-
 export async function assignCourier(tx: Tx, { id, courierId }: Run): Promise<void> {
   const order = await lockOrder(tx, { id });
   if (order.courierId === courierId) return;
-  if (!isOnOffer(order, tx.now)) throw new Refusal('order_taken');
+  await tx.db
+    .selectFrom('orders')
+    .select('id')
+    .where('id', '=', id)
+    .where(isOffered(tx.now))
+    .executeTakeFirstOrThrow(() => new Refusal('order_taken'));
   await changeOrder(tx, order, { courierId }, 'courier_assigned');
 }
 
-/** The order is offered again. A parcel already collected goes back to the pharmacy. */
-export async function unassignCourier(tx: Tx, { id, courierId }: Run): Promise<void> {
-  const order = await lockOrder(tx, { id, courierId });
+/** The changes that take an order from its courier. One who has collected the parcel must bring it back. */
+export function withoutCourier({
+  status,
+  courierId,
+}: OrderRow): Partial<Pick<OrderRow, 'courierId' | 'returningCourierId'>> {
+  return { courierId: null, ...(status === 'out_for_delivery' && { returningCourierId: courierId }) };
+}
+
+export async function unassignCourier(tx: Tx, services: Services, order: OrderRow): Promise<void> {
   const status = order.status === 'ready' ? undefined : 'ready';
-  await changeOrder(tx, order, { status, courierId: null }, 'courier_left');
+  await changeOrder(tx, order, { status, ...withoutCourier(order) }, 'courier_left');
+  await offerToCouriers(tx, services, order.id, order.courierId);
+}
+
+export async function endReturn(tx: Tx, services: Services, order: OrderRow): Promise<void> {
+  await changeOrder(tx, order, { returningCourierId: null });
+  await offerToCouriers(tx, services, order.id, order.returningCourierId);
 }
 
 export async function collectParcel(tx: Tx, { push }: Services, { id, courierId }: Run): Promise<void> {
@@ -70,7 +73,7 @@ export async function handOverParcel(
 
 export async function reportNobodyHome(tx: Tx, { push }: Services, { id, courierId }: Run): Promise<void> {
   const order = await lockOrder(tx, { id, courierId });
-  await changeOrder(tx, order, { status: 'ready', courierId: null }, 'nobody_home');
+  await changeOrder(tx, order, { status: 'ready', ...withoutCourier(order) }, 'nobody_home');
   await push.schedule(tx, ...notices('nobody_home', id, order.userId));
 }
 

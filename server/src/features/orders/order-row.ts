@@ -15,7 +15,8 @@ export interface OrderJson {
 export type OrderRow = Omit<Selectable<Orders>, keyof OrderJson> & OrderJson;
 
 /** An order's id, with the party that it must belong to. */
-export type OrderKey = Pick<OrderRow, 'id'> & Partial<Record<'userId' | 'pharmacyId' | 'courierId', string>>;
+export type OrderKey = Pick<OrderRow, 'id'> &
+  Partial<Record<'userId' | 'pharmacyId' | 'courierId' | 'returningCourierId', string>>;
 
 /** Every change to an order, or to its money, starts here. */
 export function lockOrder(tx: Tx, key: OrderKey): Promise<OrderRow> {
@@ -36,6 +37,7 @@ function announce(tx: Tx, order: OrderRow): void {
   if (order.userId) tx.announce('orders', `user:${order.userId}`);
   if (order.paidAt) tx.announce('orders', `pharmacy:${order.pharmacyId}`);
   if (order.handoverMisses >= HANDOVER_TRIES) tx.announce('orders', 'role:support');
+  if (order.returningCourierId) tx.announce('deliveries', `user:${order.returningCourierId}`);
   if (concernsCouriers(order))
     tx.announce('deliveries', order.courierId ? `user:${order.courierId}` : 'role:courier');
 }

@@ -2,7 +2,7 @@ import { pharmacyOf, type Caller } from '../../platform/caller';
 import { action } from '../../platform/http/endpoint';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { isOnOffer, tellCouriersOnShift } from './courier-steps';
+import { offerToCouriers } from './courier-offers';
 import { notices } from './notices';
 import { changeOrder, lockOrder, type OrderRow } from './order-row';
 import { readPharmacyOrder } from './pharmacy-queue';
@@ -29,7 +29,7 @@ export const markReady = action(
     if (order.doctorPrescriptionId && !(await readPharmacyOrder(tx.db, caller, order.id)).verified)
       throw new Refusal('order_unverified');
     await services.push.schedule(tx, ...notices('order_ready', order.id, order.userId));
-    if (isOnOffer(order, tx.now)) await tellCouriersOnShift(tx, services, order.id);
+    await offerToCouriers(tx, services, order.id);
     return {};
   },
 );

@@ -8,7 +8,10 @@ import type { Db } from '../../platform/database/connect';
 // These expressions are for any query that has `pharmacies` among its tables.
 
 /** In kilometres: the same arithmetic as the contract's `distanceKm`. */
-export function distanceFrom({ lat, lng }: Point): RawBuilder<number> {
+export function distanceFrom({
+  lat,
+  lng,
+}: Record<keyof Point, number | RawBuilder<number>>): RawBuilder<number> {
   return sql`(${sql.lit(KM_PER_DEGREE)} * (point(0, 0) <-> point(
     pharmacies.lat - ${lat}, (pharmacies.lng - ${lng}) * cos(radians((pharmacies.lat + ${lat}) / 2)))))`;
 }

@@ -1,6 +1,18 @@
-import { TIER_MONTHS, type PaidTier } from '@furasira/contract/rules/tiers';
+import { TIER_MONTHS, tierAt, tierRank, type PaidTier } from '@furasira/contract/rules/tiers';
 import { sql } from 'kysely';
+import { takeTurn } from '../../platform/database/lock';
 import type { Tx } from '../../platform/transaction';
+
+/** Whether granting this tier would end a higher one. The answer holds until the transaction ends. */
+export async function hasTierAbove(tx: Tx, userId: string, tier: PaidTier): Promise<boolean> {
+  await takeTurn(tx, `subscription:${userId}`);
+  const current = await tx.db
+    .selectFrom('subscriptions')
+    .select(['tier', 'expiresAt'])
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return current !== undefined && tierRank(tierAt(current, tx.now)) > tierRank(tier);
+}
 
 /** Gives a tier for its usual length, or for `months`, and returns its end. Time left on that same tier is kept. */
 export async function grantTier(

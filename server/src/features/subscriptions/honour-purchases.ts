@@ -1,19 +1,13 @@
-import { tierAt, tierRank } from '@furasira/contract/rules/tiers';
-import { takeTurn } from '../../platform/database/lock';
+import { tierRank } from '@furasira/contract/rules/tiers';
 import { endpoint } from '../../platform/http/endpoint';
 import type { Purchase } from '../../platform/providers/purchase-verifier';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { grantTier } from './grant-tier';
+import { grantTier, hasTierAbove } from './grant-tier';
 
 async function honour(tx: Tx, userId: string, { id, tier }: Purchase): Promise<boolean> {
-  const current = await tx.db
-    .selectFrom('subscriptions')
-    .select(['tier', 'expiresAt'])
-    .where('userId', '=', userId)
-    .executeTakeFirst();
   // Left unspent, it can be restored once the higher tier has ended.
-  if (current && tierRank(tierAt(current, tx.now)) > tierRank(tier)) return false;
+  if (await hasTierAbove(tx, userId, tier)) return false;
 
   const fresh = await tx.db
     .insertInto('purchases')
@@ -40,7 +34,6 @@ export const honourPurchases = endpoint(
       .sort((a, b) => tierRank(b.tier) - tierRank(a.tier));
 
     return transact(async (tx) => {
-      await takeTurn(tx, `subscription:${caller.userId}`);
       const grants = [];
       for (const purchase of highestFirst) grants.push(await honour(tx, caller.userId, purchase));
       return { granted: grants.includes(true) };

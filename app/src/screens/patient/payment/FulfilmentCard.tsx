@@ -20,7 +20,8 @@ export function FulfilmentCard({
   const { t } = useTranslation();
   const now = useNow();
   const delivered = order.mode === 'delivery';
-  const noCourier = useCouriersOnShift() === 0 && delivered && isDue(order.scheduledFor, now);
+  const noCourier =
+    useCouriersOnShift(order.pharmacy.id) === 0 && delivered && isDue(order.scheduledFor, now);
 
   return (
     <Card>
