@@ -11,7 +11,7 @@ export const DOCK_OVERLAP = radii.hero;
 export function Dock({ style, ...rest }: ViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const fit = useShortScreen()
-    ? { padding: 10, marginBottom: Math.max(bottom, space.sm) }
+    ? { padding: space.md, marginBottom: Math.max(bottom, space.sm) }
     : { padding: 14, marginBottom: Math.max(bottom + space.xs, space.md) };
   return <View style={[styles.dock, fit, style]} {...rest} />;
 }

@@ -55,7 +55,7 @@ const motion = css.create({
 });
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1 },
+  frame: { flexGrow: 1, paddingVertical: space.xs },
   roomy: { paddingVertical: space.xl, paddingHorizontal: space.md },
   picture: { marginBottom: space.sm },
 });

@@ -32,6 +32,7 @@ export function SearchBar({ label, value, onChange, onSubmit, autoFocus, trailin
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={100}
+        maxFontSizeMultiplier={1.1}
       />
       {value ? (
         <IconButton look="bare" icon="close-circle" label={t('common.clear')} onPress={() => onChange('')} />

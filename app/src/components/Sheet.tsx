@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReadAloud, type Spoken } from '../hooks/useSpeak';
 import { colors, radii, space } from '../theme';
@@ -56,6 +56,8 @@ function ShownSheet({
 
   useEffect(() => {
     if (!open) return modal.current?.dismiss();
+    // A sheet rises only for its own fields, so it would open behind a keyboard that is already up.
+    Keyboard.dismiss();
     modal.current?.present();
     if (Platform.OS !== 'android') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => closeOnBack());
@@ -85,7 +87,7 @@ function ShownSheet({
           style={[styles.content, { paddingBottom: bottom + space.gutter }]}
         >
           <Row gap="sm">
-            <Text variant="title" role="heading" grow>
+            <Text variant="title" role="heading" grow maxFontSizeMultiplier={1.1}>
               {title}
             </Text>
             {spoken ? <Speaker text={spoken} /> : null}

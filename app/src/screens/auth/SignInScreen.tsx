@@ -13,6 +13,7 @@ import {
   Column,
   Detail,
   EmergencyBanner,
+  Row,
   RowsCard,
   Speaker,
   Text,
@@ -21,12 +22,43 @@ import {
 import { LanguagePicker } from '../../components/LanguagePicker';
 import { usePictureMode, usePreferences } from '../../context/preferences';
 import type { ScreenProps } from '../../hooks/navigation';
+import { useShortScreen } from '../../hooks/useShortScreen';
 import { useSpeak } from '../../hooks/useSpeak';
 import { colors, space } from '../../theme';
 import { IdentifierCard } from './IdentifierCard';
 
 // Room for the button under the field.
 const KEYBOARD_CLEARANCE = 110;
+
+/** On a small phone it takes one line, which keeps the picture mode switch in sight. */
+function Brand({ spoken }: { spoken: string }): ReactNode {
+  const { t } = useTranslation();
+  if (useShortScreen()) {
+    return (
+      <Row>
+        <Art picture="logo" size={48} />
+        <Text variant="display" role="heading" grow>
+          Furasira
+        </Text>
+        <Speaker text={spoken} />
+      </Row>
+    );
+  }
+  return (
+    <Column gap="xs" align="center" justify="center" style={styles.brand}>
+      <Art picture="logo" size={76} />
+      <Text variant="display" role="heading" style={styles.name}>
+        Furasira
+      </Text>
+      <Detail variant="body" centered style={styles.tagline}>
+        {t('auth.tagline')}
+      </Detail>
+      <Column style={styles.speaker}>
+        <Speaker text={spoken} />
+      </Column>
+    </Column>
+  );
+}
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
@@ -55,18 +87,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
       >
         <LanguagePicker capsule />
-        <Column gap="xs" align="center" justify="center" style={styles.brand}>
-          <Art picture="logo" size={76} />
-          <Text variant="display" role="heading" style={styles.name}>
-            Furasira
-          </Text>
-          <Detail variant="body" centered style={styles.tagline}>
-            {t('auth.tagline')}
-          </Detail>
-          <Column style={styles.speaker}>
-            <Speaker text={welcome} />
-          </Column>
-        </Column>
+        <Brand spoken={welcome} />
         <IdentifierCard onSent={(identifier) => navigation.navigate('Code', { identifier })} />
         <RowsCard>
           <Toggle

@@ -2,12 +2,14 @@ import type { CheckedLine } from '@furasira/contract/routes/cart';
 import { mostPerLine } from '@furasira/contract/rules/cart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconButton, ListRow, Notice, Row, Stepper, Text } from '../../../components';
 import { describePack, shownTitle } from '../../../components/medicines/describe-medicine';
 import { FormPicture } from '../../../components/medicines/FormPicture';
 import { setQuantity, type CartLine } from '../../../context/cart';
 import { useNavigator } from '../../../hooks/navigation';
 import { formatFrancs } from '../../../i18n/format';
+import { space } from '../../../theme';
 import { BulkQuantity } from './BulkQuantity';
 
 export type PricedLine = CartLine & Omit<CheckedLine, 'medicineId'>;
@@ -26,12 +28,14 @@ export function CartLineCard({ line, bulk }: { line: PricedLine; bulk: boolean }
         title={name}
         subtitle={describePack(medicine)}
         trailing={
-          <IconButton
-            look="bare"
-            icon="trash-outline"
-            label={t('cart.remove', { name })}
-            onPress={() => setQuantity(medicine.id, 0)}
-          />
+          <View style={styles.remove}>
+            <IconButton
+              look="bare"
+              icon="trash-outline"
+              label={t('cart.remove', { name })}
+              onPress={() => setQuantity(medicine.id, 0)}
+            />
+          </View>
         }
       />
       {state === 'available' ? (
@@ -63,3 +67,5 @@ export function CartLineCard({ line, bulk }: { line: PricedLine; bulk: boolean }
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ remove: { marginHorizontal: -space.md } });

@@ -22,7 +22,7 @@ function DoctorProfile({ doctor, askWhen }: { doctor: Doctor; askWhen: boolean |
   const mode = chosenMode ?? doctor.modes[0] ?? 'video';
   const name = doctorName(doctor.name);
   const specialty = t(`slots.${doctor.specialty}`);
-  const unread = useUnreadThreads().find((thread) => thread.name === doctor.name);
+  const unread = useUnreadThreads().find(({ otherId }) => otherId === doctor.id);
   const messages = <MessageDoctor doctorId={doctor.id} unread={unread} />;
 
   return (

@@ -1,17 +1,18 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HeaderFrame, Icon, IconButton, Row, Speaker, Text, Touchable } from '../../../components';
 import { PatientSheet } from '../../../components/family/PatientSheet';
 import { useActivePatient } from '../../../context/active-patient';
-import { choosePlace, refreshPlace, usePlace } from '../../../context/place';
 import { usePictureMode } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
 import { useNow } from '../../../hooks/useNow';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { useEmergencyNumbers } from '../../../services/auth';
 import { usePendingNotifications } from '../../../services/notifications';
 import { colors, radii, space } from '../../../theme';
 import { HomeSearch } from './HomeSearch';
+import { PlaceButton } from './PlaceButton';
 import { VoiceSearch } from './VoiceSearch';
 
 function greetingAt(now: Date): 'morning' | 'midday' | 'afternoon' | 'evening' {
@@ -24,6 +25,7 @@ function greetingAt(now: Date): 'morning' | 'midday' | 'afternoon' | 'evening' {
 function Greeting(): ReactNode {
   const { t } = useTranslation();
   const { name, isSelf } = useActivePatient();
+  const short = useShortScreen();
   const [choosing, setChoosing] = useState(false);
   const greeting = t(`home.${greetingAt(useNow())}`);
   return (
@@ -37,7 +39,12 @@ function Greeting(): ReactNode {
           {isSelf ? greeting : t('home.actingFor')}
         </Text>
         <Row gap="xs">
-          <Text variant="display" color={colors.white} numberOfLines={1} style={styles.shrinks}>
+          <Text
+            variant={short ? 'title' : 'display'}
+            color={colors.white}
+            numberOfLines={1}
+            style={styles.shrinks}
+          >
             {name.split(' ')[0]}
           </Text>
           <Icon name="chevron-down" size={18} color={colors.softAqua} />
@@ -45,24 +52,6 @@ function Greeting(): ReactNode {
       </Touchable>
       <PatientSheet open={choosing} onClose={() => setChoosing(false)} />
     </>
-  );
-}
-
-function PlaceButton(): ReactNode {
-  const { t } = useTranslation();
-  const name = usePlace()?.name;
-  useEffect(() => void refreshPlace(), []);
-  return (
-    <Touchable
-      label={name ? t('home.changePlace', { name }) : t('home.place')}
-      onPress={() => void choosePlace()}
-      style={[styles.pill, styles.place]}
-    >
-      <Icon name="location" size={16} color={colors.softAqua} />
-      <Text variant="label" color={colors.white} numberOfLines={2} style={styles.shrinks}>
-        {name ?? t('home.place')}
-      </Text>
-    </Touchable>
   );
 }
 
@@ -88,7 +77,7 @@ function EmergencyButton(): ReactNode {
     <Touchable
       label={t('messages.emergency')}
       onPress={() => navigator.navigate('Emergency')}
-      style={[styles.pill, styles.emergency]}
+      style={styles.emergency}
     >
       <Icon name="call" color={colors.white} />
       <Text variant="heading" color={colors.white}>
@@ -102,18 +91,20 @@ export function HomeHeader({ spoken }: { spoken: string }): ReactNode {
   if (usePictureMode()) {
     return (
       <HeaderFrame dark>
-        <Row gap="sm" wrap justify="flex-end">
+        <Row gap="sm" wrap justify="space-between">
           <Greeting />
-          <VoiceSearch look="glass" />
-          <Bell />
-          <EmergencyButton />
+          <Row gap="sm">
+            <VoiceSearch look="glass" />
+            <Bell />
+            <EmergencyButton />
+          </Row>
         </Row>
       </HeaderFrame>
     );
   }
   return (
     <HeaderFrame dark>
-      <Row gap="sm" wrap justify="flex-end">
+      <Row gap="sm">
         <Greeting />
         <PlaceButton />
         <Bell />
@@ -129,9 +120,14 @@ export function HomeHeader({ spoken }: { spoken: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  greeting: { flexGrow: 1, maxWidth: '100%' },
+  greeting: { flexShrink: 1, maxWidth: '100%' },
   shrinks: { flexShrink: 1 },
-  pill: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: 10 },
-  place: { maxWidth: 150, borderRadius: radii.round, backgroundColor: colors.glass },
-  emergency: { borderRadius: radii.control, backgroundColor: colors.emergency },
+  emergency: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    borderRadius: radii.control,
+    backgroundColor: colors.emergency,
+  },
 });

@@ -30,12 +30,12 @@ export function HomeScreen(): ReactNode {
       header={<HomeHeader spoken={spoken} />}
       onRefresh={tracking.refetch}
     >
+      {hasMessages && <UnreadMessages />}
       {urgent ? (
         <LiveCard row={urgent} />
       ) : (
         !pictureMode && <InvitationCard about={hasDraft ? 'draft' : 'invitation'} />
       )}
-      {hasMessages && <UnreadMessages />}
       {!pictureMode && <SectionLabel text={t('home.services')} />}
       <ServiceTiles />
       <EmergencyBanner />

@@ -17,6 +17,7 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
   const Layout = large && !fitsBesidePicture(medicine.name) ? Column : Row;
   const substance = substanceOfBrand(medicine);
   const label = `${shownTitle(medicine)}, ${describePack(medicine)}`;
+  const pill = medicine.prescriptionOnly && <PrescriptionOnlyPill />;
   return (
     <WithSpeaker label={label}>
       <Card label={label} onPress={onPress}>
@@ -30,10 +31,11 @@ export function MedicineCard({ medicine, onPress }: { medicine: Medicine; onPres
               </Detail>
             ) : null}
             <Text variant="small">{describePack(medicine)}</Text>
-            {medicine.prescriptionOnly && <PrescriptionOnlyPill />}
+            {!large && pill}
           </Column>
           {!large && <Icon name="chevron-forward" size={18} color={colors.faint} />}
         </Layout>
+        {large && pill}
       </Card>
     </WithSpeaker>
   );

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import {
   Chip,
   Column,
-  Detail,
   Hero,
   Icon,
   Row,
@@ -59,7 +58,9 @@ export function MedicineSummary({ medicine }: { medicine: ResponseOf<'GET /medic
                 <Text variant="strong" color={colors.white}>
                   {t('catalogue.readSheet')}
                 </Text>
-                <Detail color={colors.onDark}>{t('catalogue.reviewed')}</Detail>
+                <Text variant="small" color={colors.onDark}>
+                  {t('catalogue.reviewed')}
+                </Text>
               </Column>
               <Icon name="chevron-forward" size={18} color={colors.onDark} />
             </Touchable>

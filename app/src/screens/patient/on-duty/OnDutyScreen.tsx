@@ -15,7 +15,6 @@ import { LockedNotice } from '../../../components/subscriptions/LockedNotice';
 import { choosePlace, ensurePlace, usePlace } from '../../../context/place';
 import { usePictureMode } from '../../../context/preferences';
 import { useNow } from '../../../hooks/useNow';
-import { useShortScreen } from '../../../hooks/useShortScreen';
 import { formatKm } from '../../../i18n/format';
 import { useOnline } from '../../../services/online';
 import { DUTY_STATES, dutyState } from './duty-state';
@@ -27,8 +26,8 @@ export function OnDutyScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const place = usePlace();
-  const pictureMode = usePictureMode();
-  const short = useShortScreen();
+  // Someone who cannot read the map gets the nearest pharmacy's Call button before it.
+  const callFirst = usePictureMode();
   const online = useOnline();
   const { query, list } = useDutyList();
   const [asked, setAsked] = useState(false);
@@ -71,8 +70,6 @@ export function OnDutyScreen(): ReactNode {
       <LockedNotice perk="pharmacyLocations" />
     </>
   );
-  // The nearest pharmacy's Call button is never pushed out of sight by the map.
-  const callFirst = pictureMode || short;
 
   return (
     <Screen fill title={title} savedAt={list?.savedAt} spoken={list ? `${headline}. ${advice}` : whyNoList}>
@@ -96,7 +93,7 @@ export function OnDutyScreen(): ReactNode {
         footer={list && <EmergencyBanner />}
         renderItem={(pharmacy) => (
           <Column>
-            {groups.some(([first]) => first === pharmacy) && (
+            {pharmacy !== nearest && groups.some(([first]) => first === pharmacy) && (
               <SectionLabel text={t(`pharmacies.duty_${dutyState(pharmacy, now)}`)} />
             )}
             <Card>

@@ -35,7 +35,7 @@ export function SendDock({ onSend, busy, forName, early }: Props): ReactNode {
       {open !== undefined && !(pictureMode && open > 0) && (
         <Row gap="xs" justify="center">
           <Icon name="storefront-outline" size={16} color={colors.quiet} />
-          <Text variant="small" style={styles.reach}>
+          <Text variant="small" maxFontSizeMultiplier={1.1} style={styles.reach}>
             {t(open > 0 ? 'prescriptions.openNearby' : 'prescriptions.noneOpenNearby', {
               count: open,
               km: NEARBY_KM,

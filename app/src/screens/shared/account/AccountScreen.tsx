@@ -61,7 +61,7 @@ export function AccountScreen(): ReactNode {
       <RowsCard>
         <LanguagePicker onChange={(language) => update.mutate({ body: { language } })} />
         <Toggle
-          icon="volume-high"
+          icon="images"
           title={t('common.pictureMode')}
           detail={t('common.pictureModeHint')}
           value={usePictureMode()}
