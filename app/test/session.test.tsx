@@ -5,6 +5,7 @@ import { beginSession, resumeSession, signOut, useSession } from '../src/context
 import { storedValue } from '../src/context/stored-values';
 import { useUpgrade } from '../src/context/upgrade';
 import { nativeDevice } from '../src/device/native';
+import { ApiError } from '../src/services/api-error';
 import { request } from '../src/services/http';
 
 jest.mock('socket.io-client', () => ({ io: () => ({ on() {}, off: () => ({ close() {} }) }) }));
@@ -116,4 +117,12 @@ test('neither a slow answer nor an open question reaches the next person', async
   sent[0].answer();
   await slow;
   expect([note.get(), useUpgrade.getState().open]).toEqual(['', false]);
+});
+
+test('an answer is forgotten once the server has closed it to this account', async () => {
+  const { cache } = useSession.getState();
+  const query = { queryKey: ['prescription'], staleTime: 0, gcTime: Infinity };
+  await cache.prefetchQuery({ ...query, queryFn: () => 'Amoxicilline' });
+  await cache.prefetchQuery({ ...query, queryFn: () => Promise.reject(new ApiError('not_found')) });
+  expect(cache.getQueryState(query.queryKey)).toMatchObject({ status: 'error', data: undefined });
 });

@@ -4,7 +4,7 @@ import type { Vault } from '../services/vault';
 /** Something the account keeps on the phone across restarts, such as a draft or a cart. It is JSON, and encrypted. */
 export interface StoredValue<Value> {
   get: () => Value;
-  /** Resolves once it would survive the app being killed, or has failed to: on a full disk it stays in memory. */
+  /** Resolves once it would survive the app being killed. */
   set: (value: Value) => Promise<void>;
 }
 
@@ -25,7 +25,7 @@ export function storedValue<Value>(name: string, initial: Value): StoredValue<Va
     async set(value) {
       useValues.setState(({ values }) => ({ values: { ...values, [name]: value } }));
       const { vault, values } = useValues.getState();
-      await vault?.setItem(VAULT_ITEM, JSON.stringify(values)).catch(() => undefined);
+      await vault?.setItem(VAULT_ITEM, JSON.stringify(values));
     },
   };
 }

@@ -16,7 +16,8 @@ export function AudienceStack({ audience }: { audience: Audience }): ReactNode {
   return (
     <Stack.Navigator
       initialRouteName={first}
-      screenOptions={{ headerShown: false }}
+      // iOS 26 would otherwise take any rightward drag for Back, over a call, a photo or a map too.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) => <FromRecord routeKey={route.key}>{children}</FromRecord>}
     >
       {first === 'Tabs' && <Stack.Screen name="Tabs" navigationKey={audience} component={RoleTabs} />}

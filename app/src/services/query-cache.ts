@@ -1,7 +1,7 @@
 import type { Topic } from '@furasira/contract/events';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import { errorCodeOf, isUnanswered } from './api-error';
 import type { Vault } from './vault';
 
@@ -33,11 +33,17 @@ export function reloadTopics(cache: QueryClient, topics: readonly Topic[]): Prom
   });
 }
 
+/** Without the time of saving, so that the vault can tell when nothing changed. A zero would be discarded. */
+function serialize({ buster, clientState }: PersistedClient): string {
+  const queries = clientState.queries.map((query) => ({ ...query, dehydratedAt: undefined }));
+  return JSON.stringify({ buster, timestamp: 1, clientState: { ...clientState, queries } });
+}
+
 /** Restores the queries marked `offline`, and saves them as they change until the returned function is called. */
 export async function keepOffline(cache: QueryClient, vault: Vault): Promise<() => void> {
   const [stop, restored] = persistQueryClient({
     queryClient: cache,
-    persister: createAsyncStoragePersister({ storage: vault, key: 'queries', throttleTime: 250 }),
+    persister: createAsyncStoragePersister({ storage: vault, key: 'queries', throttleTime: 250, serialize }),
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data !== undefined,

@@ -8,6 +8,7 @@ import type { SecureStore } from '../device/secure-store';
 export interface Vault {
   /** What cannot be read or decrypted is absent. */
   getItem: (name: string) => Promise<string | null>;
+  /** A full disk is no error: the app goes on with what it has in memory. */
   setItem: (name: string, value: string) => Promise<void>;
   removeItem: (name: string) => Promise<void>;
   destroy: () => Promise<void>;
@@ -30,6 +31,8 @@ export async function openVault(secureStore: SecureStore): Promise<Vault> {
   const [id = '', key = ''] = (await readOrMakeSecret(secureStore)).split(' ');
   const cipher = managedNonce(xchacha20poly1305, randomBytes)(hexToBytes(key));
   const prefix = `vault:${id}:`;
+  // Encrypting holds up a cheap phone's screen, so the same text is not written twice.
+  const written = new Map<string, string>();
   let destroyed = false;
 
   return {
@@ -38,10 +41,16 @@ export async function openVault(secureStore: SecureStore): Promise<Vault> {
         .then((sealed) => sealed && bytesToUtf8(cipher.decrypt(hexToBytes(sealed))))
         .catch(() => null),
     async setItem(name, value) {
-      if (!destroyed)
-        await AsyncStorage.setItem(prefix + name, bytesToHex(cipher.encrypt(utf8ToBytes(value))));
+      if (destroyed || written.get(name) === value) return;
+      written.set(name, value);
+      await AsyncStorage.setItem(prefix + name, bytesToHex(cipher.encrypt(utf8ToBytes(value)))).catch(() =>
+        written.delete(name),
+      );
     },
-    removeItem: (name) => AsyncStorage.removeItem(prefix + name),
+    removeItem(name) {
+      written.delete(name);
+      return AsyncStorage.removeItem(prefix + name);
+    },
     async destroy() {
       destroyed = true;
       const names = await AsyncStorage.getAllKeys();
