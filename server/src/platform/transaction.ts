@@ -1,5 +1,6 @@
 import type { Topic } from '@furasira/contract/events';
 import { sql } from 'kysely';
+import pg from 'pg';
 import type { Clock } from './clock';
 import type { Db } from './database/connect';
 import type { Realtime, Room } from './realtime';
@@ -27,8 +28,13 @@ function emitChanges(realtime: Realtime, changes: Map<Room, Set<Topic>>): void {
   for (const { topics, rooms } of events.values()) realtime.to(rooms).emit('changed', topics);
 }
 
+/** Erasing someone locks their rows in whatever order the cascade meets them. The loser can simply go again. */
+function lostDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '40P01';
+}
+
 export function createTransact(database: Db, clock: Clock, realtime: Realtime): Transact {
-  return async (work) => {
+  const attempt: Transact = async (work) => {
     const changes = new Map<Room, Set<Topic>>();
     const effects: (() => void)[] = [];
 
@@ -52,4 +58,9 @@ export function createTransact(database: Db, clock: Clock, realtime: Realtime): 
     for (const effect of effects) effect();
     return result;
   };
+  return (work) =>
+    attempt(work).catch((error: unknown) => {
+      if (lostDeadlock(error)) return attempt(work);
+      throw error;
+    });
 }

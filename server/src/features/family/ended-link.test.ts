@@ -46,7 +46,7 @@ test('once a link ends, whoever booked a visit can neither follow nor cancel it'
   const params = await holder.call('POST /visits', { body: { slotId, profileId } });
 
   await part();
-  await provider.call('POST /visits/:id/confirm', { params });
+  expect((await provider.call('POST /visits/:id/confirm', { params })).patientPhone).toBe(spouse.phone);
   expect((await holder.attempt('POST /visits/:id/cancel', { params })).status).toBe(404);
   expect(await rowsSeenBy(holder, 'GET /visits')).toEqual([0, 0]);
   expect(await rowsSeenBy(spouse, 'GET /visits')).toEqual([1, 1]);

@@ -1,4 +1,3 @@
-import { takeTurn } from '../../platform/database/lock';
 import { endpoint } from '../../platform/http/endpoint';
 import { Refusal } from '../../platform/refusal';
 import { retirePractitioner } from '../consultations/retire-practitioner';
@@ -10,8 +9,6 @@ import { prepareErasure } from './prepare-erasure';
 export const deleteAccount = endpoint('DELETE /me', async (services, { caller }) => {
   const { userId } = caller;
   await services.transact(async (tx) => {
-    // Two relatives leaving together would each wait for the other's row.
-    await takeTurn(tx, 'account deletion');
     // A new order needs this row, so none can slip in between the check and the deletion.
     await tx.db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
     const { waitsFor } = await planDeletion(tx, caller);

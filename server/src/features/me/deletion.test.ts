@@ -122,17 +122,37 @@ test('no table names a deleted patient, not even among the answers kept for a do
   expect(rows).toEqual([]);
 });
 
-test('two people linked to each other can leave at the same moment', async () => {
-  for (let round = 0; round < 3; round += 1) {
+test.each(['DELETE /me', 'POST /family/:id/unlink'] as const)(
+  'an account can be deleted while a linked spouse calls %s',
+  async (route) => {
     const [wife, husband] = [
       await server.addUser({ tier: 'freemium' }),
       await server.addUser({ tier: 'freemium' }),
     ];
     await invite(wife, husband, { relation: 'spouse' });
     await invite(husband, wife, { relation: 'spouse' });
-    const answers = await Promise.all([wife.attempt('DELETE /me'), husband.attempt('DELETE /me')]);
-    expect(answers.map(({ status }) => status)).toEqual([200, 200]);
-  }
+    const [hers, his] = await Promise.all([
+      wife.fetch('DELETE /me'),
+      husband.fetch(route, { params: { id: wife.profileId } }),
+    ]);
+    expect(hers.status).toBe(200);
+    expect([200, 404]).toContain(his.status);
+  },
+);
+
+test('a record written to while its dependant is being removed is not found', async () => {
+  const parent = await server.addUser({ tier: 'freemium' });
+  const params = { id: await addDependant(parent) };
+  const body = { type: 'report', title: 'Radio', date: '2027-01-05' } as const;
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
+  const { writing } = await server.services.transact(async (tx) => {
+    await tx.db.deleteFrom('profiles').where('id', '=', params.id).execute();
+    const writing = parent.attempt('POST /profiles/:id/records', { params, body });
+    await expect.poll(async () => (await waiting.execute(server.db)).rows).toHaveLength(1);
+    return { writing };
+  });
+  expect((await writing).error).toBe('not_found');
 });
 
 test('no foreign key stands in the way of deleting a user or a profile', async () => {

@@ -12,8 +12,11 @@ import { practitionerCard } from '../slots/practitioners';
 
 type VisitAnswer = Answer<'GET /visits/:id'>;
 
-const phoneWhileOpen = sql<string | null>`case when status in ('requested', 'confirmed')
-  then coalesce(address ->> 'phone', (select phone from users where users.id = visits.user_id)) end`;
+// Once a link has ended, the patient is called rather than whoever booked.
+const phoneWhileOpen = sql<string | null>`case when status in ('requested', 'confirmed') then coalesce(
+  address ->> 'phone',
+  (select phone from users where users.id = case relation when 'self' then owner_user_id else visits.user_id end)
+) end`;
 
 function visitsOf(
   { db, now }: Reading,

@@ -5,6 +5,8 @@ import { Refusal } from '../refusal';
 
 // PostgreSQL's words for a NUL or half a character in text, and for a number or date that it cannot hold.
 const UNSTORABLE_VALUES = new Set(['22021', '22P05', '22P02', '22003', '22008']);
+// Its word for a write that refers to a row which was deleted meanwhile.
+const MISSING_ROW = '23503';
 
 function describe(error: FastifyError | Refusal): ErrorBody {
   if (error instanceof Refusal) return { error: error.code, details: error.details };
@@ -21,6 +23,7 @@ function describe(error: FastifyError | Refusal): ErrorBody {
   if (error.code === 'FST_REQ_FILE_TOO_LARGE')
     return { error: 'file_too_large', details: { limit: LIMITS.fileMegabytes } };
   if (UNSTORABLE_VALUES.has(error.code)) return { error: 'invalid_input' };
+  if (error.code === MISSING_ROW) return { error: 'not_found' };
   if ((error.statusCode ?? 500) < 500) return { error: 'invalid_input', details: { reason: error.message } };
   return { error: 'internal' };
 }
