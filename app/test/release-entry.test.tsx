@@ -6,6 +6,9 @@ import { setItemAsync } from 'expo-secure-store';
 import { speak } from 'expo-speech';
 import { io } from 'socket.io-client';
 import { signOut, useSession } from '../src/context/session';
+import { i18n } from '../src/i18n';
+import { screens } from '../src/navigation/screens';
+import { ROLE_TABS } from '../src/navigation/tabs';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('socket.io-client', () => {
@@ -68,9 +71,19 @@ test.each([
   ['provider', 'Rendez-vous'],
   ['reviewer', 'Fiches'],
   ['support', 'Réclamations'],
-])('a %s opens on the %s tab', async (role, name) => {
+])('a %s opens on the %s tab, and can open the others', async (role, name) => {
   await launchAs(role);
   expect(await screen.findByRole('link', { name, selected: true }, SLOWLY)).toBeOnTheScreen();
+
+  for (const { label } of ROLE_TABS[role].tabs.slice(1)) {
+    const tab = screen.getByRole('link', { name: i18n.t(`tabs.${label}`) });
+    await act(async () => fireEvent.press(tab));
+    expect(tab).toBeSelected();
+  }
+});
+
+test.each(Object.entries(screens))('the code of %s loads without a browser', (_, { load }) => {
+  expect(load()).toEqual(expect.any(Function));
 });
 
 test('an event reloads what it names', async () => {

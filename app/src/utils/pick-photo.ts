@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -15,30 +15,33 @@ export type PickedPhoto =
 // Three pages of this size and the rest of an order stay under 450 kB on the wire.
 const PHOTO_BYTES = 100_000;
 
+const LONGEST_SIDE = 1600;
 const ENCODINGS = [
-  { side: 1600, compress: 0.75 },
-  { side: 1600, compress: 0.5 },
+  { side: LONGEST_SIDE, compress: 0.75 },
+  { side: LONGEST_SIDE, compress: 0.5 },
   { side: 1280, compress: 0.45 },
   { side: 1024, compress: 0.35 },
 ];
 
+function fitted(source: string | ImageRef, { width, height }: Pick<ImageRef, 'width' | 'height'>, side: number): Promise<ImageRef> {
+  const context = ImageManipulator.manipulate(source);
+  if (Math.max(width, height) > side) context.resize(width > height ? { width: side } : { height: side });
+  return context.renderAsync().finally(() => context.release());
+}
+
 /** The sharpest encoding that fits, or else the smallest that a pharmacist can still read. */
-async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string> {
-  let smallest = uri;
+async function shrink(asset: ImagePickerAsset): Promise<string> {
+  // The camera's own picture takes tens of megabytes to decode, so that is done once.
+  const page = await fitted(asset.uri, asset, LONGEST_SIDE);
+  let smallest = asset.uri;
   for (const { side, compress } of ENCODINGS) {
-    const context = ImageManipulator.manipulate(uri);
-    if (Math.max(width, height) > side) context.resize(width > height ? { width: side } : { height: side });
-    const image = await context.renderAsync();
-    const { uri: saved, base64 = '' } = await image.saveAsync({
-      format: SaveFormat.WEBP,
-      compress,
-      base64: true,
-    });
-    image.release();
-    context.release();
-    smallest = saved;
+    const image = side < LONGEST_SIDE ? await fitted(page, page, side) : page;
+    const { uri, base64 = '' } = await image.saveAsync({ format: SaveFormat.WEBP, compress, base64: true });
+    if (image !== page) image.release();
+    smallest = uri;
     if (base64.length * 0.75 <= PHOTO_BYTES) break;
   }
+  page.release();
   return smallest;
 }
 

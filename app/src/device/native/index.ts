@@ -1,10 +1,9 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- so that launching evaluates neither WebRTC nor the map */
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Device } from '../index';
 import { backgroundLocation } from './background-location';
 import { biometrics } from './biometrics';
-import { calls } from './calls';
 import { files } from './files';
-import { maps } from './maps';
 import { notifier } from './notifier';
 import { secureStore } from './secure-store';
 import { speech } from './speech';
@@ -13,11 +12,15 @@ import { speech } from './speech';
 export const nativeDevice: Device = {
   backgroundLocation,
   biometrics,
-  calls,
   files,
-  maps,
   notifier,
   secureStore,
   speech,
   SheetTextInput: BottomSheetTextInput,
+  get calls() {
+    return (require('./calls') as Pick<Device, 'calls'>).calls;
+  },
+  get maps() {
+    return (require('./maps') as Pick<Device, 'maps'>).maps;
+  },
 };

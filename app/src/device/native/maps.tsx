@@ -1,4 +1,5 @@
 import { TILE_PIXELS, TILE_POINTS, TILED_AREA } from '@furasira/contract/rules/tiles';
+import { useIsFocused } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { Paths } from 'expo-file-system';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
@@ -27,7 +28,7 @@ function regionOf({ centre, zoom, width, height }: MapFrame): Region {
   };
 }
 
-function Surface({ frame, onPress, children }: MapSurfaceProps): ReactNode {
+function TiledMap({ frame, onPress, children }: MapSurfaceProps): ReactNode {
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
   useEffect(() => {
@@ -59,6 +60,12 @@ function Surface({ frame, onPress, children }: MapSurfaceProps): ReactNode {
   );
 }
 
+/** Android's map loses track of markers that change while another screen covers it, so it is made anew. */
+function Surface(props: MapSurfaceProps): ReactNode {
+  const focused = useIsFocused();
+  return (focused || !onAndroid) && <TiledMap {...props} />;
+}
+
 function Pin({ lat, lng, label, layer, glideMs, onPress, children }: MapPinProps): ReactNode {
   const marker = useRef<ComponentRef<typeof Marker>>(null);
   const position = { latitude: lat, longitude: lng };
@@ -67,6 +74,8 @@ function Pin({ lat, lng, label, layer, glideMs, onPress, children }: MapPinProps
   useEffect(() => {
     if (glideMs > 0) marker.current?.animateMarkerToCoordinate({ latitude: lat, longitude: lng }, glideMs);
   }, [lat, lng, glideMs]);
+  // Android shows a snapshot of the badge, which a selection changes along with the layer.
+  useEffect(() => marker.current?.redraw(), [layer]);
 
   return (
     <Marker

@@ -6,6 +6,7 @@ import notifee, {
   type Event,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { colors } from '../../theme';
 import type { Notifier, PhoneNotice } from '../notifier';
 
 let listener: ((notice: PhoneNotice) => void) | undefined;
@@ -44,7 +45,8 @@ export const notifier: Notifier = {
       id,
       ...words,
       data: { kind, subjectId },
-      android: { channelId, pressAction: { id: 'default' } },
+      android: { channelId, smallIcon: 'notification_icon', color: colors.blue, pressAction: { id: 'default' } },
+      ios: { sound: 'default' },
     };
     if (phoneTime)
       await notifee.createTriggerNotification(notification, {

@@ -1,6 +1,9 @@
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import type { Speech } from '../speech';
 
+// On an iPhone the app's own audio session obeys the silent switch, and is left faint by spoken search.
+const DELIVERY = { rate: 0.92, useApplicationAudioSession: false };
+
 let languages: string[] = [];
 // Some engines never answer, so speaking does not wait for this.
 getAvailableVoicesAsync().then(
@@ -10,6 +13,6 @@ getAvailableVoicesAsync().then(
 
 export const voice: Pick<Speech, 'voices' | 'say' | 'hush'> = {
   voices: () => languages,
-  say: ({ text, voice: language }) => void stop().then(() => speak(text, { language, rate: 0.92 })),
+  say: ({ text, voice: language }) => void stop().then(() => speak(text, { language, ...DELIVERY })),
   hush: () => void stop(),
 };
