@@ -1,11 +1,19 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, MediaStream, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 import type { Calls, PlayerProps } from '../calls';
 
 function Player({ feed, own, mirrored }: PlayerProps): ReactNode {
   useKeepAwake();
+  // WebRTC alone plays through the earpiece. This takes the loudspeaker, unless earphones are plugged in.
+  useEffect(() => {
+    if (own) return undefined;
+    InCallManager.start({ media: 'video' });
+    return () => InCallManager.stop();
+  }, [own]);
+
   if (!(feed instanceof MediaStream)) return null;
   return (
     <RTCView
