@@ -17,6 +17,10 @@ jest.mock('expo-crypto', () => {
   const { randomUUID, getRandomValues } = jest.requireActual('node:crypto');
   return { randomUUID, getRandomValues };
 });
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: async () => ({ granted: false }),
+}));
 jest.mock('expo-speech', () => ({
   getAvailableVoicesAsync: async () => [],
   stop: async () => undefined,
