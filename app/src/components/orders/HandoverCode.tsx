@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePictureMode } from '../../context/preferences';
 import { spellOut } from '../../i18n/format';
-import { colors, radii, space } from '../../theme';
+import { colors, radii } from '../../theme';
 import { CodeDigits } from '../codes/CodeDigits';
 import { ArtDisc, Column, Row, Speaker, Text } from '../index';
 

@@ -7,7 +7,6 @@ import {
   Column,
   Hero,
   Icon,
-  Row,
   SectionLabel,
   Sheet,
   Strip,

@@ -93,7 +93,7 @@ export function OnDutyScreen(): ReactNode {
         footer={list && <EmergencyBanner />}
         renderItem={(pharmacy) => (
           <Column>
-            {pharmacy !== nearest && groups.some(([first]) => first === pharmacy) && (
+            {groups.some(([first]) => first === pharmacy) && (
               <SectionLabel text={t(`pharmacies.duty_${dutyState(pharmacy, now)}`)} />
             )}
             <Card>
