@@ -2,6 +2,7 @@
 create type request_status as enum ('draft', 'sent', 'quoted', 'expired', 'cancelled');
 create type extraction_status as enum ('none', 'pending', 'done', 'failed');
 
+-- A PrescriptionUpload, with up to three images. Its remindersSent are counted in `notifications`.
 create table prescription_requests (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,

@@ -43,6 +43,7 @@ const prescriptionRequest = z.object({
   expiresAt: instant,
   /** Of those asked, the ones that are open now and have not declined. */
   openPharmacies: z.number(),
+  remindersSent: z.number(),
   order: z.object({ id, quoteId: id.nullable(), status: z.enum(ORDER_STATUSES) }).nullable(),
 });
 export type PrescriptionRequest = Received<typeof prescriptionRequest>;

@@ -20,12 +20,16 @@ function supply({ answer }: LineToQuote): QuoteLine {
 function withOneEquivalent(lines: LineToQuote[]): QuoteLine[] {
   const replaced = lines.find(({ equivalents }) => equivalents.length > 0);
   return lines.map((line) =>
-    line === replaced ? { ...line.answer, ...line.equivalents[0], availability: 'equivalent', insteadOf: line.prescribed } : supply(line),
+    line === replaced
+      ? { ...line.answer, ...line.equivalents[0], availability: 'equivalent', insteadOf: line.prescribed }
+      : supply(line),
   );
 }
 
 function withOneMissing(lines: LineToQuote[]): QuoteLine[] {
-  return lines.map((line, index) => (index === 1 ? { ...line.answer, availability: 'missing' } : supply(line)));
+  return lines.map((line, index) =>
+    index === 1 ? { ...line.answer, availability: 'missing' } : supply(line),
+  );
 }
 
 /** How the first, second and third pharmacy to answer a request do so. */
@@ -39,7 +43,9 @@ export async function quoteRequests({ services: { db, clock }, actAs }: Stage): 
     .innerJoin('requestRecipients as asked', 'asked.requestId', 'prescriptionRequests.id')
     .innerJoin('pharmacies', 'pharmacies.id', 'asked.pharmacyId')
     .innerJoin('users', 'users.pharmacyId', 'pharmacies.id')
-    .leftJoin('quotes as own', (join) => join.onRef('own.requestId', '=', 'asked.requestId').onRef('own.pharmacyId', '=', 'asked.pharmacyId'))
+    .leftJoin('quotes as own', (join) =>
+      join.onRef('own.requestId', '=', 'asked.requestId').onRef('own.pharmacyId', '=', 'asked.pharmacyId'),
+    )
     .distinctOn('asked.requestId')
     .select((eb) => [
       'asked.requestId as id',
@@ -66,7 +72,15 @@ export async function quoteRequests({ services: { db, clock }, actAs }: Stage): 
     const staff = await actAs(staffId);
     const { worksheet } = await staff.call('GET /quote-requests/:id', { params: { id } });
     const lines =
-      worksheet.length > 0 ? worksheet : await Promise.all(SEEN_ON_ANY_PHOTO.map((body) => staff.call('POST /quote-requests/look-up', { body })));
-    await staff.call('PUT /quote-requests/:id/quote', { params: { id }, body: { lines: manner(lines) } });
+      worksheet.length > 0
+        ? worksheet
+        : await Promise.all(
+            SEEN_ON_ANY_PHOTO.map((body) => staff.call('POST /quote-requests/look-up', { body })),
+          );
+    const { error } = await staff.attempt('PUT /quote-requests/:id/quote', {
+      params: { id },
+      body: { lines: manner(lines) },
+    });
+    if (error) await staff.attempt('POST /quote-requests/:id/decline', { params: { id } });
   }
 }

@@ -5,7 +5,7 @@ import { listOffers } from './offers';
 import { eraseStrayPositions, getPosition, reportPositions } from './positions';
 import { getTotals, listRuns } from './runs';
 import { countOnShift, endAbandonedShifts, getShift, setShift } from './shift';
-import { endStalledTrips } from './stalled-trips';
+import { endUnconfirmedReturns, withdrawUncollectedJobs } from './stalled-trips';
 
 export const deliveries: Feature = {
   endpoints: [
@@ -24,5 +24,11 @@ export const deliveries: Feature = {
     listRuns,
     getTotals,
   ],
-  sweeps: [endAbandonedShifts, endStalledTrips, offerScheduledOrders, eraseStrayPositions],
+  sweeps: [
+    endAbandonedShifts,
+    withdrawUncollectedJobs,
+    endUnconfirmedReturns,
+    offerScheduledOrders,
+    eraseStrayPositions,
+  ],
 };

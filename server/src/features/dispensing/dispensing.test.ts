@@ -1,7 +1,8 @@
 import type { RequestOf } from '@furasira/contract/api';
 import { addDoctor, addDoctorPrescription, PRESCRIBED_LINES } from '@furasira/test/consultations';
-import { addOrder, payFor } from '@furasira/test/orders';
+import { addOrder, noticesAbout, payFor } from '@furasira/test/orders';
 import { addPharmacy, type TestPharmacy } from '@furasira/test/pharmacies';
+import { sendQuote, SENT_FROM } from '@furasira/test/prescriptions';
 import { useServer } from '@furasira/test/use-server';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -27,6 +28,16 @@ async function prescribe() {
     code: prescription.verifyCode,
     read: () => patient.call('GET /doctor-prescriptions/:id', { params }),
     revoke: () => doctor.attempt('POST /doctor-prescriptions/:id/revoke', { params }),
+    async askForQuotes() {
+      const request = await patient.call('POST /prescriptions/held/:kind/:id/send', {
+        params: { ...params, kind: 'doctor' },
+        body: SENT_FROM,
+      });
+      const quote = await sendQuote(here.staff, request.id);
+      const choose = () =>
+        patient.attempt('POST /quotes/:id/choose', { params: quote, body: { mode: 'pickup' } });
+      return { params: { id: request.id }, choose };
+    },
     orderHere: (status: 'awaiting_payment' | 'paid') =>
       addOrder(server, { status, patient, pharmacy: here, doctorPrescriptionId: prescription.id }),
   };
@@ -131,6 +142,51 @@ test('only its doctor revokes it, which refunds its order and allows a corrected
     body: { lines: PRESCRIBED_LINES.slice(1) },
   });
   expect(corrected.status).toBe('valid');
+});
+
+test.each(['revoked', 'used'])(
+  'once it is %s, its request takes no quote and sends no reminder',
+  async (end) => {
+    const { patient, code, revoke, askForQuotes } = await prescribe();
+    const { params } = await askForQuotes();
+    await (end === 'revoked' ? revoke() : verify(elsewhere, { code }));
+
+    expect((await elsewhere.staff.call('GET /quote-requests')).items.map(({ id }) => id)).not.toContain(
+      params.id,
+    );
+    await expect(sendQuote(elsewhere.staff, params.id)).rejects.toThrow('request_closed');
+    await server.advance(25 * 60);
+    expect((await patient.call('GET /prescriptions/:id', { params })).status).toBe('cancelled');
+    expect(await noticesAbout(patient, params.id)).toEqual(['quote_received']);
+  },
+);
+
+test('after the order that used it is cancelled, sending again asks for quotes on its replacement', async () => {
+  const { patient, askForQuotes } = await prescribe();
+  const { params, choose } = await askForQuotes();
+  const order = (await choose()).data!;
+  await payFor(patient, order);
+  await verify(here, { orderId: order.id });
+  expect((await patient.call('GET /prescriptions/:id', { params })).status).toBe('chosen');
+  await here.staff.call('POST /orders/:id/cancel', { params: order, body: { reason: 'Rupture de stock' } });
+
+  expect(await patient.call('POST /prescriptions/:id/send-again', { params })).toMatchObject({
+    status: 'sent',
+    lines: PRESCRIBED_LINES,
+  });
+});
+
+test('a revocation racing a choice and its payment leaves no open order', async () => {
+  for (let round = 0; round < 4; round += 1) {
+    const { patient, revoke, askForQuotes } = await prescribe();
+    const { choose } = await askForQuotes();
+    const [purchase, revocation] = await Promise.all([
+      choose().then((choice) => (choice.data ? payFor(patient, choice.data) : choice)),
+      revoke(),
+    ]);
+    expect([purchase.status < 500, revocation.status]).toEqual([true, 200]);
+    expect((await patient.call('GET /tracking')).items).toEqual([]);
+  }
 });
 
 test('a revocation racing a scan and a payment leaves one outcome, and no money kept', async () => {

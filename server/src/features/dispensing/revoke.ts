@@ -1,8 +1,7 @@
 import { action } from '../../platform/http/endpoint';
 import { Refusal } from '../../platform/refusal';
-import { closePrescription } from '../consultations/prescription-use';
 import { readOwnPrescription } from '../consultations/read-prescription';
-import { cancelOrders, lockWithOpenOrders } from './open-orders';
+import { endPrescription, lockWithOpenOrders } from './end-prescription';
 
 export const revokePrescription = action(
   'POST /doctor-prescriptions/:id/revoke',
@@ -10,10 +9,8 @@ export const revokePrescription = action(
     const { id } = await readOwnPrescription(tx, caller, params.id);
     const { prescription, orders } = await lockWithOpenOrders(tx, id);
     if (prescription.status === 'used') throw new Refusal('prescription_used');
-    if (prescription.status === 'valid') {
-      await closePrescription(tx, services, prescription, { status: 'revoked' });
-      await cancelOrders(tx, services, orders);
-    }
+    if (prescription.status === 'valid')
+      await endPrescription(tx, services, { prescription, orders }, { status: 'revoked' });
     return readOwnPrescription(tx, caller, id);
   },
 );

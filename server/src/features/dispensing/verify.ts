@@ -3,9 +3,8 @@ import { pharmacyOf } from '../../platform/caller';
 import { action, type BodyOf } from '../../platform/http/endpoint';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { closePrescription } from '../consultations/prescription-use';
 import { readPrescription } from '../consultations/read-prescription';
-import { cancelOrders, lockWithOpenOrders } from './open-orders';
+import { endPrescription, lockWithOpenOrders } from './end-prescription';
 
 async function findPresented(
   { db }: Tx,
@@ -47,16 +46,8 @@ export const verifyPrescription = action(
     if ('orderId' in body && !served) throw new Refusal('order_cancelled');
 
     const orderId = served?.id ?? null;
-    await closePrescription(tx, services, prescription, {
-      status: 'used',
-      usedByPharmacyId: pharmacyId,
-      usedForOrderId: orderId,
-    });
-    await cancelOrders(
-      tx,
-      services,
-      orders.filter((order) => order !== served),
-    );
+    const use = { status: 'used', usedByPharmacyId: pharmacyId, usedForOrderId: orderId } as const;
+    await endPrescription(tx, services, { prescription, orders }, use);
     tx.announce('orders', `pharmacy:${pharmacyId}`);
     return { ...asFound, usedHere: true, orderId };
   },

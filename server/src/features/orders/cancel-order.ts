@@ -5,14 +5,14 @@ import type { OrderCanceller } from '../../platform/database/tables';
 import { action } from '../../platform/http/endpoint';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import { sweepEach } from '../../platform/sweep-each';
 import type { Tx } from '../../platform/transaction';
 import { replaceIfUsedFor } from '../consultations/prescription-use';
 import { oweBalance } from '../payments/refunds';
 import { withoutCourier } from './courier-steps';
 import { notices, staffOf } from './notices';
-import { changeOrder, lockOrder, type OrderRow } from './order-row';
+import { changeOrder, lockOrder, lockOrders, type OrderRow } from './order-row';
 import { lockPharmacyOrder } from './prepare-order';
-import { sweepOrders } from './sweep-orders';
 
 interface Cancellation {
   by: OrderCanceller;
@@ -67,12 +67,13 @@ export const cancel = action(
 );
 
 export function cancelUnpaidOrders(services: Services): Promise<void> {
-  return sweepOrders(
+  return sweepEach(
     services,
-    (eb) =>
-      eb('status', '=', sql.lit('awaiting_payment'))
-        .and('paymentId', 'is', null)
-        .and('createdAt', '<=', shift(services.clock.now(), -DAY)),
+    (tx) =>
+      lockOrders(tx)
+        .where('status', '=', sql.lit('awaiting_payment'))
+        .where('paymentId', 'is', null)
+        .where('createdAt', '<=', shift(tx.now, -DAY)),
     (tx, order) => cancelOrder(tx, services, order, { by: 'expiry' }),
   );
 }

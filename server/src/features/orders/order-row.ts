@@ -1,7 +1,7 @@
 import type { OrderAddress, OrderLine, OrderStep } from '@furasira/contract/routes/orders';
 import { canMove, HANDOVER_TRIES, isClosed, type OrderStepKind } from '@furasira/contract/rules/orders';
-import type { Selectable, Updateable } from 'kysely';
-import type { Orders } from '../../platform/database/tables';
+import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import type { DB, Orders } from '../../platform/database/tables';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 
@@ -19,13 +19,13 @@ export type OrderKey = Pick<OrderRow, 'id'> &
   Partial<Record<'userId' | 'pharmacyId' | 'courierId' | 'returningCourierId', string>>;
 
 /** Every change to an order, or to its money, starts here. */
+export function lockOrders(tx: Tx): SelectQueryBuilder<DB, 'orders', OrderRow> {
+  return tx.db.selectFrom('orders').selectAll().forNoKeyUpdate().$narrowType<OrderJson>();
+}
+
 export function lockOrder(tx: Tx, key: OrderKey): Promise<OrderRow> {
-  return tx.db
-    .selectFrom('orders')
-    .selectAll()
+  return lockOrders(tx)
     .where((eb) => eb.and(key))
-    .forNoKeyUpdate()
-    .$narrowType<OrderJson>()
     .executeTakeFirstOrThrow(notFound);
 }
 

@@ -17,10 +17,13 @@ async function requireOwnPhotos(db: Db, caller: Caller, fileRefs: string[]): Pro
   if (files.some(({ kind }) => kind !== 'photo')) throw new Refusal('photo_needed');
 }
 
-export const getPhotoQuality = endpoint('GET /prescriptions/photos/:id/quality', async ({ db, files }, { caller, params }) => {
-  await requireOwnPhotos(db, caller, [params.id]);
-  return { quality: await judgePhoto(await files.read(params.id)) };
-});
+export const getPhotoQuality = endpoint(
+  'GET /prescriptions/photos/:id/quality',
+  async ({ db, files }, { caller, params }) => {
+    await requireOwnPhotos(db, caller, [params.id]);
+    return { quality: await judgePhoto(await files.read(params.id)) };
+  },
+);
 
 export const createDraft = action('POST /prescriptions', async (tx, { caller, body }) => {
   await requirePatient(tx.db, caller, body.profileId);
@@ -42,5 +45,9 @@ export const createDraft = action('POST /prescriptions', async (tx, { caller, bo
 });
 
 export async function forgetOldDrafts({ db, clock }: Services): Promise<void> {
-  await db.deleteFrom('prescriptionRequests').where('sentAt', 'is', null).where('expiresAt', '<=', clock.now()).execute();
+  await db
+    .deleteFrom('prescriptionRequests')
+    .where('sentAt', 'is', null)
+    .where('expiresAt', '<=', clock.now())
+    .execute();
 }

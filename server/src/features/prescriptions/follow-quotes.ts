@@ -1,6 +1,7 @@
 import { HOUR, shift } from '@furasira/contract/rules/time';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
+import { isStandingQuote } from './list-quotes';
 import type { LockedRequest } from './lock-request';
 
 const REMINDER_HOURS = [1, 3, 6];
@@ -9,7 +10,12 @@ const REMINDER_HOURS = [1, 3, 6];
  * Moves a request between `sent` and `quoted` after one of its quotes came or went. Reminders run only while a quote
  * waits. They always count from the very first quote, so there is never a fourth.
  */
-export async function followQuotes(tx: Tx, { push }: Services, request: LockedRequest, pharmacyId: string): Promise<void> {
+export async function followQuotes(
+  tx: Tx,
+  { push }: Services,
+  request: LockedRequest,
+  pharmacyId: string,
+): Promise<void> {
   const { id, userId } = request;
   tx.announce('requests', `user:${userId}`, `pharmacy:${pharmacyId}`);
 
@@ -17,13 +23,17 @@ export async function followQuotes(tx: Tx, { push }: Services, request: LockedRe
     .selectFrom('quotes')
     .select('id')
     .where('requestId', '=', id)
-    .where('withdrawnAt', 'is', null)
+    .where(isStandingQuote)
     .executeTakeFirst();
   const status = waiting ? 'quoted' : 'sent';
   if (status === request.status) return;
 
   const firstQuotedAt = request.firstQuotedAt ?? tx.now;
-  await tx.db.updateTable('prescriptionRequests').set({ status, firstQuotedAt }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('prescriptionRequests')
+    .set({ status, firstQuotedAt })
+    .where('id', '=', id)
+    .execute();
   if (!waiting) return push.cancel(tx, id);
 
   const reminders = REMINDER_HOURS.map((hours) => shift(firstQuotedAt, hours * HOUR))

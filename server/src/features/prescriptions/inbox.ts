@@ -18,7 +18,11 @@ type Received = Answer<'GET /quote-requests'>['items'][number];
 const ownQuote = sql`from quotes where quotes.request_id = request_recipients.request_id
   and quotes.pharmacy_id = request_recipients.pharmacy_id and ${isStandingQuote}`;
 
-function receivedBy(db: Db, caller: Caller, now: Date): SelectQueryBuilder<DB, 'requestRecipients' | 'prescriptionRequests' | 'profiles', Received> {
+function receivedBy(
+  db: Db,
+  caller: Caller,
+  now: Date,
+): SelectQueryBuilder<DB, 'requestRecipients' | 'prescriptionRequests' | 'profiles', Received> {
   return db
     .selectFrom('requestRecipients')
     .innerJoin('prescriptionRequests', 'prescriptionRequests.id', 'requestId')
@@ -56,7 +60,14 @@ export const getReceived = endpoint('GET /quote-requests/:id', async ({ db, cloc
     .executeTakeFirstOrThrow(notFound);
   requireOpen(request);
 
-  const added = quoted.slice(request.lines.length).map(({ name, dose, qty, insteadOf }) => ({ name, dose, qty, sure: true, ...insteadOf }));
-  const fresh = await Promise.all([...request.lines, ...added].map((line) => fillFromStock(db, pharmacyOf(caller), line)));
-  return { ...request, worksheet: fresh.map((line, index) => ({ ...line, answer: quoted[index] ?? line.answer })) };
+  const added = quoted
+    .slice(request.lines.length)
+    .map(({ name, dose, qty, insteadOf }) => ({ name, dose, qty, sure: true, ...insteadOf }));
+  const fresh = await Promise.all(
+    [...request.lines, ...added].map((line) => fillFromStock(db, pharmacyOf(caller), line)),
+  );
+  return {
+    ...request,
+    worksheet: fresh.map((line, index) => ({ ...line, answer: quoted[index] ?? line.answer })),
+  };
 });

@@ -14,7 +14,19 @@ import { sendDraft } from './send-draft';
 import { getHeld, sendHeld } from './send-held';
 import { declineRequest, withdrawQuote } from './withdraw-quote';
 
-const forPatients = [getPhotoQuality, getReach, createDraft, getRequest, sendDraft, getHeld, sendHeld, sendAgain, cancelRequest, listQuotes, chooseQuote];
+const forPatients = [
+  getPhotoQuality,
+  getReach,
+  createDraft,
+  getRequest,
+  sendDraft,
+  getHeld,
+  sendHeld,
+  sendAgain,
+  cancelRequest,
+  listQuotes,
+  chooseQuote,
+];
 const forPharmacies = [listReceived, getReceived, lookUpLine, saveQuote, withdrawQuote, declineRequest];
 
 export const prescriptions: Feature = {

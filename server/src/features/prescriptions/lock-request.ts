@@ -15,7 +15,11 @@ export type LockedRequest = Omit<Selectable<PrescriptionRequests>, 'status' | 'l
 /** Every change to a request or its quotes starts here, so they take turns. */
 async function lockRequest(tx: Tx, id: string): Promise<LockedRequest> {
   const request = tx.db.selectFrom('prescriptionRequests').where('id', '=', id);
-  const row = await request.selectAll().$narrowType<{ lines: ReadLine[] }>().forUpdate().executeTakeFirstOrThrow(notFound);
+  const row = await request
+    .selectAll()
+    .$narrowType<{ lines: ReadLine[] }>()
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
   // A second statement, because the first cannot see an order made while it waited for the lock.
   const { status } = await request.select(requestStatus(tx.now).as('status')).executeTakeFirstOrThrow();
   return { ...row, status };

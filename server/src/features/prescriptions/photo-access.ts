@@ -3,7 +3,11 @@ import type { Services } from '../../platform/services';
 import { chosenPharmacyId, isOpenRequest } from './request-status';
 
 /** Its sender always may. A pharmacy may while it can quote, and afterwards only if it has the order. */
-export async function maySeeRequestPhoto({ db, clock }: Services, { userId, pharmacyId }: Caller, fileRef: string): Promise<boolean> {
+export async function maySeeRequestPhoto(
+  { db, clock }: Services,
+  { userId, pharmacyId }: Caller,
+  fileRef: string,
+): Promise<boolean> {
   const requests = db
     .selectFrom('prescriptionRequests')
     .select('id')

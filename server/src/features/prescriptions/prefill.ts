@@ -1,5 +1,12 @@
 import type { Medicine } from '@furasira/contract/routes/catalogue';
-import type { LineToQuote, QuoteLine, RequestLine, StockedProduct } from '@furasira/contract/routes/prescriptions';
+import type {
+  LineToQuote,
+  QuoteLine,
+  RequestLine,
+  StockedProduct,
+} from '@furasira/contract/routes/prescriptions';
+import { LIMITS } from '@furasira/contract/rules/limits';
+import { DOSE_LENGTH } from '@furasira/contract/rules/medicines';
 import { pharmacyOf } from '../../platform/caller';
 import type { Db } from '../../platform/database/connect';
 import { endpoint } from '../../platform/http/endpoint';
@@ -15,8 +22,16 @@ async function inStock(db: Db, pharmacyId: string, medicines: Medicine[]): Promi
     .where((eb) => eb.and({ pharmacyId, available: true }))
     .where((eb) => eb('medicineId', '=', eb.fn.any(eb.val(medicines.map(({ id }) => id)))))
     .execute();
+  // An imported name can be longer than a line may be.
   return medicines.flatMap(({ id, name, strength, pack }) =>
-    shelf.filter(({ medicineId }) => medicineId === id).map((stocked) => ({ ...stocked, name, dose: strength, pack })),
+    shelf
+      .filter(({ medicineId }) => medicineId === id)
+      .map((stocked) => ({
+        ...stocked,
+        name: name.slice(0, LIMITS.nameLength),
+        dose: strength.slice(0, DOSE_LENGTH),
+        pack,
+      })),
   );
 }
 
@@ -24,7 +39,11 @@ async function inStock(db: Db, pharmacyId: string, medicines: Medicine[]): Promi
  * A line in stock is priced, and one out of stock is missing: an equivalent is only ever the pharmacist's choice.
  * One that the catalogue does not know is left without a price, for the pharmacist to settle.
  */
-export async function fillFromStock(db: Db, pharmacyId: string, prescribed: RequestLine): Promise<LineToQuote> {
+export async function fillFromStock(
+  db: Db,
+  pharmacyId: string,
+  prescribed: RequestLine,
+): Promise<LineToQuote> {
   const { name, dose, qty } = prescribed;
   const named = await matchMedicines(db, { name, dose });
   const alike = named[0] ? await equivalentsOf(db, named[0].id) : [];

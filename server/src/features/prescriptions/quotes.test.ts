@@ -3,8 +3,9 @@ import { addPharmacy, type TestPharmacy } from '@furasira/test/pharmacies';
 import { PRESCRIBED, sendQuote, sendRequest, SENT_FROM } from '@furasira/test/prescriptions';
 import type { TestUser } from '@furasira/test/server';
 import { useServer } from '@furasira/test/use-server';
-import { payFor } from '@furasira/test/orders';
+import { noticesAbout, payFor } from '@furasira/test/orders';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { importMedicines } from '../catalogue/import-medicines';
 
 const server = useServer();
 let near: TestPharmacy, middle: TestPharmacy, far: TestPharmacy;
@@ -103,6 +104,30 @@ test('a quote answers every line, supplies one, and offers only the same substan
   expect(await status()).toBe('sent');
 });
 
+test('an imported product is pre-filled, however long its name', async () => {
+  const name = `OMEZOL ${'GASTRO RESISTANT '.repeat(8)}`.trim();
+  await server.services.transact((tx) =>
+    importMedicines(tx, [{ name, substance: 'OMEPRAZOLE SODIQUE', strength: '20 mg', form: 'Gélule' }]),
+  );
+  const imported = await server.db
+    .selectFrom('medicines')
+    .select('id')
+    .where('name', '=', name)
+    .executeTakeFirstOrThrow();
+  await far.staff.call('PUT /pharmacy/stock/:id', { params: imported, body: { priceXof: 700 } });
+
+  const { worksheet } = await far.staff.call('GET /quote-requests/:id', { params: { id } });
+  await far.staff.call('DELETE /pharmacy/stock/:id', { params: imported });
+  expect(worksheet[1]!.product).toMatchObject({ medicineId: imported.id, priceXof: 700 });
+});
+
+test('an equivalent is not refused for the way a file spells its substance', async () => {
+  const row = { name: 'Ulcizol', substance: 'OMEPRAZOLE SODIQUE', strength: '20 mg', form: 'Gélule' };
+  await server.services.transact((tx) => importMedicines(tx, [row]));
+  await sendQuote(near.staff, id, {}, { availability: 'equivalent', name: row.name });
+  expect((await quotes())[0]!.lines[1]).toMatchObject({ insteadOf: { name: 'Oméprazole' } });
+});
+
 test('a quote is revised or withdrawn until chosen, and only what the patient saw can be chosen', async () => {
   const first = await sendQuote(near.staff, id);
   const revised = await sendQuote(near.staff, id, { priceXof: 2000 });
@@ -135,6 +160,16 @@ test('when the pharmacy cancels the order, the other quotes can be chosen again'
   expect([await status(), await quotes()]).toMatchObject(['quoted', [{ id: other.id }]]);
   expect((await choose(failed)).error).toBe('quote_changed');
   expect((await choose(other)).status).toBe(200);
+});
+
+test('once the only quote has fallen with its order, the patient waits again and is told of the next', async () => {
+  const order = (await choose(await sendQuote(near.staff, id))).data!;
+  await payFor(patient, order);
+  await near.staff.call('POST /orders/:id/cancel', { params: order, body: { reason: 'Rupture de stock' } });
+  expect(await status()).toBe('sent');
+
+  await sendQuote(middle.staff, id);
+  expect(await noticesAbout(patient, id)).toEqual(['quote_received', 'quote_received']);
 });
 
 test.each([0, 4, 8])(

@@ -13,9 +13,14 @@ const gapsOf = ({ lines }: Comparable): number => countLines(lines, 'missing');
  * Complete quotes first, then by total with delivery. Only a complete quote can be the cheapest, since leaving a
  * medicine out is no saving, and a quote alone has no mark.
  */
-export function rankQuotes<Quote extends Comparable>(quotes: Quote[]): (Quote & { cheapest: boolean; nearest: boolean })[] {
+export function rankQuotes<Quote extends Comparable>(
+  quotes: Quote[],
+): (Quote & { cheapest: boolean; nearest: boolean })[] {
   const ranked = quotes.toSorted(
-    (a, b) => Math.sign(gapsOf(a)) - Math.sign(gapsOf(b)) || totalWithDelivery(a) - totalWithDelivery(b) || a.distanceKm - b.distanceKm,
+    (a, b) =>
+      Math.sign(gapsOf(a)) - Math.sign(gapsOf(b)) ||
+      totalWithDelivery(a) - totalWithDelivery(b) ||
+      a.distanceKm - b.distanceKm,
   );
   const [nearest] = ranked.toSorted((a, b) => a.distanceKm - b.distanceKm);
   const compared = ranked.length > 1;

@@ -11,7 +11,11 @@ import { requestStatus } from './request-status';
 
 export type RequestAnswer = Answer<'GET /prescriptions/:id'>;
 
-export async function readRequest({ db, now }: Pick<Tx, 'db' | 'now'>, caller: Caller, id: string): Promise<RequestAnswer> {
+export async function readRequest(
+  { db, now }: Pick<Tx, 'db' | 'now'>,
+  caller: Caller,
+  id: string,
+): Promise<RequestAnswer> {
   const request = await db
     .selectFrom('prescriptionRequests')
     .select(['id', 'profileId', 'fileRefs', 'extractConsent', 'extraction', 'lines', 'note'])
@@ -25,6 +29,14 @@ export async function readRequest({ db, now }: Pick<Tx, 'db' | 'now'>, caller: C
         .where('declined', '=', false)
         .where(isOpenAt(now))
         .as('openPharmacies'),
+      eb
+        .selectFrom('notifications')
+        .select(eb.fn.countAll<number>().as('count'))
+        .where((sent) =>
+          sent.and({ userId: caller.userId, subjectId: id, kind: 'quote_reminder', delivered: true }),
+        )
+        .whereRef('at', '>', 'firstQuotedAt')
+        .as('remindersSent'),
       jsonObjectFrom(
         eb
           .selectFrom('orders')
@@ -34,11 +46,12 @@ export async function readRequest({ db, now }: Pick<Tx, 'db' | 'now'>, caller: C
       ).as('order'),
     ])
     .where((eb) => eb.and({ id, userId: caller.userId }))
-    .$narrowType<{ lines: ReadLine[]; openPharmacies: number }>()
+    .$narrowType<{ lines: ReadLine[]; openPharmacies: number; remindersSent: number }>()
     .executeTakeFirstOrThrow(notFound);
 
   // Nobody is kept waiting on a worker that is busy or down.
-  const overdue = request.extraction === 'pending' && shift(request.createdAt, REQUEST_RULES.readingMs) <= now;
+  const overdue =
+    request.extraction === 'pending' && shift(request.createdAt, REQUEST_RULES.readingMs) <= now;
   return overdue ? { ...request, extraction: 'failed' } : request;
 }
 

@@ -25,9 +25,9 @@ describe('in the inbox', () => {
   async function reminders() {
     const items = (await patient.call('GET /notifications')).items.toReversed();
     const first = items.find(({ kind }) => kind === 'quote_received')!;
-    return items
-      .filter(({ kind }) => kind === 'quote_reminder')
-      .map(({ at }) => (Date.parse(at) - Date.parse(first.at)) / HOUR);
+    const sent = items.filter(({ kind }) => kind === 'quote_reminder');
+    expect((await patient.call('GET /prescriptions/:id', { params })).remindersSent).toBe(sent.length);
+    return sent.map(({ at }) => (Date.parse(at) - Date.parse(first.at)) / HOUR);
   }
   const choose = (quote: { id: string }) =>
     patient.attempt('POST /quotes/:id/choose', { params: quote, body: { mode: 'pickup' } });

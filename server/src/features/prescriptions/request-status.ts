@@ -1,5 +1,6 @@
 import type { RequestStatus } from '@furasira/contract/rules/quotes';
 import { sql, type RawBuilder } from 'kysely';
+import { isStandingQuote } from './list-quotes';
 
 // These expressions read the enclosing query's `prescriptionRequests` row.
 
@@ -13,6 +14,8 @@ export function requestStatus(now: Date): RawBuilder<RequestStatus> {
   return sql`case
     when exists (select ${liveOrder}) then 'chosen'
     when prescription_requests.status in ('sent', 'quoted') and prescription_requests.expires_at <= ${now} then 'expired'
+    when prescription_requests.status = 'quoted' and not exists (select from quotes
+      where quotes.request_id = prescription_requests.id and ${isStandingQuote}) then 'sent'
     else prescription_requests.status::text end`;
 }
 

@@ -14,9 +14,17 @@ export const sendDraft = action('POST /prescriptions/:id/send', async (tx, call)
   if (draft.status !== 'draft') throw new Refusal('request_closed');
 
   if (draft.extraction === 'pending') {
-    await tx.db.updateTable('prescriptionRequests').set({ extraction: 'none' }).where('id', '=', draft.id).execute();
+    await tx.db
+      .updateTable('prescriptionRequests')
+      .set({ extraction: 'none' })
+      .where('id', '=', draft.id)
+      .execute();
   }
-  const request = await dispatch(tx, call, { ...draft, ...body, profileId: body.profileId ?? draft.profileId });
+  const request = await dispatch(tx, call, {
+    ...draft,
+    ...body,
+    profileId: body.profileId ?? draft.profileId,
+  });
 
   if (draft.extractConsent) {
     const lines = body.lines.filter(({ sure }) => sure).map(({ name, dose, qty }) => ({ name, dose, qty }));

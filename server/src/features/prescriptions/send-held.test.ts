@@ -21,7 +21,7 @@ test('a doctor’s prescription goes as written, stays valid, and cannot be chos
   await doctor.call('POST /doctor-prescriptions/:id/revoke', { params });
   expect(
     (await patient.attempt('POST /quotes/:id/choose', { params: quote, body: { mode: 'pickup' } })).error,
-  ).toBe('prescription_revoked');
+  ).toBe('request_closed');
   expect((await patient.attempt(SEND, { params, body })).error).toBe('prescription_revoked');
 });
 
