@@ -14,10 +14,10 @@ test('check 8: with free slots at 10:00 and 11:00, "When?" proposes 10:00, then 
   const doctor = await addDoctor(server, 'Bréhima Dicko', 'diabetology');
   const [office, phone] = await Promise.all([openPhone(doctor), openPhone('freemium')]);
 
-  await office.sees('Aucun rendez-vous');
-  await office.capture('doctor-agenda-empty');
-  await office.touch('Voir mes créneaux');
   await office.sees('Aucun créneau publié');
+  await office.capture('doctor-agenda-empty');
+  await office.openTab('Créneaux');
+  await office.sees('Diabétologue');
   await office.capture('doctor-slots-empty');
   await office.touch('Ma fiche');
   await office.write('Où vous recevez', 'Cabinet du Pont, Torokorobougou');

@@ -29,8 +29,9 @@ test('a new pharmacy imports its stock, then edits it in place', async ({ openPh
       available,
     ]);
   const phone = await openPhone(staff);
-  await phone.openTab('Officine');
-  await phone.touch(/^Stock/);
+  await phone.sees('Préparez votre officine');
+  await phone.capture('pharmacy-inbox-new');
+  await phone.touch('Remplir mon stock');
   await phone.sees('Votre stock est vide');
   await phone.capture('pharmacy-stock-empty');
 

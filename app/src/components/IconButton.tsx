@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAccent } from '../context/preferences';
 import { colors, radii } from '../theme';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface IconButtonProps {
@@ -25,13 +25,7 @@ export function IconButton({ icon, look = 'square', count = 0, ...rest }: IconBu
       {...rest}
     >
       <Icon name={icon} color={color} />
-      {count > 0 && (
-        <View style={styles.count}>
-          <Text variant="caption" color={colors.white}>
-            {count > 9 ? '9+' : count}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={count} />
     </Touchable>
   );
 }
@@ -42,15 +36,4 @@ const styles = StyleSheet.create({
   glass: { backgroundColor: colors.glass },
   tint: { borderRadius: radii.round },
   bare: {},
-  count: {
-    position: 'absolute',
-    top: -4,
-    right: -4,
-    minWidth: 20,
-    paddingVertical: 2,
-    paddingHorizontal: 4,
-    alignItems: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.emergency,
-  },
 });

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
 import { Dock } from '../components/Dock';
 import { useAccent, usePictureMode } from '../context/preferences';
@@ -15,25 +15,27 @@ export function TabBar({ state, navigation, tabs, raised }: BottomTabBarProps & 
   const pictureMode = usePictureMode();
   const open = (screen: string): void => navigation.navigate(screen);
 
-  const buttons = tabs.map(({ screen, icon, label }) => {
+  const buttons = tabs.map(({ screen, icon, label, Badge }) => {
     const current = state.routes[state.index]?.name === screen;
     const ink = current ? accent.strong : colors.faint;
     return (
-      <Touchable
-        key={screen}
-        role="link"
-        accessibilityState={{ selected: current }}
-        label={t(`tabs.${label}`)}
-        onPress={() => open(screen)}
-        style={styles.tab}
-      >
-        <Icon name={current ? icon : `${icon}-outline`} size={pictureMode ? 32 : 24} color={ink} />
-        {!pictureMode && (
-          <Text variant="caption" color={ink} maxFontSizeMultiplier={1.1}>
-            {t(`tabs.${label}`)}
-          </Text>
-        )}
-      </Touchable>
+      <View key={screen} style={styles.place}>
+        <Touchable
+          role="link"
+          accessibilityState={{ selected: current }}
+          label={t(`tabs.${label}`)}
+          onPress={() => open(screen)}
+          style={styles.tab}
+        >
+          <Icon name={current ? icon : `${icon}-outline`} size={pictureMode ? 32 : 24} color={ink} />
+          {!pictureMode && (
+            <Text variant="caption" color={ink} maxFontSizeMultiplier={1.1}>
+              {t(`tabs.${label}`)}
+            </Text>
+          )}
+        </Touchable>
+        {Badge && <Badge />}
+      </View>
     );
   });
 
@@ -74,7 +76,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.xs,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 52 },
+  place: { flex: 1 },
+  tab: { alignItems: 'center', gap: 2, minHeight: 52 },
   raised: {
     marginTop: -28,
     padding: space.xs,

@@ -1,7 +1,17 @@
 import type { Role } from '@furasira/contract/rules/accounts';
+import type { ComponentType } from 'react';
 import type { IconName } from '../components';
 import type { ScreenName } from '../hooks/navigation';
 import type { tabs } from '../i18n/messages/tabs';
+import {
+  CasesToSettle,
+  OrdersToPrepare,
+  ParcelsToCarry,
+  PatientsWaiting,
+  RequestsToQuote,
+  UnreadThreads,
+  VisitsToConfirm,
+} from './waiting-work';
 
 type FilledIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
 
@@ -9,6 +19,8 @@ export interface Tab {
   screen: ScreenName;
   icon: FilledIcon;
   label: keyof typeof tabs;
+  /** Counts the work that waits there. */
+  Badge?: ComponentType;
 }
 
 export interface RoleTabs {
@@ -32,8 +44,8 @@ export const ROLE_TABS: Record<Role, RoleTabs> = {
   },
   pharmacy: {
     tabs: [
-      { screen: 'QuoteInbox', icon: 'document-text', label: 'quotes' },
-      { screen: 'OrderQueue', icon: 'bag-handle', label: 'orders' },
+      { screen: 'QuoteInbox', icon: 'document-text', label: 'quotes', Badge: RequestsToQuote },
+      { screen: 'OrderQueue', icon: 'bag-handle', label: 'orders', Badge: OrdersToPrepare },
       { screen: 'MyPharmacy', icon: 'storefront', label: 'pharmacy' },
       account,
     ],
@@ -41,20 +53,31 @@ export const ROLE_TABS: Record<Role, RoleTabs> = {
   },
   courier: {
     tabs: [
-      { screen: 'Deliveries', icon: 'bicycle', label: 'deliveries' },
+      { screen: 'Deliveries', icon: 'bicycle', label: 'deliveries', Badge: ParcelsToCarry },
       { screen: 'CourierDay', icon: 'stats-chart', label: 'day' },
       account,
     ],
   },
   doctor: {
     tabs: [
-      { screen: 'Agenda', icon: 'calendar', label: 'agenda' },
+      { screen: 'Agenda', icon: 'calendar', label: 'agenda', Badge: PatientsWaiting },
       slots,
-      { screen: 'Threads', icon: 'chatbubbles', label: 'messages' },
+      { screen: 'Threads', icon: 'chatbubbles', label: 'messages', Badge: UnreadThreads },
       account,
     ],
   },
-  provider: { tabs: [{ screen: 'ProviderVisits', icon: 'calendar', label: 'bookings' }, slots, account] },
+  provider: {
+    tabs: [
+      { screen: 'ProviderVisits', icon: 'calendar', label: 'bookings', Badge: VisitsToConfirm },
+      slots,
+      account,
+    ],
+  },
   reviewer: { tabs: [{ screen: 'SheetQueue', icon: 'reader', label: 'sheets' }, account] },
-  support: { tabs: [{ screen: 'ComplaintDesk', icon: 'chatbox-ellipses', label: 'complaints' }, account] },
+  support: {
+    tabs: [
+      { screen: 'ComplaintDesk', icon: 'chatbox-ellipses', label: 'complaints', Badge: CasesToSettle },
+      account,
+    ],
+  },
 };

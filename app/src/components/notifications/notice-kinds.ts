@@ -57,7 +57,7 @@ export function openNotice(navigator: Navigator, role: Role, { kind, subjectId: 
       navigator.navigate(staff ? 'DoctorConsultation' : 'Consultation', { consultationId: id }),
     doctorPrescription: () => navigator.navigate('DoctorPrescription', { prescriptionId: id }),
     thread: () => navigator.navigate('Thread', { threadId: id }),
-    visit: () => navigator.navigate('Visit', { visitId: id }),
+    visit: () => navigator.navigate(staff ? 'ProviderVisit' : 'Visit', { visitId: id }),
     complaint: () => navigator.navigate('Complaint', { complaintId: id }),
     profile: () => navigator.navigate('Family'),
   } satisfies Record<string, () => void>;

@@ -99,7 +99,6 @@ export const catalogue = {
   sendPrescription: { fr: 'Envoyer mon ordonnance', bm: 'N ka furasansɛbɛn ci', en: 'Send my prescription' },
 
   prescriptionOnly: { fr: 'Sur ordonnance', bm: 'Fo furasansɛbɛn', en: 'Prescription only' },
-  noPrescription: { fr: 'Sans ordonnance', bm: 'Furasansɛbɛn tɛ ɲini', en: 'No prescription' },
   prescriptionSpoken: {
     fr: 'Il faut une ordonnance. Touchez le bouton du bas pour la photographier.',
     bm: 'A tɛ feere furasansɛbɛn kɔ. Digi duguma butɔn kan k’a foto ta.',
@@ -235,6 +234,7 @@ export const catalogue = {
   takeTheirs: { fr: 'Prendre son texte', bm: 'A ka sɛbɛnni ta', en: 'Take their text' },
   keepMine: { fr: 'Garder le mien', bm: 'N ta to yen', en: 'Keep mine' },
   approve: { fr: 'Approuver', bm: 'Sɔn a ma', en: 'Approve' },
+  otherSheets: { fr: 'Voir les autres fiches', bm: 'Kunnafoni tɔw lajɛ', en: 'See the other sheets' },
   withdraw: { fr: 'Retirer la fiche', bm: 'Kunnafoni bɔ yen', en: 'Withdraw the sheet' },
   publish: { fr: 'Oui, publier', bm: 'Ɔwɔ, a jira', en: 'Yes, publish' },
   publishTitle: {

@@ -64,10 +64,9 @@ export const complaints = {
     bm: 'A kun sugandi, min kɛra k’o sɛbɛn, ka digi butɔn bulaman kan.',
     en: 'Choose a subject, say what happened, then touch the blue button.',
   },
-  send: { fr: 'Envoyer', bm: 'A ci', en: 'Send' },
 
   stage_open: { fr: 'À traiter', bm: 'Jaabitaw', en: 'To answer' },
-  stage_closed: { fr: 'Closes', bm: 'Bannenw', en: 'Closed' },
+  stage_closed: { fr: 'Traitées', bm: 'Bannenw', en: 'Closed' },
   empty_open: {
     fr: 'Les nouvelles arrivent ici toutes seules, la plus ancienne en haut.',
     bm: 'Kuraw bɛ na yan u yɛrɛ ma. Kɔrɔlen bɛ sanfɛ.',
@@ -109,7 +108,7 @@ export const complaints = {
     bm: 'Mototigi bɛ se ka kɔdi sɛbɛn tugunni.',
     en: 'The courier can try the code again.',
   },
-  cancelOrder: { fr: 'Annuler la commande', bm: 'Sanni dankari', en: 'Cancel the order' },
+
   cancelAndRefund: { fr: 'Annuler et rembourser', bm: 'A dankari ka wari segin', en: 'Cancel and refund' },
   payments: { fr: 'Paiements', bm: 'Saraliw', en: 'Payments' },
   steps: { fr: 'Étapes', bm: 'Minnu kɛra', en: 'Steps' },

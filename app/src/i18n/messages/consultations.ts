@@ -275,9 +275,9 @@ export const consultations = {
     en: 'Emergencies can write to you',
   },
   onCallNo: {
-    fr: 'Aucune urgence ne vous arrive',
+    fr: 'Vous n’êtes plus de garde',
     bm: 'Farati batakiw tɛ na i ma',
-    en: 'No emergencies reach you',
+    en: 'You are no longer on call',
   },
   waitingCount: {
     fr: ['{{count}} patient attend', '{{count}} patients attendent'],
@@ -289,7 +289,13 @@ export const consultations = {
     bm: 'Nin don ɲɔgɔnkunbɛnw bɛna bɔ yan.',
     en: 'This day’s appointments will appear here.',
   },
-  seeSlots: { fr: 'Voir mes créneaux', bm: 'N ka waatiw lajɛ', en: 'See my slots' },
+  nextAt: {
+    fr: 'Prochain patient à {{time}}',
+    bm: 'Banabaatɔ nata: {{time}}',
+    en: 'Next patient at {{time}}',
+  },
+  nobodyWaiting: { fr: 'Personne n’attend', bm: 'Mɔgɔ si t’i makɔnɔ', en: 'Nobody is waiting' },
+  backToAgenda: { fr: 'Voir mon agenda', bm: 'Bi baara lajɛ', en: 'See my agenda' },
   noReason: { fr: 'Aucun motif donné.', bm: 'Kun ma fɔ.', en: 'No reason given.' },
   startsFrom: {
     fr: 'Vous pourrez commencer {{minutes}} minutes avant l’heure.',
@@ -356,8 +362,6 @@ export const consultations = {
     bm: 'Nin furaw sarala aw fɛ kaban.',
     en: 'An order for this prescription is already paid at your pharmacy.',
   },
-  openOrder: { fr: 'Ouvrir la commande', bm: 'Sanni dayɛlɛ', en: 'Open the order' },
-  verifyDone: { fr: 'Terminé', bm: 'A kɛra', en: 'Done' },
   unknownCodeTitle: { fr: 'Code inconnu', bm: 'Kɔdi ma dɔn', en: 'Unknown code' },
 } satisfies Messages;
 

@@ -27,7 +27,6 @@ export const messages = {
     en: 'Write below, then touch the arrow. Only the doctor reads it.',
   },
   write: { fr: 'Votre message', bm: 'I ka bataki', en: 'Your message' },
-  send: { fr: 'Envoyer', bm: 'A ci', en: 'Send' },
 
   emergency: { fr: 'Urgence', bm: 'Farati', en: 'Emergency' },
   lifeAtRisk: {

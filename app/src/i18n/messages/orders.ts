@@ -406,6 +406,11 @@ export const orders = {
   verify: { fr: 'Vérifier l’ordonnance', bm: 'Furasansɛbɛn sɛgɛsɛgɛ', en: 'Verify the prescription' },
   verified: { fr: 'Ordonnance vérifiée', bm: 'Furasansɛbɛn sɛgɛsɛgɛlen', en: 'Prescription verified' },
   seePrescription: { fr: 'Voir l’ordonnance', bm: 'Furasansɛbɛn lajɛ', en: 'See the prescription' },
+  patientTold: {
+    fr: 'Le patient est prévenu. Au comptoir, scannez son code.',
+    bm: 'A fɔra banabaatɔ ye. N’a nana, a ka kɔdi kalan.',
+    en: 'The patient has been told. Scan their code at the counter.',
+  },
   labelParcel: {
     fr: 'Écrivez {{number}} sur le paquet : le livreur le demandera par ce numéro.',
     bm: '{{number}} sɛbɛn foroko kan: mototigi bɛna a ɲini n’o nimɔrɔ ye.',

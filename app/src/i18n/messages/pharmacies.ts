@@ -115,6 +115,9 @@ export const pharmacies = {
     bm: 'Ni waatiw ma sɛbɛn, banabaatɔw b’a ye ko faramasi datugulen don.',
     en: 'Without hours, patients see you as closed.',
   },
+  welcome: { fr: 'Préparez votre officine', bm: 'I ka faramasi labɛn', en: 'Set up your pharmacy' },
+  typePrices: { fr: 'Écrivez vos prix', bm: 'I ka sɔngɔw sɛbɛn', en: 'Type your prices' },
+  fillStock: { fr: 'Remplir mon stock', bm: 'N ka furaw sɛbɛn', en: 'Fill in my stock' },
   giveHours: { fr: 'Donner mes horaires', bm: 'N ka waatiw sɛbɛn', en: 'Set my hours' },
   hoursNote: {
     fr: 'Pendant une garde, vous êtes ouverte quels que soient ces horaires.',

@@ -79,7 +79,7 @@ export const slots = {
   },
   booked: { fr: 'Réservé', bm: 'A minɛna', en: 'Booked' },
   remove: { fr: 'Retirer {{time}}', bm: '{{time}} bɔ', en: 'Remove {{time}}' },
-  clearDay: { fr: 'Libérer cette journée', bm: 'Nin don waatiw bɔ', en: 'Clear this day' },
+  clearDay: { fr: 'Retirer cette journée', bm: 'Nin don waatiw bɔ', en: 'Remove this day' },
   clearDayText: {
     fr: 'Les créneaux libres sont retirés. Les rendez-vous déjà pris restent.',
     bm: 'Waati lankolonw bɛ bɔ. Ɲɔgɔnkunbɛn minɛnenw bɛ to yen.',

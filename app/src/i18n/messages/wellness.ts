@@ -77,10 +77,10 @@ export const wellness = {
     en: ['{{count}} request to confirm', '{{count}} requests to confirm'],
   },
   allConfirmed: { fr: 'Rien à confirmer', bm: 'Foyi t’i makɔnɔ', en: 'Nothing to confirm' },
-  publishSlots: {
-    fr: 'Publiez vos créneaux : les demandes arriveront ici.',
-    bm: 'I ka waatiw jira: ɲininiw bɛna se yan.',
-    en: 'Publish your slots: requests will arrive here.',
+  requestsArriveHere: {
+    fr: 'Les demandes des patients arriveront ici.',
+    bm: 'Banabaatɔw ka ɲininiw bɛna se yan.',
+    en: 'Patients’ requests will arrive here.',
   },
 } satisfies Messages;
 

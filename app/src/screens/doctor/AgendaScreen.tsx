@@ -2,35 +2,30 @@ import type { Consultation } from '@furasira/contract/routes/consultations';
 import { dayOf } from '@furasira/contract/rules/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, DayStrip, List, RowsCard, Screen, SectionLabel, Text, Toggle } from '../../components';
+import { Avatar, DayStrip, Headline, List, Screen, Text } from '../../components';
 import { ConsultationCard } from '../../components/consultations/ConsultationCard';
 import { useNavigator } from '../../hooks/navigation';
 import { useNow } from '../../hooks/useNow';
 import { formatDay, formatTime } from '../../i18n/format';
 import { useAgenda, useAgendaDays } from '../../services/consultations';
-import { usePractice, useUpdatePractice } from '../../services/slots';
+import { useEmptyDiary } from '../shared/slots/empty-diary';
+import { OnCallSwitch } from './OnCallSwitch';
 
-function OnCallSwitch(): ReactNode {
+function DaySummary({ day, agenda }: { day: string; agenda: Consultation[] | undefined }): ReactNode {
   const { t } = useTranslation();
-  const practice = usePractice().data;
-  const update = useUpdatePractice();
-  const onCall = practice?.onCall ?? false;
+  const waiting = agenda?.filter(({ status }) => status === 'waiting').length;
+  const next = agenda?.find(({ status }) => status === 'booked');
+  const ahead = next
+    ? t('consultations.nextAt', { time: formatTime(next.startsAt) })
+    : t('consultations.nobodyWaiting');
   return (
-    <RowsCard>
-      <Toggle
-        icon="pulse"
-        tone={onCall ? 'good' : 'neutral'}
-        title={t('consultations.onCall')}
-        subtitle={practice && t(onCall ? 'consultations.onCallYes' : 'consultations.onCallNo')}
-        value={onCall}
-        disabled={!practice || update.isPending}
-        onChange={(value) => update.mutate({ body: { onCall: value } })}
-      />
-    </RowsCard>
+    <Headline
+      title={formatDay(day, useNow())}
+      subtitle={agenda && (waiting ? t('consultations.waitingCount', { count: waiting }) : ahead)}
+      trailing={<OnCallSwitch />}
+    />
   );
 }
-
-const isWaiting = ({ status }: Consultation): boolean => status === 'waiting';
 
 export function AgendaScreen(): ReactNode {
   const { t } = useTranslation();
@@ -40,21 +35,18 @@ export function AgendaScreen(): ReactNode {
   const day = chosenDay ?? dayOf(now);
   const days = [...new Set([dayOf(now), day, ...(useAgendaDays().data?.days ?? [])])].sort();
   const agenda = useAgenda(day);
-  const waiting = agenda.data?.filter(isWaiting).length;
+  const empty = useEmptyDiary(t('consultations.noneTitle'), t('consultations.emptyAgendaText'));
 
   return (
-    <Screen fill title={t('consultations.agendaTitle')} pinned={<OnCallSwitch />}>
+    <Screen
+      fill
+      title={t('consultations.agendaTitle')}
+      pinned={<DaySummary day={day} agenda={agenda.data} />}
+    >
       <List
         query={agenda}
         items={agenda.data}
-        header={
-          <>
-            {days.length > 1 && <DayStrip days={days} value={day} onChange={setChosenDay} />}
-            <SectionLabel
-              text={waiting ? t('consultations.waitingCount', { count: waiting }) : formatDay(day, now)}
-            />
-          </>
-        }
+        header={days.length > 1 ? <DayStrip days={days} value={day} onChange={setChosenDay} /> : undefined}
         renderItem={(consultation) => (
           <ConsultationCard
             consultation={consultation}
@@ -65,16 +57,7 @@ export function AgendaScreen(): ReactNode {
             onPress={() => navigator.navigate('DoctorConsultation', { consultationId: consultation.id })}
           />
         )}
-        empty={{
-          art: 'calendar',
-          title: t('consultations.noneTitle'),
-          text: t('consultations.emptyAgendaText'),
-          action: {
-            icon: 'time',
-            label: t('consultations.seeSlots'),
-            onPress: () => navigator.navigate('Tabs', { screen: 'SlotEditor' }),
-          },
-        }}
+        empty={empty}
       />
     </Screen>
   );

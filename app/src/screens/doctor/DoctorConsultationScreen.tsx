@@ -3,15 +3,18 @@ import { WAITING_ROOM_MINUTES, waitingRoomOpensAt } from '@furasira/contract/rul
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, Headline, Notice, PendingScreen, Screen, Text } from '../../components';
+import { Button, Notice, PendingScreen, Screen } from '../../components';
 import { CallStage } from '../../components/calls/CallStage';
 import { CancelConsultation } from '../../components/consultations/CancelConsultation';
 import { ConsultationPills } from '../../components/consultations/ConsultationCard';
 import { MODE_ICONS } from '../../components/slots/slot-icons';
 import { useNavigator, type ScreenProps } from '../../hooks/navigation';
+import { useMarkSeen } from '../../hooks/useMarkSeen';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../i18n/format';
 import { useConsultation, useConsultationStep } from '../../services/consultations';
+import { PatientHeadline } from '../shared/PatientHeadline';
+import { ReasonCard } from '../shared/ReasonCard';
 import { IssuedPrescription } from './IssuedPrescription';
 
 function ConsultingRoom({ consultation }: { consultation: Consultation }): ReactNode {
@@ -32,7 +35,14 @@ function ConsultingRoom({ consultation }: { consultation: Consultation }): React
 
   function acts(): ReactNode {
     if (tooEarly || status === 'cancelled' || (prescription && prescription.status !== 'revoked'))
-      return undefined;
+      return (
+        <Button
+          look="soft"
+          icon="calendar"
+          label={t('consultations.backToAgenda')}
+          onPress={() => navigator.navigate('Tabs', { screen: 'Agenda' }, { pop: true })}
+        />
+      );
     if (status === 'booked' || status === 'waiting')
       return (
         <Button
@@ -65,21 +75,11 @@ function ConsultingRoom({ consultation }: { consultation: Consultation }): React
   return (
     <Screen
       title={t('consultations.title')}
-      pinned={
-        <Headline
-          leading={<Avatar name={patient.name} size={64} />}
-          overline={formatDayAndTime(startsAt, now)}
-          title={patient.name}
-          subtitle={t('common.years', { count: patient.age })}
-        />
-      }
+      pinned={<PatientHeadline {...patient} fact={formatDayAndTime(startsAt, now)} />}
       dock={acts()}
     >
       <ConsultationPills consultation={consultation} />
-      <Card>
-        <Text variant="overline">{t('consultations.reason')}</Text>
-        <Text variant={reason ? 'strong' : 'body'}>{reason || t('consultations.noReason')}</Text>
-      </Card>
+      <ReasonCard reason={reason} />
       {tooEarly && (
         <Notice
           tone="neutral"
@@ -106,6 +106,7 @@ export function DoctorConsultationScreen({
 }: ScreenProps<'DoctorConsultation'>): ReactNode {
   const { t } = useTranslation();
   const consultation = useConsultation(params.consultationId);
+  useMarkSeen(params.consultationId);
   if (!consultation.data) return <PendingScreen title={t('consultations.title')} query={consultation} />;
   return <ConsultingRoom key={params.consultationId} consultation={consultation.data} />;
 }

@@ -2,23 +2,14 @@ import type { PrescribedLine } from '@furasira/contract/routes/catalogue';
 import { LIMITS } from '@furasira/contract/rules/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ArtDisc,
-  Avatar,
-  Button,
-  Field,
-  Headline,
-  ListRow,
-  Notice,
-  RowsCard,
-  Screen,
-} from '../../components';
+import { ArtDisc, Button, Field, ListRow, Notice, RowsCard, Screen } from '../../components';
 import { PrescribedRow } from '../../components/consultations/PrescriptionBody';
 import { LineSheet } from '../../components/medicines/LineSheet';
 import { storedValue, useStored } from '../../context/stored-values';
 import type { ScreenProps } from '../../hooks/navigation';
 import { useConsultation, useIssuePrescription } from '../../services/consultations';
 import { showToast } from '../../utils/toast';
+import { PatientHeadline } from '../shared/PatientHeadline';
 
 interface Draft {
   lines: PrescribedLine[];
@@ -52,15 +43,7 @@ export function IssuePrescriptionScreen({
   return (
     <Screen
       title={t('consultations.prescriptionTitle')}
-      pinned={
-        patient && (
-          <Headline
-            leading={<Avatar name={patient.name} />}
-            title={patient.name}
-            subtitle={t('common.years', { count: patient.age })}
-          />
-        )
-      }
+      pinned={patient && <PatientHeadline {...patient} />}
       dock={
         <Button
           icon="paper-plane"

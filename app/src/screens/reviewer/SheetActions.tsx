@@ -3,7 +3,8 @@ import type { Language } from '@furasira/contract/rules/accounts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '../../components';
-import { useApproveSheet, useWithdrawSheet, useWriteSheet } from '../../services/catalogue';
+import { useNavigator } from '../../hooks/navigation';
+import { useApproveSheet, useWriteSheet } from '../../services/catalogue';
 import type { SheetEdit } from './useSheetEdit';
 
 interface Props {
@@ -14,14 +15,14 @@ interface Props {
   onSaved: () => void;
 }
 
-/** The one next step: save, then approve, then withdraw. */
+/** The one next step: save, then approve, then on to the other sheets. */
 export function SheetActions({ params, status, edit, onIncomplete, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   // Held while the question is open, so that a text changed behind it is not approved unread.
   const [revisionRead, setRevisionRead] = useState(0);
   const write = useWriteSheet();
   const approve = useApproveSheet();
-  const withdraw = useWithdrawSheet();
+  const navigator = useNavigator();
   const { uses, warnings, revision } = edit.wording;
 
   function save(): void {
@@ -36,11 +37,10 @@ export function SheetActions({ params, status, edit, onIncomplete, onSaved }: Pr
     <>
       {status === 'approved' ? (
         <Button
-          look="dangerSoft"
-          icon="eye-off"
-          label={t('catalogue.withdraw')}
-          busy={withdraw.isPending}
-          onPress={() => withdraw.mutate({ params })}
+          look="soft"
+          icon="reader"
+          label={t('catalogue.otherSheets')}
+          onPress={() => navigator.goBack()}
         />
       ) : (
         <Button

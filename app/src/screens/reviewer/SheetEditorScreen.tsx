@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, Notice, PendingScreen, Screen, Segmented } from '../../components';
 import type { ScreenProps } from '../../hooks/navigation';
-import { useSheetsInReview } from '../../services/catalogue';
+import { useSheetsInReview, useWithdrawSheet } from '../../services/catalogue';
 import { PrescriptionSwitches } from './PrescriptionSwitches';
 import { STATUS_LOOKS, statusOf } from './sheet-status';
 import { SheetActions } from './SheetActions';
@@ -21,6 +21,7 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactN
   const [language, setLanguage] = useState(route.params.language);
   const [incompleteIn, setIncompleteIn] = useState<string>();
   const query = useSheetsInReview(id);
+  const withdraw = useWithdrawSheet();
   const saved = query.data?.sheets.find((sheet) => sheet.language === language);
   const edit = useSheetEdit(`${id}:${language}`, saved);
   if (!query.data) return <PendingScreen title={t('catalogue.sheet')} query={query} />;
@@ -34,6 +35,7 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactN
       title={name}
       pinned={
         <Segmented
+          capsule
           label={t('catalogue.sheetLanguage')}
           options={LANGUAGES.map((value) => ({ value, label: t(`catalogue.language_${value}`) }))}
           value={language}
@@ -61,7 +63,18 @@ export function SheetEditorScreen({ route }: ScreenProps<'SheetEditor'>): ReactN
           />
         </Notice>
       ) : (
-        <Notice {...STATUS_LOOKS[status]} text={t(`catalogue.about_${status}`)} />
+        <Notice {...STATUS_LOOKS[status]} text={t(`catalogue.about_${status}`)}>
+          {status === 'approved' && (
+            <Button
+              compact
+              look="outline"
+              icon="eye-off"
+              label={t('catalogue.withdraw')}
+              busy={withdraw.isPending}
+              onPress={() => withdraw.mutate({ params: { id, language } })}
+            />
+          )}
+        </Notice>
       )}
       {PARTS.map(({ part, rows }) => (
         <Field

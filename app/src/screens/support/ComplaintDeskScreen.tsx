@@ -42,6 +42,7 @@ export function ComplaintDeskScreen(): ReactNode {
       title={t('tabs.complaints')}
       pinned={
         <Segmented
+          capsule
           label={t('tabs.complaints')}
           options={STAGES.map((value) => ({ value, label: t(`complaints.stage_${value}`) }))}
           value={stage}

@@ -79,7 +79,7 @@ export function DeskComplaintScreen({ route, navigation }: ScreenProps<'DeskComp
         title={t('complaints.replyTitle')}
         text={t('complaints.replyText')}
         confirm={{
-          label: t('complaints.send'),
+          label: t('common.send'),
           icon: 'send',
           busy: send.isPending,
           onPress: () => send.mutate({ params: { id }, body: { reply } }),

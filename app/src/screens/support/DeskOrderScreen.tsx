@@ -1,8 +1,8 @@
 import { isClosed } from '@furasira/contract/rules/orders';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Headline, Notice, PendingScreen, RowsCard, Screen, SectionLabel } from '../../components';
-import { CancelWithReasonSheet } from '../../components/orders/CancelWithReasonSheet';
+import { CancelWithReason } from '../../components/orders/CancelWithReason';
 import { CancellationNotice } from '../../components/orders/CancellationNotice';
 import { ContactRow } from '../../components/orders/ContactRow';
 import { CourierRow } from '../../components/orders/CourierRow';
@@ -18,33 +18,21 @@ export function DeskOrderScreen({ route }: ScreenProps<'DeskOrder'>): ReactNode 
   const { t } = useTranslation();
   const query = useDeskOrder(orderId);
   const release = useReleaseHandover();
-  const [cancelling, setCancelling] = useState(false);
   const order = query.data;
   if (!order) return <PendingScreen title={t('complaints.order')} query={query} />;
 
   const open = !isClosed(order.status);
+  const locked = open && order.handoverLocked;
+  const paid = order.status !== 'awaiting_payment';
+
   return (
     <Screen
-      title={t('orders.numbered', { number: order.number })}
+      title={t('orders.number', { number: order.number })}
       pinned={<Headline overline={t(`orders.step_${order.status}`)} title={formatFrancs(order.totalXof)} />}
       onRefresh={query.refetch}
       dock={
-        open && (
+        locked && (
           <Button
-            look="dangerSoft"
-            icon="arrow-undo"
-            label={t(
-              order.status === 'awaiting_payment' ? 'complaints.cancelOrder' : 'complaints.cancelAndRefund',
-            )}
-            onPress={() => setCancelling(true)}
-          />
-        )
-      }
-    >
-      {open && order.handoverLocked && (
-        <Notice icon="lock-closed" text={t('complaints.handoverLockedText')}>
-          <Button
-            compact
             icon="lock-open"
             label={t('complaints.release')}
             busy={release.isPending}
@@ -55,8 +43,10 @@ export function DeskOrderScreen({ route }: ScreenProps<'DeskOrder'>): ReactNode 
               )
             }
           />
-        </Notice>
-      )}
+        )
+      }
+    >
+      {locked && <Notice icon="lock-closed" text={t('complaints.handoverLockedText')} />}
       <CancellationNotice order={order} />
       <RowsCard>
         {order.patientName !== null && (
@@ -74,7 +64,12 @@ export function DeskOrderScreen({ route }: ScreenProps<'DeskOrder'>): ReactNode 
       <PaymentsList payments={order.payments} refunds={order.refunds} />
       <SectionLabel text={t('complaints.steps')} />
       <StepHistory steps={order.steps} />
-      <CancelWithReasonSheet orderId={orderId} open={cancelling} onClose={() => setCancelling(false)} />
+      {open && (
+        <CancelWithReason
+          orderId={orderId}
+          label={t(paid ? 'complaints.cancelAndRefund' : 'orders.cancel')}
+        />
+      )}
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function NewComplaintScreen({ route, navigation }: ScreenProps<'NewCompla
     <Screen
       title={t('complaints.one')}
       spoken={t('complaints.spokenNew')}
-      dock={<Button icon="send" label={t('complaints.send')} busy={file.isPending} onPress={send} />}
+      dock={<Button icon="send" label={t('common.send')} busy={file.isPending} onPress={send} />}
     >
       <Card>
         <Field

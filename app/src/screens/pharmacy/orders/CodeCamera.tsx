@@ -1,26 +1,41 @@
 import { useIsFocused } from '@react-navigation/native';
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Text } from '../../../components';
 import { scannedCode } from '../../../components/art/orders';
+import { useCameraAccess } from '../../../hooks/useCameraAccess';
 import { colors, radii } from '../../../theme';
 
 /** Reports the QR code in sight, once for each frame that shows it. */
 export function CodeCamera({ onCode }: { onCode: (code: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const [permission] = useCameraPermissions({ request: true });
+  const camera = useCameraAccess({ askAtOnce: true });
   const [broken, setBroken] = useState(false);
   const focused = useIsFocused();
 
-  if (broken || permission?.granted === false)
-    return <EmptyState art={scannedCode} title={t('orders.noCamera')} text={t('orders.noCameraText')} />;
+  if (broken || camera.denied) {
+    const allow = {
+      look: 'soft',
+      icon: 'camera',
+      label: t('prescriptions.allowCamera'),
+      onPress: camera.allow,
+    } as const;
+    return (
+      <EmptyState
+        art={scannedCode}
+        title={t('orders.noCamera')}
+        text={t('orders.noCameraText')}
+        action={camera.denied ? allow : undefined}
+      />
+    );
+  }
 
   return (
     <>
       <View style={styles.viewfinder} aria-hidden>
-        {permission && focused && (
+        {camera.known && focused && (
           <CameraView
             style={StyleSheet.absoluteFill}
             barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
@@ -48,6 +63,7 @@ const styles = StyleSheet.create({
   aim: {
     position: 'absolute',
     height: '60%',
+    maxHeight: 240,
     aspectRatio: 1,
     borderRadius: radii.card,
     borderWidth: 4,

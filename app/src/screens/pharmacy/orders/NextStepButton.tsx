@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
 import { useNavigator } from '../../../hooks/navigation';
 import { usePreparationStep } from '../../../services/orders';
+import { showToast } from '../../../utils/toast';
 
 /** What the pharmacy does next with an order that is not ready yet: verify its prescription, start, or finish. */
 export function NextStepButton({ order, compact }: { order: PharmacyOrder; compact?: boolean }): ReactNode {
@@ -11,6 +12,16 @@ export function NextStepButton({ order, compact }: { order: PharmacyOrder; compa
   const navigator = useNavigator();
   const step = order.status === 'paid' ? 'prepare' : 'ready';
   const advance = usePreparationStep(step);
+
+  // Not `onSuccess`, which is dropped if the order leaves the queue before the answer comes.
+  function takeStep(): void {
+    const { id, mode, number } = order;
+    const whenReady = t(mode === 'delivery' ? 'orders.labelParcel' : 'orders.patientTold', { number });
+    advance.mutateAsync({ params: { id } }).then(
+      () => step === 'ready' && showToast(whenReady),
+      () => undefined,
+    );
+  }
 
   if (order.verified === false) {
     return (
@@ -29,7 +40,7 @@ export function NextStepButton({ order, compact }: { order: PharmacyOrder; compa
       icon={step === 'prepare' ? 'play' : 'bag-check'}
       label={t(`orders.do_${step}`)}
       busy={advance.isPending}
-      onPress={() => advance.mutate({ params: { id: order.id } })}
+      onPress={takeStep}
     />
   );
 }

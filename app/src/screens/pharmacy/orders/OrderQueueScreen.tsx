@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, List, ListRow, Screen, Segmented, Text } from '../../../components';
 import { medicineBag } from '../../../components/art/orders';
+import { CourierRow } from '../../../components/orders/CourierRow';
 import { OrderLines } from '../../../components/orders/OrderLines';
 import { useNavigator } from '../../../hooks/navigation';
 import { useNow } from '../../../hooks/useNow';
@@ -31,6 +32,7 @@ function QueueCard({ order }: { order: PharmacyOrder }): ReactNode {
         onPress={() => navigator.navigate('PharmacyOrder', { orderId: order.id })}
       />
       <QueueTags order={order} />
+      {order.status === 'ready' && order.courier && <CourierRow {...order.courier} />}
       {isBeingPrepared(order.status) && (
         <>
           <OrderLines lines={order.lines.slice(0, LINES_SHOWN)} />

@@ -1,10 +1,9 @@
 import type { PharmacyOrder } from '@furasira/contract/routes/orders';
 import { isBeingPrepared, isClosed } from '@furasira/contract/rules/orders';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AmountRow,
-  Avatar,
   Button,
   Card,
   Divider,
@@ -16,31 +15,26 @@ import {
   SectionLabel,
 } from '../../../components';
 import { CancellationNotice } from '../../../components/orders/CancellationNotice';
-import { CancelWithReasonSheet } from '../../../components/orders/CancelWithReasonSheet';
-import { ContactRow } from '../../../components/orders/ContactRow';
+import { CancelWithReason } from '../../../components/orders/CancelWithReason';
 import { CourierRow } from '../../../components/orders/CourierRow';
 import { OrderLines } from '../../../components/orders/OrderLines';
 import { StepHistory } from '../../../components/orders/StepHistory';
 import { Photo } from '../../../components/photos/Photo';
 import { useNavigator, type ScreenProps } from '../../../hooks/navigation';
-import { joinFacts } from '../../../i18n/format';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
 import { usePharmacyOrder } from '../../../services/orders';
+import { PatientHeadline } from '../../shared/PatientHeadline';
 import { NextStepButton } from './NextStepButton';
 import { QueueTags } from './QueueTags';
 
-function Parties({ order }: { order: PharmacyOrder }): ReactNode {
+function CourierAndPhoto({ order }: { order: PharmacyOrder }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { fileRefs, courier } = order;
-  const name = order.patientName ?? t('orders.patient');
+  if (!courier && !fileRefs?.[0]) return null;
+
   return (
     <RowsCard>
-      <ContactRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={joinFacts(t('orders.patient'), order.mode === 'delivery' && order.district)}
-        phone={order.patientPhone}
-      />
       {courier && <CourierRow {...courier} />}
       {fileRefs?.[0] && (
         <ListRow
@@ -56,7 +50,7 @@ function Parties({ order }: { order: PharmacyOrder }): ReactNode {
 export function PharmacyOrderScreen({ route, navigation }: ScreenProps<'PharmacyOrder'>): ReactNode {
   const { t } = useTranslation();
   const query = usePharmacyOrder(route.params.orderId);
-  const [cancelling, setCancelling] = useState(false);
+  useMarkSeen(route.params.orderId);
   const order = query.data;
   if (!order) return <PendingScreen title={t('orders.order')} query={query} />;
 
@@ -68,6 +62,13 @@ export function PharmacyOrderScreen({ route, navigation }: ScreenProps<'Pharmacy
   return (
     <Screen
       title={t('orders.number', { number: order.number })}
+      pinned={
+        <PatientHeadline
+          name={order.patientName ?? t('orders.patient')}
+          fact={mode === 'delivery' && order.district}
+          phone={order.patientPhone}
+        />
+      }
       onRefresh={query.refetch}
       dock={isBeingPrepared(status) ? <NextStepButton order={order} /> : scanButton}
     >
@@ -81,18 +82,10 @@ export function PharmacyOrderScreen({ route, navigation }: ScreenProps<'Pharmacy
         <Divider />
         <AmountRow total label={t('common.total')} amount={order.itemsXof} />
       </Card>
-      <Parties order={order} />
+      <CourierAndPhoto order={order} />
       <SectionLabel text={t('orders.history')} />
       <StepHistory steps={order.steps} />
-      {!isClosed(status) && (
-        <Button
-          look="dangerSoft"
-          icon="close-circle-outline"
-          label={t('orders.cancel')}
-          onPress={() => setCancelling(true)}
-        />
-      )}
-      <CancelWithReasonSheet orderId={order.id} open={cancelling} onClose={() => setCancelling(false)} />
+      {!isClosed(status) && <CancelWithReason orderId={order.id} label={t('orders.cancel')} />}
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { isPickupCode } from '@furasira/contract/rules/orders';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Field, Notice, Pending, Screen, Text } from '../../../components';
+import { Button, Card, Field, Notice, Pending, Screen, Text } from '../../../components';
 import { OrderLines } from '../../../components/orders/OrderLines';
 import type { ScreenProps } from '../../../hooks/navigation';
 import { joinFacts } from '../../../i18n/format';
 import { ApiError, errorMessage, isUnanswered } from '../../../services/api-error';
 import { useHandOverAtCounter, usePharmacyOrder } from '../../../services/orders';
+import { ScanResult } from '../ScanResult';
 import { CodeCamera } from './CodeCamera';
 
 function HandedOver({ orderId, onDone }: { orderId: string; onDone: () => void }): ReactNode {
@@ -18,7 +19,12 @@ function HandedOver({ orderId, onDone }: { orderId: string; onDone: () => void }
       title={t('tabs.scan')}
       dock={<Button icon="checkmark" label={t('orders.done')} onPress={onDone} />}
     >
-      <EmptyState art="success" title={t('orders.codeAccepted')} text={t('orders.handOverText')} />
+      <ScanResult
+        tone="good"
+        icon="checkmark"
+        title={t('orders.codeAccepted')}
+        advice={t('orders.handOverText')}
+      />
       {order ? (
         <Card>
           <Text variant="heading">
@@ -70,13 +76,14 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactNode {
             autoCorrect={false}
             returnKeyType="done"
           />
-          <Button
-            icon="checkmark-circle"
-            label={t(isUnanswered(error) ? 'common.retry' : 'orders.checkCode')}
-            busy={handOver.isPending}
-            disabled={code.trim() === ''}
-            onPress={() => submit(code)}
-          />
+          {code.trim() !== '' && (
+            <Button
+              icon="checkmark-circle"
+              label={t(isUnanswered(error) ? 'common.retry' : 'orders.checkCode')}
+              busy={handOver.isPending}
+              onPress={() => submit(code)}
+            />
+          )}
         </>
       }
     >

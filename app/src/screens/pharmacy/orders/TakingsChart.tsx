@@ -9,8 +9,10 @@ import { colors, fonts } from '../../../theme';
 
 const HEIGHT = 200;
 const SEGMENTS = 4;
-/** The chart's bars have a fixed width, which suits a chart this wide. */
+/** The chart's bars have a fixed width, which suits a plot this wide. */
 const FULL_BAR_WIDTH = 440;
+const DIGIT_WIDTH = 7;
+const SCALE_GAP = 6;
 
 /** The top of the scale, such that each of its lines falls on a round amount. */
 function roundCeiling(highest: number): number {
@@ -24,6 +26,8 @@ export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactNode {
   const { strong, action, tintBorder } = useAccent();
   const [width, setWidth] = useState(0);
   const amounts = days.map(({ takingsXof }) => takingsXof);
+  const ceiling = roundCeiling(Math.max(...amounts));
+  const scaleWidth = formatNumber(ceiling).length * DIGIT_WIDTH + SCALE_GAP;
 
   return (
     <View
@@ -50,7 +54,10 @@ export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactNode {
           yAxisSuffix=""
           segments={SEGMENTS}
           fromZero
-          fromNumber={roundCeiling(Math.max(...amounts))}
+          fromNumber={ceiling}
+          // The chart takes the room for its scale, on the left, from `paddingRight`.
+          style={{ paddingRight: scaleWidth }}
+          yLabelsOffset={SCALE_GAP}
           withCustomBarColorFromData
           flatColor
           showBarTops={false}
@@ -59,10 +66,11 @@ export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactNode {
             backgroundGradientTo: colors.white,
             color: () => tintBorder,
             labelColor: () => colors.quiet,
-            barPercentage: width / FULL_BAR_WIDTH,
+            barPercentage: (width - scaleWidth) / FULL_BAR_WIDTH,
             barRadius: 6,
             decimalPlaces: 0,
             formatYLabel: (label) => formatNumber(Number(label)),
+            propsForBackgroundLines: { x1: scaleWidth },
             propsForLabels: { fontFamily: fonts.semibold, fontSize: 11 },
           }}
         />

@@ -6,7 +6,7 @@ import {
   ArtDisc,
   Card,
   Column,
-  Hero,
+  Headline,
   ListRow,
   PendingScreen,
   Row,
@@ -15,7 +15,7 @@ import {
   SectionLabel,
   Text,
 } from '../../../components';
-import { medicineBag } from '../../../components/art/orders';
+import { takings } from '../../../components/art/pharmacies';
 import { useNow } from '../../../hooks/useNow';
 import { formatDay, formatFrancs } from '../../../i18n/format';
 import { useTakings } from '../../../services/orders';
@@ -45,13 +45,18 @@ export function TakingsScreen(): ReactNode {
 
   const { days, toPrepare, ready } = query.data;
   return (
-    <Screen title={t('orders.takings')} onRefresh={query.refetch}>
-      <Hero
-        overline={t('common.today')}
-        title={formatFrancs(today.takingsXof)}
-        subtitle={t('orders.paidOrders', { count: today.orders })}
-        trailing={<ArtDisc picture={medicineBag} size={64} />}
-      />
+    <Screen
+      title={t('orders.takings')}
+      pinned={
+        <Headline
+          leading={<ArtDisc picture={takings} size={56} />}
+          overline={t('common.today')}
+          title={formatFrancs(today.takingsXof)}
+          subtitle={t('orders.paidOrders', { count: today.orders })}
+        />
+      }
+      onRefresh={query.refetch}
+    >
       <Row gap="sm" align="stretch">
         <Figure label={t('orders.stage_to_prepare')} count={toPrepare} tone="waiting" />
         <Figure label={t('orders.stage_ready')} count={ready} tone="good" />

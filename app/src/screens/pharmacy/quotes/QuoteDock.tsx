@@ -2,9 +2,11 @@ import type { RequestToQuote } from '@furasira/contract/routes/prescriptions';
 import { quoteTotal } from '@furasira/contract/rules/quotes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow, Button, ConfirmSheet, Row } from '../../../components';
+import { AmountRow, Button, ConfirmSheet, IconButton, Row } from '../../../components';
 import { LeaveGuard } from '../../../components/forms/LeaveGuard';
 import { useNavigator } from '../../../hooks/navigation';
+import { useShortScreen } from '../../../hooks/useShortScreen';
+import { formatFrancs, joinFacts } from '../../../i18n/format';
 import { useDeclineRequest, useSaveQuote, useWithdrawQuote } from '../../../services/quote-requests';
 import { showToast } from '../../../utils/toast';
 import { lacksPrice } from './answers';
@@ -19,6 +21,7 @@ interface Props {
 export function QuoteDock({ request: { id, quotedXof }, worksheet, onUnpriced }: Props): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const short = useShortScreen();
   const save = useSaveQuote();
   const exits = { decline: useDeclineRequest(), withdraw: useWithdrawQuote() };
   const [asking, setAsking] = useState(false);
@@ -45,24 +48,28 @@ export function QuoteDock({ request: { id, quotedXof }, worksheet, onUnpriced }:
     onUnpriced();
   }
 
+  const total = quoteTotal(lines);
+  const giveUp = { label: t(`prescriptions.${exit}`), onPress: () => setAsking(true) };
+  const sending = { grow: true, busy: save.isPending, disabled: worksheet.lookingUp, onPress: send };
   return (
     <>
-      <AmountRow total label={t('common.total')} amount={quoteTotal(lines)} />
-      <Row gap="sm">
-        <Button
-          look="neutral"
-          label={t(`prescriptions.${exit}`)}
-          busy={exits[exit].isPending}
-          onPress={() => setAsking(true)}
-        />
-        <Button
-          grow
-          label={t(quotedXof === null ? 'prescriptions.sendQuote' : 'prescriptions.reviseQuote')}
-          busy={save.isPending}
-          disabled={worksheet.lookingUp}
-          onPress={send}
-        />
-      </Row>
+      {short ? (
+        <Row gap="sm">
+          <IconButton icon="close" disabled={exits[exit].isPending} {...giveUp} />
+          <Button label={joinFacts(t('common.send'), formatFrancs(total))} {...sending} />
+        </Row>
+      ) : (
+        <>
+          <AmountRow total label={t('common.total')} amount={total} />
+          <Row gap="sm">
+            <Button look="neutral" busy={exits[exit].isPending} {...giveUp} />
+            <Button
+              label={t(quotedXof === null ? 'prescriptions.sendQuote' : 'prescriptions.reviseQuote')}
+              {...sending}
+            />
+          </Row>
+        </>
+      )}
       <LeaveGuard unsaved={worksheet.edited && !leaving} />
       <ConfirmSheet
         open={asking}

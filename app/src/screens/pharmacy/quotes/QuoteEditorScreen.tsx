@@ -1,45 +1,44 @@
 import type { RequestToQuote } from '@furasira/contract/routes/prescriptions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, Notice, PendingScreen, Pill, Screen, SectionLabel } from '../../../components';
 import { Photo } from '../../../components/photos/Photo';
-import { useAccent } from '../../../context/preferences';
 import type { ScreenProps } from '../../../hooks/navigation';
+import { useMarkSeen } from '../../../hooks/useMarkSeen';
+import { useShortScreen } from '../../../hooks/useShortScreen';
 import { isUnanswered } from '../../../services/api-error';
 import { useRequestToQuote } from '../../../services/quote-requests';
-import { colors, radii, space } from '../../../theme';
+import { colors, radii } from '../../../theme';
 import { QuoteDock } from './QuoteDock';
 import { QuoteLines } from './QuoteLines';
 import { RequestSummary } from './RequestSummary';
 import { useWorksheet } from './useWorksheet';
 
-// On a shorter phone, a pinned summary and the dock would leave no room for the lines.
-const TALL_PHONE = 720;
-
 function QuoteForm({ request }: { request: RequestToQuote }): ReactNode {
   const { t } = useTranslation();
-  const tall = useWindowDimensions().height >= TALL_PHONE;
-  const { strong } = useAccent();
+  const short = useShortScreen();
   const worksheet = useWorksheet(request.worksheet);
   const [checked, setChecked] = useState(false);
   const lines = worksheet.lines.map(({ answer }) => answer);
   const priced = lines.filter(({ priceXof }) => priceXof > 0).length;
   const complete = priced === lines.length;
   const quoted = request.quotedXof !== null;
+  const origin = request.worksheet.some(({ product }) => product)
+    ? 'prescriptions.filledFromStock'
+    : 'pharmacies.typePrices';
   const [photo] = request.fileRefs;
-  const summary = <RequestSummary request={request} />;
 
   return (
     <Screen
       title={t(quoted ? 'prescriptions.yourQuote' : 'prescriptions.makeQuote')}
-      pinned={tall && summary}
+      pinned={!short && <RequestSummary request={request} />}
       dock={<QuoteDock request={request} worksheet={worksheet} onUnpriced={() => setChecked(true)} />}
     >
-      {!tall && <View style={[styles.summary, { backgroundColor: strong }]}>{summary}</View>}
+      {short && <RequestSummary inline request={request} />}
       {request.note ? <Notice tone="violet" icon="chatbubble-ellipses" text={request.note} /> : null}
       {lines.length > 0 ? (
-        <SectionLabel text={t(quoted ? 'prescriptions.awaitingChoice' : 'prescriptions.filledFromStock')}>
+        <SectionLabel text={t(quoted ? 'prescriptions.awaitingChoice' : origin)}>
           <Pill
             tone={complete ? 'good' : 'waiting'}
             icon={complete ? 'checkmark-circle' : 'alert-circle'}
@@ -62,6 +61,7 @@ function QuoteForm({ request }: { request: RequestToQuote }): ReactNode {
 export function QuoteEditorScreen({ route, navigation }: ScreenProps<'QuoteEditor'>): ReactNode {
   const { t } = useTranslation();
   const request = useRequestToQuote(route.params.requestId);
+  useMarkSeen(route.params.requestId);
   const title = t('prescriptions.makeQuote');
 
   if (request.error && !isUnanswered(request.error)) {
@@ -87,6 +87,5 @@ export function QuoteEditorScreen({ route, navigation }: ScreenProps<'QuoteEdito
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: space.md, borderRadius: radii.card },
   page: { aspectRatio: 3 / 4, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.night },
 });

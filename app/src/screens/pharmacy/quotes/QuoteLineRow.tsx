@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, FieldError, Icon, ListRow, Row, Segmented, Text, Touchable } from '../../../components';
 import { PriceInput } from '../../../components/pharmacies/PriceInput';
 import { LineMark } from '../../../components/prescriptions/LineMark';
-import { joinFacts } from '../../../i18n/format';
+import { formatFrancs, joinFacts } from '../../../i18n/format';
 import { colors, tones } from '../../../theme';
 import { asAvailable, asMissing, lacksPrice } from './answers';
 
@@ -20,13 +20,22 @@ interface Props {
   onEquivalent: () => void;
 }
 
-export function QuoteLineRow({ line, open, checked, onOpen, onEdit, onAnswer, onEquivalent }: Props): ReactNode {
+export function QuoteLineRow({
+  line,
+  open,
+  checked,
+  onOpen,
+  onEdit,
+  onAnswer,
+  onEquivalent,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const { prescribed, equivalents, answer } = line;
-  const { availability, insteadOf } = answer;
+  const { prescribed, product, equivalents, answer } = line;
+  const { availability, insteadOf, qty, priceXof } = answer;
   const name = lineTitle(answer);
   const unpriced = lacksPrice(answer);
   const missing = availability === 'missing';
+  const typedByHand = priceXof > 0 && priceXof !== product?.priceXof;
   const remark = joinFacts(
     !prescribed.sure && t('prescriptions.checkOnPhoto'),
     insteadOf && t('prescriptions.insteadOf', { name: lineTitle(insteadOf) }),
@@ -42,20 +51,25 @@ export function QuoteLineRow({ line, open, checked, onOpen, onEdit, onAnswer, on
     <Column gap="sm">
       <Row gap="sm">
         <Column grow>
-          <Touchable label={open ? t('prescriptions.editLine', { name }) : name} onPress={open ? onEdit : onOpen}>
+          <Touchable
+            label={open ? t('prescriptions.editLine', { name }) : name}
+            onPress={open ? onEdit : onOpen}
+          >
             <ListRow
               leading={!open && <LineMark mark={unpriced ? 'unsure' : availability} />}
               title={name}
-              subtitle={joinFacts(missing ? t('prescriptions.missing') : answer.pack, `×\u00a0${answer.qty}`)}
+              subtitle={joinFacts(missing ? t('prescriptions.missing') : answer.pack, `×\u00a0${qty}`)}
               trailing={open && <Icon name="create-outline" size={20} color={colors.faint} />}
             />
           </Touchable>
         </Column>
         <PriceInput
           label={t('prescriptions.priceOf', { name })}
-          value={answer.priceXof || undefined}
+          value={priceXof || undefined}
           invalid={checked && unpriced}
-          onChange={(priceXof = 0) => onAnswer({ ...answer, priceXof, availability: missing ? 'available' : availability })}
+          onChange={(typed = 0) =>
+            onAnswer({ ...answer, priceXof: typed, availability: missing ? 'available' : availability })
+          }
         />
       </Row>
       {remark ? (
@@ -63,6 +77,9 @@ export function QuoteLineRow({ line, open, checked, onOpen, onEdit, onAnswer, on
           {remark}
         </Text>
       ) : null}
+      {typedByHand && qty > 1 && (
+        <Text variant="small">{`${qty} × ${formatFrancs(priceXof)} = ${formatFrancs(qty * priceXof)}`}</Text>
+      )}
       <FieldError error={checked && unpriced && t('prescriptions.priceNeeded')} />
       {open && (
         <Segmented

@@ -1,35 +1,50 @@
 import type { ReceivedRequest } from '@furasira/contract/routes/prescriptions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArtDisc, Column, Icon, Row, Text, Touchable } from '../../../components';
+import { ArtDisc, Column, Icon, ListRow, Row, Text, Touchable } from '../../../components';
 import { Photo } from '../../../components/photos/Photo';
 import { useAccent } from '../../../context/preferences';
 import { useNavigator } from '../../../hooks/navigation';
 import { useNow } from '../../../hooks/useNow';
-import { colors } from '../../../theme';
+import { colors, sizes } from '../../../theme';
 import { describeOrigin, describePatient } from './describe-request';
 
 const PHOTO_WIDTH = 72;
 
-/** Who asks and from where, for the dark header. It opens the photos, if there are any. */
-export function RequestSummary({ request }: { request: ReceivedRequest }): ReactNode {
+interface Props {
+  request: ReceivedRequest;
+  /** A plain row of the page, where the dark header has no room for it. */
+  inline?: boolean;
+}
+
+/** Who asks and from where. It opens the photos, if there are any. */
+export function RequestSummary({ request, inline }: Props): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const now = useNow();
   const { highlight } = useAccent();
   const { fileRefs } = request;
   const [photo] = fileRefs;
-  const caption = photo ? t('prescriptions.enlarge', { count: fileRefs.length }) : t('prescriptions.fromDoctor');
+  const caption = photo
+    ? t('prescriptions.enlarge', { count: fileRefs.length })
+    : t('prescriptions.fromDoctor');
+
+  const size = inline ? sizes.touch : PHOTO_WIDTH;
+  const picture = photo ? <Photo fileRef={photo} size={size} /> : <ArtDisc picture="doctor" size={size} />;
+  const enlarge = photo ? () => navigator.navigate('PhotoViewer', { fileRefs }) : undefined;
+  const patient = describePatient(request);
+  const origin = describeOrigin(request, now);
+  if (inline) return <ListRow leading={picture} title={patient} subtitle={origin} onPress={enlarge} />;
 
   const summary = (
     <Row gap="lg">
-      {photo ? <Photo fileRef={photo} size={PHOTO_WIDTH} /> : <ArtDisc picture="doctor" size={PHOTO_WIDTH} />}
+      {picture}
       <Column gap="xs" grow>
         <Text variant="heading" color={colors.white}>
-          {describePatient(request)}
+          {patient}
         </Text>
         <Text variant="small" color={colors.onDark}>
-          {describeOrigin(request, now)}
+          {origin}
         </Text>
         <Row gap="sm">
           <Icon name={photo ? 'expand' : 'shield-checkmark'} size={16} color={highlight} />
@@ -42,7 +57,7 @@ export function RequestSummary({ request }: { request: ReceivedRequest }): React
   );
   if (!photo) return summary;
   return (
-    <Touchable label={caption} onPress={() => navigator.navigate('PhotoViewer', { fileRefs })}>
+    <Touchable label={caption} onPress={enlarge}>
       {summary}
     </Touchable>
   );

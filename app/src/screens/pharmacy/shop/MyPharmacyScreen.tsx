@@ -25,6 +25,7 @@ import { useOwnPharmacy } from '../../../services/pharmacies';
 import { formatHours } from './hours-text';
 import { PhoneForm } from './PhoneForm';
 import { ShopTile } from './ShopTile';
+import { useSetupStep } from './useSetupStep';
 
 function ShopFront({
   pharmacy: { name, district, open, onDuty, unavailable },
@@ -102,22 +103,17 @@ function ShopTiles({ pharmacy }: { pharmacy: OwnPharmacy }): ReactNode {
 
 export function MyPharmacyScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigator = useNavigator();
   const query = useOwnPharmacy();
+  const setup = useSetupStep();
   const [editingPhone, setEditingPhone] = useState(false);
   const pharmacy = query.data;
   if (!pharmacy) return <PendingScreen title={t('tabs.pharmacy')} query={query} />;
 
   return (
     <Screen title={pharmacy.name} header={<ShopFront pharmacy={pharmacy} />} onRefresh={query.refetch}>
-      {pharmacy.hours.length === 0 && (
-        <Notice text={t('pharmacies.noHours')}>
-          <Button
-            compact
-            look="outline"
-            label={t('pharmacies.giveHours')}
-            onPress={() => navigator.navigate('OpeningHours')}
-          />
+      {setup && (
+        <Notice text={setup.text}>
+          <Button compact look="outline" {...setup.action} />
         </Notice>
       )}
       <ShopTiles pharmacy={pharmacy} />

@@ -45,27 +45,17 @@ function PinEditor({ pharmacy }: { pharmacy: OwnPharmacy }): ReactNode {
     );
   }
 
+  const here = { icon: 'locate', label: t('pharmacies.iAmHere'), onPress: () => void moveHere() } as const;
   return (
     <Screen
       title={t('pharmacies.pin')}
+      action={moved && { ...here, disabled: locating }}
       dock={
-        <>
-          <Button
-            compact
-            look="soft"
-            icon="locate"
-            label={t('pharmacies.iAmHere')}
-            busy={locating}
-            onPress={() => void moveHere()}
-          />
-          <Button
-            icon="checkmark-circle"
-            label={t('common.save')}
-            disabled={!moved}
-            busy={movePin.isPending}
-            onPress={save}
-          />
-        </>
+        moved ? (
+          <Button icon="checkmark-circle" label={t('common.save')} busy={movePin.isPending} onPress={save} />
+        ) : (
+          <Button {...here} busy={locating} />
+        )
       }
     >
       {hasMap ? (

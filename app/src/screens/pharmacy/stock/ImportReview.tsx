@@ -39,7 +39,7 @@ export function ImportReview({ preview, fileName, onPickAnother }: Props): React
 
   if (apply.isSuccess) {
     return (
-      <Screen title={t('pharmacies.importTitle')}>
+      <Screen title={t('pharmacies.import')}>
         <EmptyState
           art="success"
           title={t('pharmacies.imported')}

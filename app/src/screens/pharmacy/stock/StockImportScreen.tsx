@@ -41,26 +41,27 @@ export function StockImportScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('pharmacies.importTitle')}
+      title={t('pharmacies.import')}
       dock={
-        <>
-          {upload.error && <Notice tone="bad" text={errorMessage(upload.error)} />}
-          <Button
-            icon="folder-open"
-            label={t(upload.isPending ? 'pharmacies.readingFile' : 'pharmacies.pickFile')}
-            busy={upload.isPending}
-            onPress={pickFile}
-          />
-        </>
+        <Button
+          icon="folder-open"
+          label={t(upload.isPending ? 'pharmacies.readingFile' : 'pharmacies.pickFile')}
+          busy={upload.isPending}
+          onPress={pickFile}
+        />
       }
     >
-      <Column gap="sm" align="center">
-        <ArtDisc picture={spreadsheet} size={112} />
-        <Text variant="title" centered>
-          {t('pharmacies.importPitch')}
-        </Text>
-        <Text centered>{t('pharmacies.importText')}</Text>
-      </Column>
+      {upload.error ? (
+        <Notice tone="bad" text={errorMessage(upload.error)} />
+      ) : (
+        <Column gap="sm" align="center">
+          <ArtDisc picture={spreadsheet} size={112} />
+          <Text variant="title" centered>
+            {t('pharmacies.importPitch')}
+          </Text>
+          <Text centered>{t('pharmacies.importText')}</Text>
+        </Column>
+      )}
       <SectionLabel text={t('pharmacies.columns')} />
       <RowsCard>
         {COLUMNS.map(([column, icon]) => (

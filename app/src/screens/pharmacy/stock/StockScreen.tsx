@@ -27,6 +27,7 @@ export function StockScreen(): ReactNode {
   const [removal, setRemoval] = useState({ open: false, id: '', name: '' });
   const words = useDebounced(typed.trim());
   const stock = useStock(words, show);
+  const shelfIsBare = show === 'all' && !words && stock.data?.length === 0;
   const remove = useRemoveFromStock();
   const endRemoval = (): void => setRemoval({ ...removal, open: false });
   const addAction = {
@@ -79,15 +80,17 @@ export function StockScreen(): ReactNode {
         items={stock.data}
         empty={whenEmpty()}
         header={
-          <Segmented
-            label={t('pharmacies.stock')}
-            options={[
-              { value: 'all', label: t('pharmacies.allStock') },
-              { value: 'unavailable', label: t('pharmacies.soldOut') },
-            ]}
-            value={show}
-            onChange={setShow}
-          />
+          shelfIsBare ? undefined : (
+            <Segmented
+              label={t('pharmacies.stock')}
+              options={[
+                { value: 'all', label: t('pharmacies.allStock') },
+                { value: 'unavailable', label: t('pharmacies.soldOut') },
+              ]}
+              value={show}
+              onChange={setShow}
+            />
+          )
         }
         renderItem={(item) => (
           <StockCard

@@ -63,11 +63,11 @@ export function VerifyScreen({ route: { params }, navigation }: ScreenProps<'Ver
         orderId ? (
           <Button
             icon="bag-handle"
-            label={t('consultations.openOrder')}
+            label={t('orders.openOrder')}
             onPress={() => navigation.replace('PharmacyOrder', { orderId })}
           />
         ) : (
-          <Button label={t('consultations.verifyDone')} onPress={() => navigation.goBack()} />
+          <Button icon="checkmark" label={t('orders.done')} onPress={() => navigation.goBack()} />
         )
       }
     >

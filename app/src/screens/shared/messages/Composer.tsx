@@ -21,17 +21,41 @@ export function Composer({ thread: { id } }: { thread: Thread }): ReactNode {
   }
 
   function send(): void {
-    if (draft) sending.mutate({ params: { id }, body: draft }, { onSuccess: () => write(drafts.get()[id]?.body.replace(draft.body, '') ?? '') });
+    if (draft)
+      sending.mutate(
+        { params: { id }, body: draft },
+        { onSuccess: () => write(drafts.get()[id]?.body.replace(draft.body, '') ?? '') },
+      );
   }
 
   return (
     <Row gap="sm" align="flex-end">
-      <Input multiline label={t('messages.write')} placeholder={t('messages.write')} value={draft?.body ?? ''} onChangeText={write} style={styles.input} />
-      <IconButton look="tint" icon="send" label={t('messages.send')} disabled={!draft?.body.trim() || sending.isPending} onPress={send} />
+      <Input
+        multiline
+        label={t('messages.write')}
+        placeholder={t('messages.write')}
+        value={draft?.body ?? ''}
+        onChangeText={write}
+        style={styles.input}
+      />
+      <IconButton
+        look="tint"
+        icon="send"
+        label={t('common.send')}
+        disabled={!draft?.body.trim() || sending.isPending}
+        onPress={send}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { maxHeight: 120, paddingLeft: space.sm, paddingTop: space.md, textAlignVertical: 'top', fontFamily: fonts.regular, fontSize: 15 },
+  input: {
+    maxHeight: 120,
+    paddingLeft: space.sm,
+    paddingTop: space.md,
+    textAlignVertical: 'top',
+    fontFamily: fonts.regular,
+    fontSize: 15,
+  },
 });
