@@ -49,13 +49,17 @@ test('support releases a locked handover that nobody reported, and corrects a bi
   openPhone,
   server,
 }) => {
-  const { order, courier, read } = await addOrder(server, {
+  const { order, courier } = await addOrder(server, {
     patient: await server.login('free'),
     status: 'out_for_delivery',
   });
-  const desk = await openPhone('support');
+  const [desk, rider] = await Promise.all([openPhone('support'), openPhone(courier)]);
   await desk.sees('Pharmacie de garde fermée');
+  await rider.touch('Remettre le paquet');
   await lockHandover(courier, order);
+  await rider.sees('Gardez le paquet');
+  await expect(rider.getByRole('dialog')).toBeHidden();
+  await rider.capture('courier-job-locked');
 
   await desk.sees('Remise bloquée');
   await desk.capture('support-desk');
@@ -64,7 +68,7 @@ test('support releases a locked handover that nobody reported, and corrects a bi
   await desk.capture('support-order-locked');
   await desk.touch('Débloquer la remise');
   await desk.sees('Le livreur peut réessayer');
-  expect((await read()).handoverLocked).toBe(false);
+  await rider.button('Remettre le paquet').waitFor();
   await desk.touch('Retour');
 
   await desk.touch('Date de naissance, Reçue');

@@ -31,6 +31,8 @@ test('a patient asks for a home visit, and the provider confirms and finishes it
 
   await provider.touch(/^Awa Traoré/);
   await provider.sees('Pansement à refaire');
+  await provider.sees(/57.ans/);
+  await provider.button(/^Appeler Awa/).waitFor();
   await provider.capture('provider-visit');
   await provider.touch('Le soin est fait');
   await patient.sees('Terminé');

@@ -131,6 +131,11 @@ export const deliveries = {
     bm: 'A tigi t’i sigiyɔrɔ ye. Yamaruya di telefɔni ma k’a jira.',
     en: 'The customer cannot see where you are. Allow location on this phone.',
   },
+  locked: {
+    fr: 'Trop de codes faux. Gardez le paquet : le support va appeler le client, puis débloquer la remise.',
+    bm: 'Fili kɛra kɔdi la siɲɛ caman. Foroko mara: dɛmɛbagaw bɛna a tigi wele, k’a dayɛlɛ.',
+    en: 'Too many wrong codes. Keep the parcel: support will call the customer, then unlock the handover.',
+  },
   allowLocation: { fr: 'Autoriser', bm: 'Yamaruya di', en: 'Allow' },
 
   dayDelivered: {

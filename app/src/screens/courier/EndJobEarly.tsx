@@ -1,7 +1,8 @@
 import type { DeliveryJob } from '@furasira/contract/routes/deliveries';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet } from '../../components';
+import { Button } from '../../components';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
 import { useJobStep } from '../../services/deliveries';
 import { callPhone } from '../../utils/links';
 
@@ -15,32 +16,26 @@ export function EndJobEarly({ job, reason }: { job: DeliveryJob; reason: keyof t
   const { step, icon, confirm } = REASONS[reason];
   const { t } = useTranslation();
   const end = useJobStep(step);
-  const [asking, setAsking] = useState(false);
   const explanation = reason === 'giveBack' && job.collected ? 'giveBackCollected' : reason;
 
   return (
-    <>
-      <Button look="link" icon={icon} label={t(`deliveries.${reason}`)} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
-        title={t(`deliveries.${reason}Question`)}
-        text={t(`deliveries.${explanation}Text`, { pharmacy: job.pharmacy.name })}
-        confirm={{
-          label: t(confirm),
-          busy: end.isPending,
-          onPress: () => end.mutate({ params: { id: job.id } }),
-        }}
-      >
-        {reason === 'nobodyHome' && (
-          <Button
-            look="soft"
-            icon="call"
-            label={t('common.call')}
-            onPress={() => callPhone(job.address.phone)}
-          />
-        )}
-      </ConfirmSheet>
-    </>
+    <ConfirmButton
+      icon={icon}
+      label={t(`deliveries.${reason}`)}
+      question={t(`deliveries.${reason}Question`)}
+      consequence={t(`deliveries.${explanation}Text`, { pharmacy: job.pharmacy.name })}
+      yes={{ label: t(confirm), look: 'primary' }}
+      busy={end.isPending}
+      onConfirm={(onSuccess) => end.mutate({ params: { id: job.id } }, { onSuccess })}
+    >
+      {reason === 'nobodyHome' && (
+        <Button
+          look="soft"
+          icon="call"
+          label={t('common.call')}
+          onPress={() => callPhone(job.address.phone)}
+        />
+      )}
+    </ConfirmButton>
   );
 }

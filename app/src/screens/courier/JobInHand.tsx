@@ -17,22 +17,40 @@ interface Props {
 }
 
 export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
-  const { id, number, collected, pharmacy, address, district } = job;
+  const { id, number, collected, handoverLocked, pharmacy, address, district } = job;
   const { t } = useTranslation();
   const collect = useJobStep('collect');
   const [askingCode, setAskingCode] = useState(false);
+  if (askingCode && handoverLocked) setAskingCode(false);
 
   function askCode(): void {
     handOver.reset();
     setAskingCode(true);
   }
 
+  function onArrival(): ReactNode {
+    if (!collected)
+      return (
+        <Button
+          icon="bag-check"
+          label={t('deliveries.collect')}
+          busy={collect.isPending}
+          onPress={() => collect.mutate({ params: { id } })}
+        />
+      );
+    if (handoverLocked) return <Notice icon="lock-closed" text={t('deliveries.locked')} />;
+    return <Button icon="keypad" label={t('deliveries.handOver')} onPress={askCode} />;
+  }
+
+  const atTheDoor = handoverLocked
+    ? t('deliveries.locked')
+    : t('deliveries.spokenDeliver', { district, landmark: address.landmark });
   return (
     <Screen
       title={t('deliveries.parcel', { number })}
       spoken={
         collected
-          ? t('deliveries.spokenDeliver', { district, landmark: address.landmark })
+          ? atTheDoor
           : t('deliveries.spokenCollect', { pharmacy: pharmacy.name, number: spellOut(String(number)) })
       }
       pinned={
@@ -44,20 +62,8 @@ export function JobInHand({ job, sharing, handOver }: Props): ReactNode {
           })}
         />
       }
-      dock={
-        collected ? (
-          <Button icon="keypad" label={t('deliveries.handOver')} onPress={askCode} />
-        ) : (
-          <Button
-            icon="bag-check"
-            label={t('deliveries.collect')}
-            busy={collect.isPending}
-            onPress={() => collect.mutate({ params: { id } })}
-          />
-        )
-      }
     >
-      <NextStop stop={collected ? address : pharmacy} />
+      <NextStop stop={collected ? address : pharmacy}>{onArrival()}</NextStop>
       {sharing.refused && (
         <Notice text={t('deliveries.notSharing')}>
           <Button

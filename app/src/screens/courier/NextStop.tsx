@@ -5,8 +5,14 @@ import { Button, Card, ListRow, Row } from '../../components';
 import { formatPhone } from '../../i18n/format';
 import { callPhone, openDirections } from '../../utils/links';
 
+interface Props {
+  stop: DeliveryJob['pharmacy' | 'address'];
+  /** What to do on arriving. */
+  children: ReactNode;
+}
+
 /** A pharmacy, or the customer's door. */
-export function NextStop({ stop }: { stop: DeliveryJob['pharmacy' | 'address'] }): ReactNode {
+export function NextStop({ stop, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { phone } = stop;
   return (
@@ -36,6 +42,7 @@ export function NextStop({ stop }: { stop: DeliveryJob['pharmacy' | 'address'] }
           />
         ) : null}
       </Row>
+      {children}
     </Card>
   );
 }

@@ -17,16 +17,15 @@ export function ReturnTrip({ parcel: { id, number, pharmacy } }: { parcel: Parce
       title={t('deliveries.parcel', { number })}
       spoken={`${t('deliveries.goBack')}. ${instruction}`}
       pinned={<Headline title={t('deliveries.goBack')} subtitle={instruction} />}
-      dock={
+    >
+      <NextStop stop={pharmacy}>
         <Button
           icon="bag-check"
           label={t('deliveries.backAtPharmacy')}
           busy={dropOff.isPending}
           onPress={() => dropOff.mutate({ params: { id } })}
         />
-      }
-    >
-      <NextStop stop={pharmacy} />
+      </NextStop>
       <StopsMap
         markers={[{ ...pharmacy, id: 'pharmacy', kind: 'pharmacy', label: pharmacy.name, selected: true }]}
       />

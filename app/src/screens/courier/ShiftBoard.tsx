@@ -12,7 +12,7 @@ function Offers(): ReactNode {
     <List
       query={offers}
       items={offers.data}
-      empty={{ art: 'inbox', title: t('deliveries.noOffer'), text: t('deliveries.noOfferText') }}
+      empty={{ art: 'inbox', live: true, title: t('deliveries.noOffer'), text: t('deliveries.noOfferText') }}
       renderItem={(offer) => <OfferCard offer={offer} />}
     />
   );

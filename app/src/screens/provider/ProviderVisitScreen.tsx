@@ -23,7 +23,7 @@ export function ProviderVisitScreen({ route }: ScreenProps<'ProviderVisit'>): Re
   const visit = query.data;
   if (!visit) return <PendingScreen title={t('wellness.visit')} query={query} />;
 
-  const { id, status, startsAt, patientName, address, note } = visit;
+  const { id, status, startsAt, patientName, patientAge, patientPhone, address, note } = visit;
   const finishButton = status === 'confirmed' && (
     <Button
       icon="checkmark-done"
@@ -37,7 +37,12 @@ export function ProviderVisitScreen({ route }: ScreenProps<'ProviderVisit'>): Re
     <Screen
       title={t('wellness.visit')}
       pinned={
-        <PatientHeadline name={patientName} fact={formatDayAndTime(startsAt, now)} phone={address?.phone} />
+        <PatientHeadline
+          name={patientName}
+          age={patientAge}
+          fact={formatDayAndTime(startsAt, now)}
+          phone={patientPhone}
+        />
       }
       onRefresh={query.refetch}
       dock={status === 'requested' ? <ConfirmVisitButton id={id} /> : finishButton}
