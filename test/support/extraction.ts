@@ -22,7 +22,10 @@ export const PRODUCTS = [
   ['SRO', 'Sels de réhydratation', ''],
 ].map(([name = '', substance = '', strength = '']) => ({ name, substance, strength }));
 
-const lexicon = buildLexicon(PRODUCTS);
+const lexicon = buildLexicon([
+  ...PRODUCTS,
+  { name: 'KETODERM crème', substance: 'Kétoconazole', strength: '2' },
+]);
 
 function frameOf(...written: string[]): Frame {
   const options = written.map((one, rank): [string, number] => [

@@ -112,6 +112,16 @@ describe('never a silent guess', () => {
     expect(await read('Paracétamol 500 mg 30 comprimés')).toMatchObject([{ qty: 1, sure: false }]);
   });
 
+  test('a quantity or a strength that is not found is taken on trust only in spotless print', async () => {
+    expect(await read('Doliprane 1 g')).toMatchObject([{ qty: 1, sure: true }]);
+    expect(await read('Dolipra[n|m]e 1 g')).toMatchObject([{ qty: 1, sure: false }]);
+    expect(await read('Dolipra[n|m]e 2 btes')).toMatchObject([{ dose: '', sure: false }]);
+  });
+
+  test("a catalogue's strength without a unit confirms no other unit", async () => {
+    expect(await read('Kétoconazole 2 g 1 tube')).toMatchObject([{ dose: '2 g', sure: false }]);
+  });
+
   test('a smudge does not turn 4 packs into 45', async () => {
     expect(await read('Paracétamol 500 mg 4[5|] btes')).toMatchObject([{ qty: 4 }]);
     expect(await read('SRO 45achets')).toMatchObject([{ qty: 4 }]);

@@ -1,4 +1,9 @@
-import { normaliseStrength, readStrength, strengthFits } from '@furasira/contract/rules/medicines';
+import {
+  normaliseStrength,
+  readStrength,
+  strengthFits,
+  type Strength,
+} from '@furasira/contract/rules/medicines';
 import type { ExtractedLine } from '../../../platform/providers/extractor';
 import { trustIn } from '../frames';
 import type { Field } from '../search/pattern';
@@ -23,9 +28,17 @@ const SURE_STRENGTH_LEAD = 3;
 const SURE_QUANTITY_LEAD = { crisp: 3.5, rough: 6 };
 const MOST_USUAL_PACKS = 12;
 const CRISP_TRUST = 1;
+const SPOTLESS_TRUST = 1.17;
+
+/** A catalogue's bare `0,05` would vouch for any unit, so it gives way to its `0,05 %`. */
+function knownStrengths(texts: string[]): Strength[] {
+  const all = [...new Set(texts)].map(readStrength);
+  const withUnit = all.filter((strength) => strength.some(({ unit }) => unit));
+  return all.filter((one) => withUnit.includes(one) || !withUnit.some((other) => strengthFits(one, other)));
+}
 
 function readDose({ listed, agreeing }: NameMatch, lexicon: Lexicon): Vote & { sure: boolean } {
-  const strengths = [...new Set(listed?.strengths)].map(readStrength);
+  const strengths = knownStrengths(listed?.strengths ?? []);
   const isKnown = (dose: string): boolean =>
     dose === '' || strengths.some((known) => strengthFits(readStrength(dose), known));
   function priorCost(dose: string): number {
@@ -47,7 +60,8 @@ function readQuantity(looks: Look[], crisp: boolean): Vote & { sure: boolean } {
 
 /** What a row says, from one or more looks at it. */
 export function parseLine(looks: Look[], lexicon: Lexicon): ParsedRow {
-  const crisp = looks.some(({ frames }) => trustIn(frames) >= CRISP_TRUST);
+  const trust = Math.max(...looks.map(({ frames }) => trustIn(frames)));
+  const crisp = trust >= CRISP_TRUST;
   const name = matchName(looks, lexicon, crisp);
   const dose = readDose(name, lexicon);
   const qty = readQuantity(dose.agreeing, crisp);
@@ -55,9 +69,9 @@ export function parseLine(looks: Look[], lexicon: Lexicon): ParsedRow {
   const has = (field: Field): boolean =>
     2 * chosen.filter(({ fields }) => fields[field]).length >= looks.length;
   const form = agreedForm(chosen);
-  // In rough writing, a strength or a quantity that was not found may well be there.
-  const complete =
-    !has('stray') && (crisp || (has('qty') && (dose.winner !== '' || !name.listed?.strengths.some(Boolean))));
+  const allFound = has('qty') && (dose.winner !== '' || !name.listed?.strengths.some(Boolean));
+  // Unless the row is spotless, a strength or a quantity that was not found may well be there.
+  const complete = !has('stray') && (allFound || trust >= SPOTLESS_TRUST);
   const sure = name.match === 'sure' && dose.sure && qty.sure && complete;
   const line = {
     name: name.text,
