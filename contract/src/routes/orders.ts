@@ -11,7 +11,7 @@ const method = z.enum(PAYMENT_METHODS);
 const typed = z.string().max(LIMITS.nameLength);
 
 /** How the patient wants an order to reach them. */
-export const fulfilment = z.object({ mode, address: address.optional() });
+export const fulfilment = z.object({ mode, address: address.nullish() });
 export type Fulfilment = z.output<typeof fulfilment>;
 
 /** `name` is the whole label, strength included. A free-text line has no `medicineId`. */

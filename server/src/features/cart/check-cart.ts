@@ -1,21 +1,13 @@
 import { endpoint } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
-import { distanceFrom, isOnDutyAt, isOpenAt } from '../pharmacies/nearby';
+import { pharmaciesSeenFrom } from '../pharmacies/nearby';
 import { maskPharmacy, maskPrice } from '../subscriptions/masks';
 import { readShelf } from './shelf';
 
 export const checkCart = endpoint('POST /cart/check', async ({ db, clock }, { caller: { tier }, body }) => {
-  const now = clock.now();
   const [shelf, pharmacy] = await Promise.all([
     readShelf(db, body.pharmacyId, body.medicineIds),
-    db
-      .selectFrom('pharmacies')
-      .select(['id', 'publicNumber as number', 'name', 'lat', 'lng'])
-      .select([
-        distanceFrom(body.point).as('distanceKm'),
-        isOpenAt(now).as('open'),
-        isOnDutyAt(now).as('onDuty'),
-      ])
+    pharmaciesSeenFrom(db, body.point, clock.now())
       .where('id', '=', body.pharmacyId)
       .executeTakeFirstOrThrow(notFound),
   ]);

@@ -146,3 +146,16 @@ test('leaving waits for orders and refunds, then keeps only the amounts', async 
     { userId: null, profileId: null, lines: [], address: null, phone: null, totalXof: 5050 },
   ]);
 });
+
+test.each([{}, { 'content-type': 'application/json' }])(
+  'cancelling needs no body (headers %j)',
+  async (headers) => {
+    const { order, patient, read } = await addOrder(server);
+    await server.api.inject({
+      method: 'POST',
+      url: `/orders/${order.id}/cancel`,
+      headers: { ...headers, authorization: `Bearer ${patient.token}` },
+    });
+    expect((await read()).status).toBe('cancelled');
+  },
+);

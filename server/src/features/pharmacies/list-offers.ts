@@ -3,22 +3,15 @@ import { sql } from 'kysely';
 import { paginate } from '../../platform/database/paginate';
 import { endpoint } from '../../platform/http/endpoint';
 import { maskPharmacy, maskPrice } from '../subscriptions/masks';
-import { distanceFrom, isOnDutyAt, isOpenAt } from './nearby';
+import { distanceFrom, pharmaciesSeenFrom } from './nearby';
 
 export const listOffers = endpoint(
   'GET /medicines/:id/offers',
   async ({ db, clock }, { caller, params, query }) => {
-    const now = clock.now();
     const { items, nextOffset } = await paginate(
-      db
-        .selectFrom('stock')
-        .innerJoin('pharmacies', 'pharmacies.id', 'stock.pharmacyId')
-        .select(['id', 'publicNumber as number', 'name', 'lat', 'lng', 'priceXof'])
-        .select([
-          distanceFrom(query).as('distanceKm'),
-          isOpenAt(now).as('open'),
-          isOnDutyAt(now).as('onDuty'),
-        ])
+      pharmaciesSeenFrom(db, query, clock.now())
+        .innerJoin('stock', 'stock.pharmacyId', 'pharmacies.id')
+        .select('priceXof')
         .where('medicineId', '=', params.id)
         .where('available', '=', sql.lit(true))
         .where(distanceFrom(query), '<=', NEARBY_KM)

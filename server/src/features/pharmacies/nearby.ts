@@ -2,8 +2,9 @@ import { shiftAt, startOfShift } from '@furasira/contract/rules/duty';
 import { KM_PER_DEGREE, type Point } from '@furasira/contract/rules/geo';
 import { HOLIDAY, MINUTES_A_DAY } from '@furasira/contract/rules/opening-hours';
 import { DAY, dayOf, shift } from '@furasira/contract/rules/time';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../platform/database/connect';
+import type { DB } from '../../platform/database/tables';
 
 // These expressions are for any query that has `pharmacies` among its tables.
 
@@ -44,12 +45,21 @@ interface NearbyPharmacy extends Point {
   onDuty: boolean;
 }
 
-/** Nearest first. */
-export function pharmaciesWithin(db: Db, point: Point, km: number, now: Date): Promise<NearbyPharmacy[]> {
+/** Each pharmacy as someone at `point` finds it now, with what `maskPharmacy` needs. */
+export function pharmaciesSeenFrom(
+  db: Db,
+  point: Point,
+  now: Date,
+): SelectQueryBuilder<DB, 'pharmacies', NearbyPharmacy> {
   return db
     .selectFrom('pharmacies')
     .select(['id', 'publicNumber as number', 'name', 'lat', 'lng'])
-    .select([distanceFrom(point).as('distanceKm'), isOpenAt(now).as('open'), isOnDutyAt(now).as('onDuty')])
+    .select([distanceFrom(point).as('distanceKm'), isOpenAt(now).as('open'), isOnDutyAt(now).as('onDuty')]);
+}
+
+/** Nearest first. */
+export function pharmaciesWithin(db: Db, point: Point, km: number, now: Date): Promise<NearbyPharmacy[]> {
+  return pharmaciesSeenFrom(db, point, now)
     .where(distanceFrom(point), '<=', km)
     .orderBy('distanceKm')
     .execute();

@@ -20,7 +20,7 @@ const REASONS: Record<ImportFault, (hint: string) => string> = {
   other_strength: (hint) => `is known only in another strength: ${hint}`,
   other_form: (hint) => `is known only in another form: ${hint}`,
   other_pack: (hint) => `is known only in another pack: ${hint}`,
-  ambiguous: (hint) => `could be several products: ${hint}`,
+  ambiguous: (hint) => `needs its strength, form or pack, and could be: ${hint}`,
   bad_price: (hint) => `has the price "${hint}", which is not whole francs`,
   bad_quantity: (hint) => `has the quantity "${hint}", which is not a number, oui or non`,
   repeated: (hint) => `repeats line ${hint}`,

@@ -15,6 +15,7 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import type { Authenticate } from '../caller';
 import { notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { acceptEmptyBodies } from './empty-bodies';
 import type { Endpoint } from './endpoint';
 import { answerError } from './errors';
 import { serializerCompiler } from './serializer';
@@ -49,6 +50,7 @@ export async function createApi(
     .setErrorHandler(answerError)
     .setNotFoundHandler((request, reply) => answerError(notFound(), request, reply));
   api.decorateRequest('caller');
+  acceptEmptyBodies(api);
 
   await api.register(compress, {
     encodings: ['gzip'],
