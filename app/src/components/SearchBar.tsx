@@ -8,8 +8,9 @@ import { Input } from './Input';
 import { Row } from './Layout';
 
 interface Props {
-  /** Also its placeholder. */
   label: string;
+  /** The label, unless given. */
+  placeholder?: string | undefined;
   value: string;
   onChange: (text: string) => void;
   onSubmit?: () => void;
@@ -17,14 +18,22 @@ interface Props {
   trailing?: ReactNode;
 }
 
-export function SearchBar({ label, value, onChange, onSubmit, autoFocus, trailing }: Props): ReactNode {
+export function SearchBar({
+  label,
+  placeholder = label,
+  value,
+  onChange,
+  onSubmit,
+  autoFocus,
+  trailing,
+}: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="sm" style={styles.bar}>
       <Icon name="search-outline" color={colors.faint} />
       <Input
         label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}

@@ -18,6 +18,7 @@ export const home = {
     en: 'Change district: {{name}}',
   },
   search: { fr: 'Médicament, médecin…', bm: 'Fura, dɔgɔtɔrɔ…', en: 'Medicine, doctor…' },
+  searchShort: { fr: 'Chercher…', bm: 'A ɲini…', en: 'Search…' },
   speak: { fr: 'Chercher à la voix', bm: 'A ɲini ni kuma ye', en: 'Search by voice' },
   listening: { fr: 'Je vous écoute', bm: 'N b’i lamɛn', en: 'I am listening' },
   sayWhat: {
