@@ -18,7 +18,7 @@ export interface Server {
 /** Nothing runs until the entry point calls `api.listen`, `worker.start`, or both. */
 export async function createServer(dependencies: Dependencies): Promise<Server> {
   const services = await createServices(dependencies);
-  const { realtime, push, extractor, database } = services;
+  const { realtime, announcer, push, extractor, database } = services;
   const authenticate = createAuthenticator(services);
   const api = await createApi(
     services,
@@ -39,6 +39,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     // A connection that is busy now would be kept alive after its answer, and hold up the stop.
     const hangingUp = setInterval(() => api.server.closeIdleConnections(), 50);
     await Promise.all([api.close(), worker.stop()]).finally(() => clearInterval(hangingUp));
+    announcer.flush();
     await Promise.all([realtime.close(), extractor.close()]);
     await disconnect(database);
   }

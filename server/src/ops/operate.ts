@@ -1,3 +1,4 @@
+import { createAnnouncer } from '../platform/announcer';
 import { systemClock } from '../platform/clock';
 import { connect, type Database } from '../platform/database/connect';
 import { disconnect } from '../platform/database/disconnect';
@@ -16,12 +17,10 @@ class DryRunOver extends Error {}
 
 async function transactOnce({ db, pool }: Database, work: Work, dryRun: boolean): Promise<string> {
   const realtime = await createRealtime(pool, createLog('warn'));
+  const announcer = createAnnouncer(realtime);
+  const transact = createTransact(db, systemClock, announcer);
   try {
-    return await createTransact(
-      db,
-      systemClock,
-      realtime,
-    )(async (tx) => {
+    return await transact(async (tx) => {
       const report = await work(tx, realtime);
       if (dryRun) throw new DryRunOver(`${report}\nDry run: nothing was written.`);
       return report;
@@ -30,6 +29,7 @@ async function transactOnce({ db, pool }: Database, work: Work, dryRun: boolean)
     if (error instanceof DryRunOver) return error.message;
     throw error;
   } finally {
+    announcer.flush();
     await realtime.sockets.adapter.close();
   }
 }

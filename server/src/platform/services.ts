@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { createAnnouncer, type Announcer } from './announcer';
 import type { Clock } from './clock';
 import type { Database, Db } from './database/connect';
 import type { Extractor } from './providers/extractor';
@@ -30,16 +31,19 @@ export interface Dependencies {
 export interface Services extends Dependencies {
   db: Db;
   realtime: Realtime;
+  announcer: Announcer;
   transact: Transact;
 }
 
 export async function createServices(dependencies: Dependencies): Promise<Services> {
   const { database, clock, log } = dependencies;
   const realtime = await createRealtime(database.pool, log);
+  const announcer = createAnnouncer(realtime);
   return {
     ...dependencies,
     db: database.db,
     realtime,
-    transact: createTransact(database.db, clock, realtime),
+    announcer,
+    transact: createTransact(database.db, clock, announcer),
   };
 }

@@ -12,6 +12,6 @@ export const nameTerm = (words: readonly string[]): string => `=${nameKey(words)
 /** A term as tsvector and tsquery write it. Terms hold no quote or backslash. */
 export const quoted = (term: string | number): string => `'${term}'`;
 
-export function hasTerms(tsquery: string): RawBuilder<boolean> {
+export function hasTerms(tsquery: string | RawBuilder<string>): RawBuilder<boolean> {
   return sql`medicines.terms @@ ${tsquery}::tsquery`;
 }

@@ -1,6 +1,7 @@
 import type { supportOrder } from '@furasira/contract/routes/orders';
 import type { Point } from '@furasira/contract/rules/geo';
 import { HANDOVER_TRIES } from '@furasira/contract/rules/orders';
+import type { Moment } from '@furasira/contract/rules/time';
 import type { MaskedPharmacy } from '@furasira/contract/schemas';
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -55,14 +56,15 @@ const settlementColumns = [
 /** Paying shows the pharmacy in full at every tier, as the parcel does. */
 export function pharmacyAsSeen(
   caller: Caller,
-  row: Pick<OrderRow, 'pharmacyId' | 'distanceKm' | 'paidAt'> &
-    Point & { name: string; publicNumber: number },
+  row: Pick<OrderRow, 'pharmacyId' | 'distanceKm'> &
+    Point & { name: string; publicNumber: number; paidAt: Moment | null },
 ): MaskedPharmacy {
   const { pharmacyId: id, publicNumber: number, name, lat, lng, distanceKm } = row;
   return maskPharmacy(row.paidAt ? 'vip' : caller.tier, { id, number, name, lat, lng, distanceKm });
 }
 
-const selectOwnOrder = compileOnce((db, given: Given<{ id: string; userId: string }>) => db
+const selectOwnOrder = compileOnce((db, given: Given<{ id: string; userId: string }>) =>
+  db
     .selectFrom('orders')
     .innerJoin('pharmacies', 'pharmacies.id', 'orders.pharmacyId')
     .leftJoin('profiles', 'profiles.id', 'orders.profileId')
@@ -86,7 +88,9 @@ export async function readOrder(db: Db, caller: Caller, id: string): Promise<Ord
   const [order] = await selectOwnOrder(db, { id, userId: caller.userId });
   if (!order) throw notFound();
   const { paidAt, district, phone } = order;
-  return Object.assign(order, { pharmacy: { ...pharmacyAsSeen(caller, order), ...(paidAt && { district, phone }) } });
+  return Object.assign(order, {
+    pharmacy: { ...pharmacyAsSeen(caller, order), ...(paidAt && { district, phone }) },
+  });
 }
 
 export function readOrderForSupport(db: Db, id: string): Promise<z.output<typeof supportOrder>> {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { toPage } from '../../platform/database/paginate';
 import { endpoint, type Answer } from '../../platform/http/endpoint';
 import { isOnPatientSide } from '../family/patient-side';
 import { isStandingQuote } from '../prescriptions/list-quotes';
@@ -14,7 +15,7 @@ function urgency({ status, awaitedParty: awaited }: Row): number {
 
 export const listTracking = endpoint(
   'GET /tracking',
-  async ({ db, clock }, { caller: { userId, profileId }, query: { limit, offset } }) => {
+  async ({ db, clock }, { caller: { userId, profileId }, query }) => {
     const now = clock.now();
     const { rows } = await sql<OpenItem>`
     select id, kind, status, at, quote_count, total_xof,
@@ -39,9 +40,6 @@ export const listTracking = endpoint(
     const items = rows
       .map((row) => ({ ...row, awaitedParty: awaitedParty(row, now) }))
       .sort((a, b) => urgency(b) - urgency(a) || distance(a) - distance(b));
-    return {
-      items: items.slice(offset, offset + limit),
-      nextOffset: items.length > offset + limit ? offset + limit : null,
-    };
+    return toPage(items.slice(query.offset), query);
   },
 );

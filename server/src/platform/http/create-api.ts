@@ -25,10 +25,10 @@ async function admit(
   { access }: RouteSpec,
   authenticate: Authenticate,
 ): Promise<void> {
+  if (access === 'public') return;
   const token = /^Bearer (.+)/i.exec(request.headers.authorization ?? '')?.[1];
   const caller = token ? await authenticate(token) : undefined;
   request.caller = caller;
-  if (access === 'public') return;
   if (!caller) throw new Refusal('signed_out');
   if (access !== 'signedIn' && !access.includes(caller.role)) throw new Refusal('forbidden');
 }

@@ -13,7 +13,7 @@ export type BodyOf<Name extends RouteName> = Parsed<Name, 'body'>;
 export type Answer<Name extends RouteName> = z.output<Routes[Name]['response']>;
 
 export interface Call<Name extends RouteName> {
-  caller: Routes[Name]['access'] extends 'public' ? Caller | undefined : Caller;
+  caller: Routes[Name]['access'] extends 'public' ? undefined : Caller;
   params: Parsed<Name, 'params'>;
   query: Parsed<Name, 'query'>;
   body: BodyOf<Name>;
