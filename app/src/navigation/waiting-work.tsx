@@ -36,7 +36,8 @@ const ParcelsOffered = (): ReactNode => <Waiting items={useDeliveryOffers().data
 
 export function ParcelsToCarry(): ReactNode {
   const shift = useShift().data;
-  if (shift?.job) return <Waiting items={[shift.job]} />;
+  const inHand = shift?.job ?? shift?.toReturn;
+  if (inHand) return <Waiting items={[inHand]} />;
   return shift?.onShift && <ParcelsOffered />;
 }
 
