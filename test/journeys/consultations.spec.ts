@@ -126,7 +126,7 @@ test('a prescription written in person and then revoked shows red at the counter
   const [office, counter] = await Promise.all([openPhone(doctor), openPhone('pharmacy')]);
 
   await office.getByRole('switch', { name: 'De garde' }).click();
-  await office.sees('Les urgences vous écrivent');
+  await office.sees('Vous êtes de garde');
   await office.touch(/^Awa Traoré/);
   await office.touch('Faire entrer');
   await office.sees('En cours');

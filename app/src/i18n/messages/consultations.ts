@@ -270,9 +270,9 @@ export const consultations = {
   agendaTitle: { fr: 'Mon agenda', bm: 'N ka baara', en: 'My agenda' },
   onCall: { fr: 'De garde', bm: 'Garidi la', en: 'On call' },
   onCallYes: {
-    fr: 'Les urgences vous écrivent',
+    fr: 'Vous êtes de garde : les urgences peuvent vous écrire.',
     bm: 'Farati batakiw bɛ na i ma',
-    en: 'Emergencies can write to you',
+    en: 'You are on call: emergencies can write to you.',
   },
   onCallNo: {
     fr: 'Vous n’êtes plus de garde',
