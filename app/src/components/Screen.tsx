@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useSpeak';
 import { useOnline } from '../services/online';
 import { colors, space } from '../theme';
-import { Dock, DOCK_OVERLAP } from './Dock';
-import { Header, useInTabs, type HeaderProps } from './Header';
+import { Dock } from './Dock';
+import { Header, type HeaderProps } from './Header';
 import { OfflineRibbon } from './OfflineRibbon';
 import { usePageScroll } from './page-scroll';
 
@@ -41,7 +41,6 @@ export function Screen({
   const [dockHeight, setDockHeight] = useState(0);
   const { bottom } = useSafeAreaInsets();
   const pageScroll = usePageScroll(onRefresh);
-  const inTabs = useInTabs();
   const online = useOnline();
 
   return (
@@ -58,12 +57,7 @@ export function Screen({
       )}
       {dock ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <Dock
-            style={inTabs && styles.aboveTabs}
-            onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}
-          >
-            {dock}
-          </Dock>
+          <Dock onLayout={({ nativeEvent }) => setDockHeight(nativeEvent.layout.height)}>{dock}</Dock>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -73,5 +67,4 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  aboveTabs: { marginBottom: DOCK_OVERLAP + space.gutter },
 });

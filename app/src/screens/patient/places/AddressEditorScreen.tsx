@@ -3,7 +3,8 @@ import type { Point } from '@furasira/contract/rules/geo';
 import { LANDMARK_LENGTH } from '@furasira/contract/rules/places';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ConfirmSheet, Field, FieldError, Screen } from '../../../components';
+import { Button, Card, Field, FieldError, Screen } from '../../../components';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { ensurePlace, justSavedAddress } from '../../../context/place';
 import { usePictureMode } from '../../../context/preferences';
 import type { ScreenProps } from '../../../hooks/navigation';
@@ -27,7 +28,6 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
   );
   const [phone, setPhone] = useState(formatPhone(address?.phone ?? account.phone ?? ''));
   const [submitted, setSubmitted] = useState(false);
-  const [deleting, setDeleting] = useState(false);
   const add = useAddAddress();
   const replace = useReplaceAddress();
   const remove = useDeleteAddress();
@@ -96,28 +96,18 @@ export function AddressEditorScreen({ route, navigation }: ScreenProps<'AddressE
         />
       </Card>
       {address && (
-        <>
-          <Button
-            look="dangerSoft"
-            icon="trash"
-            label={t('common.delete')}
-            onPress={() => setDeleting(true)}
-          />
-          <ConfirmSheet
-            open={deleting}
-            onClose={() => setDeleting(false)}
-            title={t('places.deleteQuestion')}
-            text={t('places.deleteText')}
-            confirm={{
-              look: 'danger',
-              icon: 'trash',
-              label: t('common.delete'),
-              busy: remove.isPending,
-              onPress: () =>
-                remove.mutate({ params: { id: address.id } }, { onSuccess: () => navigation.goBack() }),
-            }}
-          />
-        </>
+        <ConfirmButton
+          look="dangerSoft"
+          icon="trash"
+          label={t('common.delete')}
+          question={t('places.deleteQuestion')}
+          consequence={t('places.deleteText')}
+          yes={{ label: t('common.delete') }}
+          busy={remove.isPending}
+          onConfirm={() =>
+            remove.mutate({ params: { id: address.id } }, { onSuccess: () => navigation.goBack() })
+          }
+        />
       )}
     </Screen>
   );

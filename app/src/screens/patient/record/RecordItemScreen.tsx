@@ -1,11 +1,10 @@
 import type { RecordItem } from '@furasira/contract/routes/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ArtDisc,
   Button,
   Card,
-  ConfirmSheet,
   EmptyState,
   Hero,
   PendingScreen,
@@ -15,6 +14,7 @@ import {
   SectionLabel,
   Text,
 } from '../../../components';
+import { ConfirmButton } from '../../../components/forms/ConfirmButton';
 import { recordDrawings } from '../../../components/art/records';
 import { PrescribedRow } from '../../../components/consultations/PrescriptionBody';
 import { useNavigator, type ScreenParams, type ScreenProps } from '../../../hooks/navigation';
@@ -64,7 +64,6 @@ function OpenItem({ profileId, itemId }: ScreenParams['RecordItem']): ReactNode 
   const navigator = useNavigator();
   const record = useRecord(profileId);
   const remove = useDeleteRecordItem();
-  const [deleting, setDeleting] = useState(false);
 
   const item = record.data?.find(({ id }) => id === itemId);
   const step = usePrescriptionStep(item);
@@ -99,28 +98,19 @@ function OpenItem({ profileId, itemId }: ScreenParams['RecordItem']): ReactNode 
             onPress={() => navigator.navigate('RecordEditor', { profileId, type, item })}
           />
         )}
-        <Button
+        <ConfirmButton
           grow
           compact
           look="dangerSoft"
           icon="trash-outline"
           label={t('common.delete')}
-          onPress={() => setDeleting(true)}
+          question={t('records.deleteTitle')}
+          consequence={t('records.deleteText')}
+          yes={{ label: t('common.delete') }}
+          busy={remove.isPending}
+          onConfirm={() => remove.mutate({ params: { id: itemId } }, { onSuccess: () => navigator.goBack() })}
         />
       </Row>
-      <ConfirmSheet
-        open={deleting}
-        onClose={() => setDeleting(false)}
-        title={t('records.deleteTitle')}
-        text={t('records.deleteText')}
-        confirm={{
-          label: t('common.delete'),
-          look: 'danger',
-          icon: 'trash',
-          busy: remove.isPending,
-          onPress: () => remove.mutate({ params: { id: itemId } }, { onSuccess: () => navigator.goBack() }),
-        }}
-      />
     </Screen>
   );
 }
