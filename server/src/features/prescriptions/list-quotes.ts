@@ -2,6 +2,7 @@ import type { Quote, QuoteLine } from '@furasira/contract/routes/prescriptions';
 import { deliveryFee } from '@furasira/contract/rules/orders';
 import { sql } from 'kysely';
 import type { Caller } from '../../platform/caller';
+import { toPage } from '../../platform/database/paginate';
 import { endpoint } from '../../platform/http/endpoint';
 import { notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
@@ -60,7 +61,6 @@ export const listQuotes = endpoint(
       .where((eb) => eb.and({ id: params.id, userId: caller.userId }))
       .executeTakeFirstOrThrow(notFound);
     const quotes = await rankedQuotes(services, caller, params.id);
-    const end = query.offset + query.limit;
-    return { items: quotes.slice(query.offset, end), nextOffset: quotes.length > end ? end : null };
+    return toPage(quotes.slice(query.offset), query);
   },
 );
