@@ -3,6 +3,7 @@ import { createAuthenticator } from './features/auth/sessions';
 import { features } from './features/index';
 import { disconnect } from './platform/database/disconnect';
 import { createApi } from './platform/http/create-api';
+import { promptClose } from './platform/http/prompt-close';
 import { createWorker, type Worker } from './platform/jobs';
 import { admitSockets } from './platform/realtime';
 import { createServices, type Dependencies, type Services } from './platform/services';
@@ -25,6 +26,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
     features.flatMap((feature) => feature.endpoints ?? []),
     authenticate,
   );
+  const closeApi = promptClose(api);
   const worker = createWorker(services, features);
 
   realtime.attach(api.server);
@@ -36,9 +38,7 @@ export async function createServer(dependencies: Dependencies): Promise<Server> 
 
   async function close(): Promise<void> {
     realtime.engine.close();
-    // A connection that is busy now would be kept alive after its answer, and hold up the stop.
-    const hangingUp = setInterval(() => api.server.closeIdleConnections(), 50);
-    await Promise.all([api.close(), worker.stop()]).finally(() => clearInterval(hangingUp));
+    await Promise.all([closeApi(), worker.stop()]);
     announcer.flush();
     await Promise.all([realtime.close(), extractor.close()]);
     await disconnect(database);

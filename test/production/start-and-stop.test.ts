@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { ApiClient } from '@furasira/dev/server/api-client';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -90,7 +91,8 @@ describe('two API processes and a worker, started together on an empty database'
   test('an API process told to stop, even twice, first answers the request under way', async () => {
     const { url, token } = (await signUp(site, 'oumar@example.org')).at(first);
     const { socket } = await listen({ url, token });
-    // A proxy keeps its connections open.
+    // A proxy opens connections ahead of need, and keeps them open.
+    await once(connect(Number(new URL(url).port), '127.0.0.1'), 'connect');
     const slow = request(`${url}/me`, {
       method: 'PATCH',
       agent: new Agent({ keepAlive: true }),

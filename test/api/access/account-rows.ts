@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { addDependant, addReport, invite, lockHandover, PDF } from '../../support/family';
 import { HOME } from '../../support/orders';
 import type { TestServer, TestUser } from '../../support/server';
@@ -63,6 +64,9 @@ export const accountRows: Rows = {
   'GET /capabilities': common(ANYONE),
   'POST /auth/code': common(ANYONE, aSignInCode),
   'POST /auth/verify': common(ANYONE, aSignInCode),
+  'POST /auth/revoke': common(ANYONE, nothing, (_, { token }) => ({
+    body: { tokenDigest: hash('sha256', token!) },
+  })),
   'POST /auth/sign-out': ownChange(SIGNED_IN, nothing, (_, caller) => ({
     body: { everywhere: true },
     watch: () => caller.attempt('GET /me'),

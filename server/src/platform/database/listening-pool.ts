@@ -5,9 +5,21 @@ import type pg from 'pg';
  * never gives the old one back, which would shrink the pool at each cut and keep it from ending.
  */
 export function listeningPool(pool: pg.Pool, onListening: () => void): pg.Pool {
+  let isLent = false;
+
   async function connect(): Promise<pg.PoolClient> {
-    const client = await pool.connect();
-    return client.once('drain', onListening).once('end', () => client.release(true));
+    // A cut during its LISTEN makes the adapter reconnect twice, and hear every event twice. One try is left waiting.
+    if (isLent) return new Promise(() => undefined);
+    isLent = true;
+    const client = await pool.connect().catch((error: unknown) => {
+      isLent = false;
+      throw error;
+    });
+    return client.once('drain', onListening).once('end', () => {
+      isLent = false;
+      client.release(true);
+    });
   }
+
   return { query: pool.query.bind(pool), connect } as pg.Pool;
 }
