@@ -8,7 +8,7 @@ const config: ExpoConfig = {
   ...shared,
   slug: 'furasira-dev',
   platforms: ['android', 'ios', 'web'],
-  web: { output: 'single', lang: 'fr' },
+  web: { output: 'single', lang: 'fr', favicon: '../app/assets/splash.png' },
 };
 
 export default config;
