@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { expect, test, type Page, type WebSocketRoute } from '@playwright/test';
 import { captureScreen } from './capture';
 
@@ -11,10 +12,12 @@ export async function asPhone(page: Page, apiUrl: string) {
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: INSETS });
 
   let reachable = true;
+  const network = new EventEmitter();
   const sockets: WebSocketRoute[] = [];
-  await page.routeWebSocket(/socket\.io/, (socket) => {
-    if (reachable) sockets.push(socket, socket.connectToServer());
-    else void socket.close();
+  await page.routeWebSocket(/socket\.io/, async (socket) => {
+    // Held, not closed: a mocked close raises no error, so Socket.IO would sit out its 20 s time-out.
+    if (!reachable) await once(network, 'back');
+    sockets.push(socket, socket.connectToServer());
   });
 
   const text = (words: string | RegExp) => page.getByText(words).filter({ visible: true });
@@ -33,7 +36,7 @@ export async function asPhone(page: Page, apiUrl: string) {
     /** Cuts or restores the way to the API. The app itself still loads, as it does on a phone. */
     async setReachable(value: boolean) {
       reachable = value;
-      if (value) return page.unroute(`${apiUrl}/**`);
+      if (value) return page.unroute(`${apiUrl}/**`).then(() => void network.emit('back'));
       await page.route(`${apiUrl}/**`, (route) => route.abort());
       await Promise.all(sockets.splice(0).map((socket) => socket.close()));
     },
