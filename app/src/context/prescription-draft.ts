@@ -28,7 +28,8 @@ export const useDraft = (): Draft => useStored(stored);
 
 export const currentDraft = stored.get;
 
-export const changeDraft = (changes: Partial<Draft>): Promise<void> => stored.set({ ...stored.get(), ...changes });
+export const changeDraft = (changes: Partial<Draft>): Promise<void> =>
+  stored.set({ ...stored.get(), ...changes });
 
 export const clearDraft = (): Promise<void> => stored.set(BLANK);
 

@@ -1,13 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useAccount } from '../services/account';
-import type { ScreenTable } from './screen-table';
 import { screens } from './screens/index';
 import { TabBar } from './TabBar';
 import { ROLE_TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator();
-const table: ScreenTable = screens;
 
 export function RoleTabs(): ReactNode {
   const roleTabs = ROLE_TABS[useAccount().role];
@@ -16,10 +14,9 @@ export function RoleTabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={(bar) => <TabBar {...bar} {...roleTabs} />}
     >
-      {roleTabs.tabs.map(
-        ({ screen }) =>
-          table[screen] && <Tabs.Screen key={screen} name={screen} getComponent={table[screen].load} />,
-      )}
+      {roleTabs.tabs.map(({ screen }) => (
+        <Tabs.Screen key={screen} name={screen} getComponent={screens[screen].load} />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -11,4 +11,5 @@ export interface ScreenEntry {
   load: () => ComponentType<object>;
 }
 
-export type ScreenTable = Partial<Record<ScreenName, ScreenEntry>>;
+export type ListedScreen = Exclude<ScreenName, 'Tabs'>;
+export type ScreenTable = Partial<Record<ListedScreen, ScreenEntry>>;

@@ -1,8 +1,8 @@
 import type { Role } from '@furasira/contract/rules/accounts';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components';
-import type { ScreenName } from '../hooks/navigation';
 import type { tabs } from '../i18n/messages/tabs';
+import type { ListedScreen } from './screen-table';
 import {
   CasesToSettle,
   OrdersToPrepare,
@@ -16,7 +16,7 @@ import {
 type FilledIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
 
 export interface Tab {
-  screen: ScreenName;
+  screen: ListedScreen;
   icon: FilledIcon;
   label: keyof typeof tabs;
   /** Counts the work that waits there. */

@@ -1,7 +1,14 @@
 import type { ResponseOf } from '@furasira/contract/api';
 import type { HeldPrescription } from '@furasira/contract/routes/prescriptions';
 import type { Point } from '@furasira/contract/rules/geo';
-import { useApiMutation, useApiQuery, usePagedQuery, type Mutation, type PagedQuery, type Query } from './api-hooks';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  type Mutation,
+  type PagedQuery,
+  type Query,
+} from './api-hooks';
 import { request } from './http';
 
 // A request is chosen, or open again, as its order comes and goes.

@@ -1,4 +1,11 @@
-import { useApiMutation, useApiQuery, usePagedQuery, type Mutation, type PagedQuery, type Query } from './api-hooks';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  type Mutation,
+  type PagedQuery,
+  type Query,
+} from './api-hooks';
 
 const CHANGED = { changes: ['requests'] } as const;
 

@@ -39,5 +39,8 @@ async function findDestination(sentence: string): Promise<Destination> {
 
 /** Where a typed or spoken sentence leads. */
 export function useSearch(): UseMutationResult<Destination, Error, string> {
-  return useMutation({ mutationFn: findDestination, onError: (error) => showToast(errorMessage(error), 'bad') });
+  return useMutation({
+    mutationFn: findDestination,
+    onError: (error) => showToast(errorMessage(error), 'bad'),
+  });
 }

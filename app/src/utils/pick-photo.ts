@@ -23,7 +23,11 @@ const ENCODINGS = [
   { side: 1024, compress: 0.35 },
 ];
 
-function fitted(source: string | ImageRef, { width, height }: Pick<ImageRef, 'width' | 'height'>, side: number): Promise<ImageRef> {
+function fitted(
+  source: string | ImageRef,
+  { width, height }: Pick<ImageRef, 'width' | 'height'>,
+  side: number,
+): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   if (Math.max(width, height) > side) context.resize(width > height ? { width: side } : { height: side });
   return context.renderAsync().finally(() => context.release());

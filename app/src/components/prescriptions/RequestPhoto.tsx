@@ -12,7 +12,10 @@ export function RequestPhoto({ fileRefs, size }: { fileRefs: string[]; size: num
   const [first] = fileRefs;
   if (!first) return <ArtDisc picture="doctor" size={size} />;
   return (
-    <Touchable label={t('prescriptions.seePhoto')} onPress={() => navigator.navigate('PhotoViewer', { fileRefs })}>
+    <Touchable
+      label={t('prescriptions.seePhoto')}
+      onPress={() => navigator.navigate('PhotoViewer', { fileRefs })}
+    >
       <Photo fileRef={first} size={size} />
     </Touchable>
   );

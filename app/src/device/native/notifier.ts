@@ -45,7 +45,12 @@ export const notifier: Notifier = {
       id,
       ...words,
       data: { kind, subjectId },
-      android: { channelId, smallIcon: 'notification_icon', color: colors.blue, pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        smallIcon: 'notification_icon',
+        color: colors.blue,
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default' },
     };
     if (phoneTime)

@@ -13,10 +13,18 @@ test.each([
 
 test('"when" is heard in each language, anywhere in a sentence', () => {
   const when = fc.constantFrom('quand', 'Quand ?', 'WHEN', 'tuma jumɛn', 'waati jumɛn', 'touma djoumène');
-  const rest = fc.constantFrom('je peux voir le docteur Sangaré', 'is Dr. Sangaré free', 'n bɛ se ka dɔgɔtɔrɔ Sangaré sɔrɔ');
+  const rest = fc.constantFrom(
+    'je peux voir le docteur Sangaré',
+    'is Dr. Sangaré free',
+    'n bɛ se ka dɔgɔtɔrɔ Sangaré sɔrɔ',
+  );
   fc.assert(
     fc.property(when, rest, fc.boolean(), (word, others, first) => {
-      expect(interpret(first ? `${word} ${others}` : `${others} ${word}`)).toEqual({ asksWhen: true, aboutDoctors: true, words: ['sangare'] });
+      expect(interpret(first ? `${word} ${others}` : `${others} ${word}`)).toEqual({
+        asksWhen: true,
+        aboutDoctors: true,
+        words: ['sangare'],
+      });
     }),
   );
 });

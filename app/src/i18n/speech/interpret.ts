@@ -3,7 +3,9 @@ import { fold } from '@furasira/contract/rules/text';
 // A French recogniser writes "tuma jumɛn" as it hears it, such as "touma djoumène".
 const WHEN = /\b(quand|when|quelle heure|what time|(to?uma|waa?ti|ouati) d?jo?um(en?e?|ain))\b/g;
 
-const DOCTOR_WORDS = new Set('dr docteur docteure doctor medecin dogotoro rendez rdv appointment consultation consulter'.split(' '));
+const DOCTOR_WORDS = new Set(
+  'dr docteur docteure doctor medecin dogotoro rendez rdv appointment consultation consulter'.split(' '),
+);
 
 const FILLER_WORDS = new Set(
   `je j il elle on me m moi mon ma mes vous le la les l un une du de des d au aux avec pour chez est ce que qu et ou en
@@ -31,6 +33,9 @@ export function interpret(sentence: string): Meaning {
     asksWhen,
     aboutDoctors: asksWhen || words.some((word) => DOCTOR_WORDS.has(word)),
     // The letter after "vitamine" is part of its name.
-    words: words.filter((word, index) => words[index - 1]?.startsWith('vitamin') || !(FILLER_WORDS.has(word) || DOCTOR_WORDS.has(word))),
+    words: words.filter(
+      (word, index) =>
+        words[index - 1]?.startsWith('vitamin') || !(FILLER_WORDS.has(word) || DOCTOR_WORDS.has(word)),
+    ),
   };
 }

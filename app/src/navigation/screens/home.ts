@@ -10,6 +10,12 @@ declare module '../../hooks/navigation' {
 
 export const homeScreens = {
   Home: { for: ['patient'], load: () => require('../../screens/patient/home/HomeScreen').HomeScreen },
-  Tracking: { for: ['patient'], load: () => require('../../screens/patient/tracking/TrackingScreen').TrackingScreen },
-  Notifications: { for: ['patient'], load: () => require('../../screens/patient/home/NotificationsScreen').NotificationsScreen },
+  Tracking: {
+    for: ['patient'],
+    load: () => require('../../screens/patient/tracking/TrackingScreen').TrackingScreen,
+  },
+  Notifications: {
+    for: ['patient'],
+    load: () => require('../../screens/patient/home/NotificationsScreen').NotificationsScreen,
+  },
 } satisfies ScreenTable;

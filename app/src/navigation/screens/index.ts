@@ -1,3 +1,4 @@
+import type { ScreenTable } from '../screen-table';
 import { accountScreens } from './account';
 import { authScreens } from './auth';
 import { cartScreens } from './cart';
@@ -17,7 +18,7 @@ import { slotsScreens } from './slots';
 import { subscriptionsScreens } from './subscriptions';
 import { wellnessScreens } from './wellness';
 
-export const screens = {
+export const screens: Required<ScreenTable> = {
   ...accountScreens,
   ...authScreens,
   ...cartScreens,

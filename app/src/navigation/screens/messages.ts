@@ -9,7 +9,16 @@ declare module '../../hooks/navigation' {
 }
 
 export const messagesScreens = {
-  Threads: { for: ['patient', 'doctor'], load: () => require('../../screens/shared/messages/ThreadsScreen').ThreadsScreen },
-  Thread: { for: ['patient', 'doctor'], load: () => require('../../screens/shared/messages/ThreadScreen').ThreadScreen },
-  Emergency: { for: ['patient', 'visitor'], load: () => require('../../screens/patient/emergency/EmergencyScreen').EmergencyScreen },
+  Threads: {
+    for: ['patient', 'doctor'],
+    load: () => require('../../screens/shared/messages/ThreadsScreen').ThreadsScreen,
+  },
+  Thread: {
+    for: ['patient', 'doctor'],
+    load: () => require('../../screens/shared/messages/ThreadScreen').ThreadScreen,
+  },
+  Emergency: {
+    for: ['patient', 'visitor'],
+    load: () => require('../../screens/patient/emergency/EmergencyScreen').EmergencyScreen,
+  },
 } satisfies ScreenTable;

@@ -23,16 +23,17 @@ export async function openSession(tx: Tx, userId: string): Promise<string> {
   return token;
 }
 
-const selectSessions = compileOnce((db, given: Given<{ tokenHashes: readonly string[]; usedSince: Date; idleSince: Date }>) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('subscriptions', 'subscriptions.userId', 'users.id')
-    .select(['sessions.id as sessionId', 'sessions.userId', 'tokenHash'])
-    .select(['role', 'profileId', 'pharmacyId', 'tier', 'expiresAt'])
-    .select((eb) => eb('lastUsedAt', '<', given('idleSince')).as('idle'))
-    .where((eb) => eb('tokenHash', '=', eb.fn.any(given('tokenHashes'))))
-    .where('lastUsedAt', '>', given('usedSince')),
+const selectSessions = compileOnce(
+  (db, given: Given<{ tokenHashes: readonly string[]; usedSince: Date; idleSince: Date }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('subscriptions', 'subscriptions.userId', 'users.id')
+      .select(['sessions.id as sessionId', 'sessions.userId', 'tokenHash'])
+      .select(['role', 'profileId', 'pharmacyId', 'tier', 'expiresAt'])
+      .select((eb) => eb('lastUsedAt', '<', given('idleSince')).as('idle'))
+      .where((eb) => eb('tokenHash', '=', eb.fn.any(given('tokenHashes'))))
+      .where('lastUsedAt', '>', given('usedSince')),
 );
 
 /** A row that is locked is being marked, or deleted, by someone else: waiting for it could deadlock. */
@@ -51,7 +52,11 @@ async function findCallers(
   tokenHashes: readonly string[],
 ): Promise<(Caller | undefined)[]> {
   const now = clock.now();
-  const sessions = await selectSessions(db, { tokenHashes, usedSince: shift(now, -IDLE_LIFETIME), idleSince: shift(now, -HOUR) });
+  const sessions = await selectSessions(db, {
+    tokenHashes,
+    usedSince: shift(now, -IDLE_LIFETIME),
+    idleSince: shift(now, -HOUR),
+  });
 
   const returning = sessions.filter(({ idle }) => idle).map(({ sessionId }) => sessionId);
   if (returning.length > 0) await markUsed(db, returning, now);

@@ -4,5 +4,14 @@ import { getThread, listMessages, listThreads, markThreadRead } from './read-thr
 import { sendMessage } from './send-message';
 
 export const messages: Feature = {
-  endpoints: [getEmergency, openEmergencyThread, openThread, listThreads, getThread, listMessages, markThreadRead, sendMessage],
+  endpoints: [
+    getEmergency,
+    openEmergencyThread,
+    openThread,
+    listThreads,
+    getThread,
+    listMessages,
+    markThreadRead,
+    sendMessage,
+  ],
 };

@@ -10,7 +10,9 @@ async function findOrOpen(tx: Tx, caller: Caller, doctorId: string, emergency: b
   const { id } = await tx.db
     .insertInto('threads')
     .values({ patientId: caller.userId, doctorId, emergency })
-    .onConflict((conflict) => conflict.columns(['patientId', 'doctorId', 'emergency']).doUpdateSet({ emergency }))
+    .onConflict((conflict) =>
+      conflict.columns(['patientId', 'doctorId', 'emergency']).doUpdateSet({ emergency }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
   return readThread(tx.db, caller, id);
@@ -21,18 +23,30 @@ function doctorOnCall(db: Db, { userId }: Caller): Promise<{ id: string } | unde
   return db
     .selectFrom('practitioners')
     .innerJoin('users', 'users.id', 'practitioners.userId')
-    .leftJoin('threads as own', (join) => join.onRef('own.doctorId', '=', 'users.id').on('own.patientId', '=', userId).on('own.emergency', '=', true))
+    .leftJoin('threads as own', (join) =>
+      join
+        .onRef('own.doctorId', '=', 'users.id')
+        .on('own.patientId', '=', userId)
+        .on('own.emergency', '=', true),
+    )
     .select('users.id')
     .where((eb) => eb.and({ onCall: true, role: 'doctor' }))
     .orderBy('own.lastSentAt', (order) => order.desc().nullsLast())
     .orderBy((eb) =>
-      eb.selectFrom('threads').select(eb.fn.countAll().as('waiting')).whereRef('threads.doctorId', '=', 'users.id').where('threads.emergency', '=', true).where('threads.doctorUnread', '>', 0),
+      eb
+        .selectFrom('threads')
+        .select(eb.fn.countAll().as('waiting'))
+        .whereRef('threads.doctorId', '=', 'users.id')
+        .where('threads.emergency', '=', true)
+        .where('threads.doctorUnread', '>', 0),
     )
     .limit(1)
     .executeTakeFirst();
 }
 
-export const getEmergency = endpoint('GET /emergency', async ({ db }, { caller }) => ({ doctorOnCall: (await doctorOnCall(db, caller)) !== undefined }));
+export const getEmergency = endpoint('GET /emergency', async ({ db }, { caller }) => ({
+  doctorOnCall: (await doctorOnCall(db, caller)) !== undefined,
+}));
 
 export const openEmergencyThread = action('POST /emergency/thread', async (tx, { caller }) => {
   requirePerk(caller, 'emergencyChat');
@@ -43,6 +57,10 @@ export const openEmergencyThread = action('POST /emergency/thread', async (tx, {
 
 export const openThread = action('POST /threads', async (tx, { caller, body }) => {
   requirePerk(caller, 'messages');
-  const doctor = await tx.db.selectFrom('users').select('id').where((eb) => eb.and({ id: body.doctorId, role: 'doctor' })).executeTakeFirstOrThrow(notFound);
+  const doctor = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ id: body.doctorId, role: 'doctor' }))
+    .executeTakeFirstOrThrow(notFound);
   return findOrOpen(tx, caller, doctor.id, false);
 });

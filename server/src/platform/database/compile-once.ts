@@ -17,7 +17,9 @@ export function compileOnce<Values, Row>(
   let query: CompiledQuery<Row> | undefined;
   return async (db, values) => {
     query ??= build(db, (name) => sql`${new Blank(name)}`).compile();
-    const parameters = query.parameters.map((value) => (value instanceof Blank ? values[value.name as keyof Values] : value));
+    const parameters = query.parameters.map((value) =>
+      value instanceof Blank ? values[value.name as keyof Values] : value,
+    );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

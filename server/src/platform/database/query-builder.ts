@@ -1,4 +1,13 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, PostgresQueryCompiler, type PluginTransformQueryArgs, type PostgresPool, type QueryCompiler, type RootOperationNode } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  type PluginTransformQueryArgs,
+  type PostgresPool,
+  type QueryCompiler,
+  type RootOperationNode,
+} from 'kysely';
 import type { DB } from './tables';
 
 // Names are camelCase in the code and snake_case in PostgreSQL. Kysely's plugin renames by copying each query's

@@ -14,7 +14,8 @@ function TriageCard(): ReactNode {
   const navigator = useNavigator();
   const { has, unlock } = usePerk('emergencyChat');
   const opening = useOpenEmergencyThread();
-  const open = (): void => opening.mutate({}, { onSuccess: ({ id }) => navigator.navigate('Thread', { threadId: id }) });
+  const open = (): void =>
+    opening.mutate({}, { onSuccess: ({ id }) => navigator.navigate('Thread', { threadId: id }) });
 
   return (
     <Card>
@@ -27,7 +28,13 @@ function TriageCard(): ReactNode {
       {useDoctorOnCall().data?.doctorOnCall === false ? (
         <Notice text={t('errors.nobody_on_call')} />
       ) : (
-        <Button look="soft" icon={has ? 'chatbubbles' : 'lock-closed'} label={t('messages.writeNow')} busy={opening.isPending} onPress={() => unlock(open)} />
+        <Button
+          look="soft"
+          icon={has ? 'chatbubbles' : 'lock-closed'}
+          label={t('messages.writeNow')}
+          busy={opening.isPending}
+          onPress={() => unlock(open)}
+        />
       )}
     </Card>
   );
@@ -39,15 +46,32 @@ export function EmergencyScreen(): ReactNode {
   const signedIn = useSession(({ status }) => status === 'signedIn');
 
   return (
-    <Screen title={t('messages.emergency')} spoken={`${t('messages.spokenEmergency')} ${t('common.disclaimer')}`}>
+    <Screen
+      title={t('messages.emergency')}
+      spoken={`${t('messages.spokenEmergency')} ${t('common.disclaimer')}`}
+    >
       <Card>
         <Column gap="sm" align="center">
           <ArtDisc picture={ambulanceDrawing} size={112} />
-          <Text variant="title" centered>{t('messages.lifeAtRisk')}</Text>
-          <Detail variant="body" centered>{t('common.disclaimer')}</Detail>
+          <Text variant="title" centered>
+            {t('messages.lifeAtRisk')}
+          </Text>
+          <Detail variant="body" centered>
+            {t('common.disclaimer')}
+          </Detail>
         </Column>
-        <Button look="danger" icon="call" label={t('messages.ambulance', { number: ambulance })} onPress={() => callPhone(ambulance)} />
-        <Button look="dangerSoft" icon="flame" label={t('messages.fireBrigade', { number: fireBrigade })} onPress={() => callPhone(fireBrigade)} />
+        <Button
+          look="danger"
+          icon="call"
+          label={t('messages.ambulance', { number: ambulance })}
+          onPress={() => callPhone(ambulance)}
+        />
+        <Button
+          look="dangerSoft"
+          icon="flame"
+          label={t('messages.fireBrigade', { number: fireBrigade })}
+          onPress={() => callPhone(fireBrigade)}
+        />
         <Detail centered>{t('messages.ifNoAnswer')}</Detail>
       </Card>
       {signedIn && <TriageCard />}

@@ -42,14 +42,26 @@ export function PageCard({ page, number, progress, onRetake, onRemove }: Props):
         {fileRef ? (
           <RequestPhoto fileRefs={[fileRef]} size={PHOTO_WIDTH} />
         ) : (
-          <Image source={uri} cachePolicy="none" accessibilityLabel={title} style={thumbnailStyle(PHOTO_WIDTH)} />
+          <Image
+            source={uri}
+            cachePolicy="none"
+            accessibilityLabel={title}
+            style={thumbnailStyle(PHOTO_WIDTH)}
+          />
         )}
         <Column gap="sm" grow>
           <Text variant="heading">{title}</Text>
           {busy && !fileRef ? (
             <>
-              <Gauge share={progress} role="progressbar" aria-label={title} aria-valuenow={Math.round(100 * progress)} />
-              <Text variant="small">{t('prescriptions.uploading', { percent: Math.round(100 * progress) })}</Text>
+              <Gauge
+                share={progress}
+                role="progressbar"
+                aria-label={title}
+                aria-valuenow={Math.round(100 * progress)}
+              />
+              <Text variant="small">
+                {t('prescriptions.uploading', { percent: Math.round(100 * progress) })}
+              </Text>
             </>
           ) : (
             <Row>
@@ -57,12 +69,23 @@ export function PageCard({ page, number, progress, onRetake, onRemove }: Props):
             </Row>
           )}
         </Column>
-        <IconButton look="bare" icon="trash-outline" label={t('prescriptions.removePage', { number })} disabled={busy} onPress={onRemove} />
+        <IconButton
+          look="bare"
+          icon="trash-outline"
+          label={t('prescriptions.removePage', { number })}
+          disabled={busy}
+          onPress={onRemove}
+        />
       </Row>
       {flaw && (
         <>
           <Detail>{t(`prescriptions.advice_${flaw}`)}</Detail>
-          <Button icon="camera-reverse" label={t('prescriptions.retake')} disabled={busy} onPress={onRetake} />
+          <Button
+            icon="camera-reverse"
+            label={t('prescriptions.retake')}
+            disabled={busy}
+            onPress={onRetake}
+          />
         </>
       )}
     </Card>

@@ -1,6 +1,13 @@
 import type { PrescriptionRequest, ReadLine } from '@furasira/contract/routes/prescriptions';
 import { useEffect, useEffectEvent } from 'react';
-import { changeDraft, contentsOf, currentDraft, fileRefsOf, requestIdOf, useDraft } from '../../../context/prescription-draft';
+import {
+  changeDraft,
+  contentsOf,
+  currentDraft,
+  fileRefsOf,
+  requestIdOf,
+  useDraft,
+} from '../../../context/prescription-draft';
 import { useOnline } from '../../../services/online';
 import { useCreateDraft, useDiscardDraft, useRequest } from '../../../services/prescriptions';
 
@@ -32,7 +39,10 @@ export function useServerDraft(profileId: string): ServerDraft {
     create.mutate(
       { body: { profileId, fileRefs: fileRefsOf(now), extractConsent: now.consent } },
       {
-        onSuccess: (made) => void changeDraft({ onServer: { id: made.id, contents: contentsOf(now) } }).then(() => then?.(made.id)),
+        onSuccess: (made) =>
+          void changeDraft({ onServer: { id: made.id, contents: contentsOf(now) } }).then(() =>
+            then?.(made.id),
+          ),
       },
     );
   }

@@ -8,7 +8,15 @@ import { formatFrancs } from '../../../i18n/format';
 import { replacedName } from './describe-quote';
 
 /** A quote that differs from the prescription is chosen only once the patient has accepted how. */
-export function ChooseButton({ quote, busy, onChoose }: { quote: Quote; busy: boolean; onChoose: (quote: Quote) => void }): ReactNode {
+export function ChooseButton({
+  quote,
+  busy,
+  onChoose,
+}: {
+  quote: Quote;
+  busy: boolean;
+  onChoose: (quote: Quote) => void;
+}): ReactNode {
   const { t } = useTranslation();
   // The sheet keeps the quote that it was opened for, whatever arrives meanwhile.
   const [{ open, asked }, setQuestion] = useState({ open: false, asked: quote });

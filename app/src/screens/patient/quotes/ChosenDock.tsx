@@ -5,17 +5,31 @@ import { Button } from '../../../components';
 import { useNavigator } from '../../../hooks/navigation';
 import { useCancelOrder } from '../../../services/orders';
 
-export function ChosenDock({ order: { id, status } }: { order: NonNullable<PrescriptionRequest['order']> }): ReactNode {
+export function ChosenDock({
+  order: { id, status },
+}: {
+  order: NonNullable<PrescriptionRequest['order']>;
+}): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const cancel = useCancelOrder();
 
   if (status !== 'awaiting_payment') {
-    return <Button icon="bag-handle" label={t('prescriptions.seeOrder')} onPress={() => navigator.replace('Order', { orderId: id })} />;
+    return (
+      <Button
+        icon="bag-handle"
+        label={t('prescriptions.seeOrder')}
+        onPress={() => navigator.replace('Order', { orderId: id })}
+      />
+    );
   }
   return (
     <>
-      <Button icon="wallet" label={t('prescriptions.goPay')} onPress={() => navigator.navigate('Payment', { orderId: id })} />
+      <Button
+        icon="wallet"
+        label={t('prescriptions.goPay')}
+        onPress={() => navigator.navigate('Payment', { orderId: id })}
+      />
       <Button
         look="link"
         icon="swap-horizontal"

@@ -21,7 +21,11 @@ export function EndedRequest({ id, status }: { id: string; status: 'expired' | '
           icon: 'paper-plane',
           label: t('prescriptions.sendAgain'),
           busy: sendAgain.isPending,
-          onPress: () => sendAgain.mutate({ params: { id } }, { onSuccess: (sent) => navigator.replace('Quotes', { requestId: sent.id }) }),
+          onPress: () =>
+            sendAgain.mutate(
+              { params: { id } },
+              { onSuccess: (sent) => navigator.replace('Quotes', { requestId: sent.id }) },
+            ),
         }}
       />
     </Screen>

@@ -5,9 +5,21 @@ import { Pill, type IconName } from '../../../components';
 
 type Party = TrackingRow['awaitedParty'];
 
-const ICONS: Record<Party, IconName> = { patient: 'hand-left', pharmacy: 'storefront', doctor: 'medkit', courier: 'bicycle', provider: 'leaf' };
+const ICONS: Record<Party, IconName> = {
+  patient: 'hand-left',
+  pharmacy: 'storefront',
+  doctor: 'medkit',
+  courier: 'bicycle',
+  provider: 'leaf',
+};
 
 export function AwaitedPill({ party }: { party: Party }): ReactNode {
   const { t } = useTranslation();
-  return <Pill tone={party === 'patient' ? 'waiting' : 'moving'} icon={ICONS[party]} label={t(`tracking.${party}Awaited`)} />;
+  return (
+    <Pill
+      tone={party === 'patient' ? 'waiting' : 'moving'}
+      icon={ICONS[party]}
+      label={t(`tracking.${party}Awaited`)}
+    />
+  );
 }

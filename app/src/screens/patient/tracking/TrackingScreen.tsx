@@ -1,7 +1,18 @@
 import type { TrackingRow } from '@furasira/contract/routes/tracking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArtDisc, Button, Card, List, ListRow, Row, Screen, Steps, Text, WithSpeaker } from '../../../components';
+import {
+  ArtDisc,
+  Button,
+  Card,
+  List,
+  ListRow,
+  Row,
+  Screen,
+  Steps,
+  Text,
+  WithSpeaker,
+} from '../../../components';
 import { useNavigator } from '../../../hooks/navigation';
 import { useNow } from '../../../hooks/useNow';
 import { joinFacts } from '../../../i18n/format';
@@ -24,7 +35,9 @@ function TrackingCard({ row }: { row: TrackingRow }): ReactNode {
         <ListRow leading={<ArtDisc picture={picture} size={56} />} title={title} subtitle={facts} />
         <Steps steps={steps} reached={reached} />
         <Row wrap gap="sm" justify="space-between">
-          <Text variant="label" color={colors.quiet}>{forWhom}</Text>
+          <Text variant="label" color={colors.quiet}>
+            {forWhom}
+          </Text>
           <AwaitedPill party={row.awaitedParty} />
         </Row>
       </Card>
@@ -39,7 +52,14 @@ export function TrackingScreen(): ReactNode {
   const first = tracking.data?.[0];
 
   return (
-    <Screen fill title={t('tabs.tracking')} spoken={tracking.data && (first ? t('tracking.spoken', { news: describeRow(first).title }) : t('tracking.emptyText'))}>
+    <Screen
+      fill
+      title={t('tabs.tracking')}
+      spoken={
+        tracking.data &&
+        (first ? t('tracking.spoken', { news: describeRow(first).title }) : t('tracking.emptyText'))
+      }
+    >
       <List
         query={tracking}
         items={tracking.data}
@@ -48,9 +68,20 @@ export function TrackingScreen(): ReactNode {
           art: 'tracking',
           title: t('tracking.emptyTitle'),
           text: t('tracking.emptyText'),
-          action: { icon: 'camera', label: t('tracking.start'), onPress: () => navigator.navigate('Capture') },
+          action: {
+            icon: 'camera',
+            label: t('tracking.start'),
+            onPress: () => navigator.navigate('Capture'),
+          },
         }}
-        footer={<Button look="link" icon="receipt-outline" label={t('tracking.pastOrders')} onPress={() => navigator.navigate('Orders')} />}
+        footer={
+          <Button
+            look="link"
+            icon="receipt-outline"
+            label={t('tracking.pastOrders')}
+            onPress={() => navigator.navigate('Orders')}
+          />
+        }
       />
     </Screen>
   );

@@ -25,8 +25,15 @@ interface Description {
   reached: number;
 }
 
-function appointment(statuses: readonly string[], status: string): Pick<Description, 'action' | 'steps' | 'reached'> {
-  return { action: i18n.t('tracking.open'), steps: statuses.length + 1, reached: statuses.indexOf(status) + 1 };
+function appointment(
+  statuses: readonly string[],
+  status: string,
+): Pick<Description, 'action' | 'steps' | 'reached'> {
+  return {
+    action: i18n.t('tracking.open'),
+    steps: statuses.length + 1,
+    reached: statuses.indexOf(status) + 1,
+  };
 }
 
 export function describeRow({ kind, status, quoteCount, practitionerName }: TrackingRow): Description {
@@ -35,20 +42,48 @@ export function describeRow({ kind, status, quoteCount, practitionerName }: Trac
   switch (kind) {
     case 'quotes':
       return quoteCount
-        ? { picture: 'prescription', title: t('tracking.quotes', { count: quoteCount }), action: t('tracking.compare'), steps: MEDICINE_STEPS, reached: 2 }
-        : { picture: 'prescription', title: t('tracking.sent'), action: t('tracking.open'), steps: MEDICINE_STEPS, reached: 1 };
+        ? {
+            picture: 'prescription',
+            title: t('tracking.quotes', { count: quoteCount }),
+            action: t('tracking.compare'),
+            steps: MEDICINE_STEPS,
+            reached: 2,
+          }
+        : {
+            picture: 'prescription',
+            title: t('tracking.sent'),
+            action: t('tracking.open'),
+            steps: MEDICINE_STEPS,
+            reached: 1,
+          };
     case 'delivery':
     case 'pickup': {
       const { title, reached } = new Map(Object.entries(ORDER_STAGES)).get(status) ?? ORDER_STAGES.paid;
       const action = t(title === 'toPay' ? 'tracking.pay' : 'tracking.follow');
-      return { picture: kind === 'pickup' ? 'medicines' : 'tracking', title: t(`tracking.${title}`), action, steps: MEDICINE_STEPS, reached };
+      return {
+        picture: kind === 'pickup' ? 'medicines' : 'tracking',
+        title: t(`tracking.${title}`),
+        action,
+        steps: MEDICINE_STEPS,
+        reached,
+      };
     }
     case 'video':
     case 'in_person':
-      return { picture: 'doctor', title: t(`tracking.${kind}`), practitioner: doctorName(practitioner), ...appointment(OPEN_CONSULTATION_STATUSES, status) };
+      return {
+        picture: 'doctor',
+        title: t(`tracking.${kind}`),
+        practitioner: doctorName(practitioner),
+        ...appointment(OPEN_CONSULTATION_STATUSES, status),
+      };
     case 'home_care':
     case 'wellness':
-      return { picture: 'wellness', title: t(`tracking.${kind}`), practitioner, ...appointment(OPEN_VISIT_STATUSES, status) };
+      return {
+        picture: 'wellness',
+        title: t(`tracking.${kind}`),
+        practitioner,
+        ...appointment(OPEN_VISIT_STATUSES, status),
+      };
   }
 }
 
@@ -61,6 +96,7 @@ export function factOf({ kind, totalXof, at }: TrackingRow, now: Date): string {
 export function openRow(navigator: Navigator, { kind, id }: TrackingRow): void {
   if (kind === 'quotes') navigator.navigate('Quotes', { requestId: id });
   else if (kind === 'delivery' || kind === 'pickup') navigator.navigate('Order', { orderId: id });
-  else if (kind === 'video' || kind === 'in_person') navigator.navigate('Consultation', { consultationId: id });
+  else if (kind === 'video' || kind === 'in_person')
+    navigator.navigate('Consultation', { consultationId: id });
   else navigator.navigate('Visit', { visitId: id });
 }

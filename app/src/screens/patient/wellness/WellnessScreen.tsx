@@ -10,9 +10,19 @@ import { formatDayAndTime } from '../../../i18n/format';
 import { useProviders, useVisits } from '../../../services/wellness';
 import type { Tone } from '../../../theme';
 
-const TONES: Partial<Record<Provider['specialty'], Tone>> = { physiotherapy: 'moving', massage: 'violet', nutrition: 'good', home_nursing: 'orange', midwifery: 'waiting' };
+const TONES: Partial<Record<Provider['specialty'], Tone>> = {
+  physiotherapy: 'moving',
+  massage: 'violet',
+  nutrition: 'good',
+  home_nursing: 'orange',
+  midwifery: 'waiting',
+};
 
-function ProviderCard({ provider: { id, name, specialty, place, homeVisits, nextSlotAt } }: { provider: Provider }): ReactNode {
+function ProviderCard({
+  provider: { id, name, specialty, place, homeVisits, nextSlotAt },
+}: {
+  provider: Provider;
+}): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const now = useNow();
@@ -27,7 +37,11 @@ function ProviderCard({ provider: { id, name, specialty, place, homeVisits, next
         onPress={() => navigator.navigate('Provider', { providerId: id })}
       />
       <Row wrap gap="sm">
-        <Pill tone={nextSlotAt ? 'good' : 'neutral'} icon="time" label={nextSlotAt ? formatDayAndTime(nextSlotAt, now) : t('wellness.full')} />
+        <Pill
+          tone={nextSlotAt ? 'good' : 'neutral'}
+          icon="time"
+          label={nextSlotAt ? formatDayAndTime(nextSlotAt, now) : t('wellness.full')}
+        />
         {homeVisits && <Pill tone="brand" icon="home" label={t('wellness.atHome')} />}
       </Row>
     </Card>
@@ -55,7 +69,12 @@ function Bookings({ onBrowse }: { onBrowse: () => void }): ReactNode {
       query={visits}
       items={visits.data}
       renderItem={(visit) => <VisitCard visit={visit} name={visit.provider.name} />}
-      empty={{ art: 'calendar', title: t('wellness.noVisits'), text: t('wellness.spoken'), action: { icon: 'leaf', label: t('wellness.browse'), onPress: onBrowse } }}
+      empty={{
+        art: 'calendar',
+        title: t('wellness.noVisits'),
+        text: t('wellness.spoken'),
+        action: { icon: 'leaf', label: t('wellness.browse'), onPress: onBrowse },
+      }}
     />
   );
 }
@@ -68,7 +87,12 @@ export function WellnessScreen(): ReactNode {
     { value: 'bookings', label: t('wellness.bookings'), icon: 'calendar' },
   ] as const;
   return (
-    <Screen fill title={t('home.wellness')} spoken={t('wellness.spoken')} pinned={<Segmented label={t('home.wellness')} options={options} value={part} onChange={setPart} />}>
+    <Screen
+      fill
+      title={t('home.wellness')}
+      spoken={t('wellness.spoken')}
+      pinned={<Segmented label={t('home.wellness')} options={options} value={part} onChange={setPart} />}
+    >
       {part === 'providers' ? <Providers /> : <Bookings onBrowse={() => setPart('providers')} />}
     </Screen>
   );

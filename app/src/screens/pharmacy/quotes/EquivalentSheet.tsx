@@ -18,7 +18,11 @@ export function EquivalentSheet({ line, onPick, onWrite, ...sheet }: Props): Rea
   const { prescribed, equivalents } = line;
   return (
     <Sheet title={t('prescriptions.offerEquivalent')} {...sheet}>
-      <Text>{t(equivalents.length > 0 ? 'prescriptions.sameSubstance' : 'prescriptions.noEquivalent', { name: lineTitle(prescribed) })}</Text>
+      <Text>
+        {t(equivalents.length > 0 ? 'prescriptions.sameSubstance' : 'prescriptions.noEquivalent', {
+          name: lineTitle(prescribed),
+        })}
+      </Text>
       {equivalents.length > 0 && (
         <RowsCard>
           {equivalents.map((product) => (

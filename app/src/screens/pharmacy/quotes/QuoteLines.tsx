@@ -15,9 +15,18 @@ interface Props {
   checked: boolean;
 }
 
-export function QuoteLines({ worksheet: { lines, lookingUp, answer, write, remove }, prescribedCount, checked }: Props): ReactNode {
+export function QuoteLines({
+  worksheet: { lines, lookingUp, answer, write, remove },
+  prescribedCount,
+  checked,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const [place, setPlace] = useState(() => Math.max(0, lines.findIndex((line) => line.answer.priceXof === 0)));
+  const [place, setPlace] = useState(() =>
+    Math.max(
+      0,
+      lines.findIndex((line) => line.answer.priceXof === 0),
+    ),
+  );
   const [sheet, setSheet] = useState<'line' | 'equivalents' | 'otherEquivalent'>();
   const current = lines[place];
   const close = (): void => setSheet(undefined);
@@ -46,7 +55,13 @@ export function QuoteLines({ worksheet: { lines, lookingUp, answer, write, remov
         </RowsCard>
       )}
       {lines.length < LIMITS.lines ? (
-        <Button look={lines.length > 0 ? 'link' : 'soft'} icon="add-circle-outline" label={t('prescriptions.addLine')} busy={lookingUp} onPress={add} />
+        <Button
+          look={lines.length > 0 ? 'link' : 'soft'}
+          icon="add-circle-outline"
+          label={t('prescriptions.addLine')}
+          busy={lookingUp}
+          onPress={add}
+        />
       ) : (
         <Notice tone="neutral" text={t('prescriptions.mostLines', { limit: LIMITS.lines })} />
       )}
@@ -54,7 +69,13 @@ export function QuoteLines({ worksheet: { lines, lookingUp, answer, write, remov
         open={sheet === 'line' || sheet === 'otherEquivalent'}
         line={sheet === 'otherEquivalent' && current ? { ...current.answer, name: '' } : current?.answer}
         onClose={close}
-        onSave={(typed) => void write(place, typed, sheet === 'otherEquivalent' || current?.answer.availability === 'equivalent')}
+        onSave={(typed) =>
+          void write(
+            place,
+            typed,
+            sheet === 'otherEquivalent' || current?.answer.availability === 'equivalent',
+          )
+        }
         onRemove={place >= prescribedCount ? () => remove(place) : undefined}
       />
       {current && (

@@ -1,6 +1,7 @@
 import type { LineToQuote, QuoteLine } from '@furasira/contract/routes/prescriptions';
 
-export const lacksPrice = ({ availability, priceXof }: QuoteLine): boolean => availability !== 'missing' && priceXof === 0;
+export const lacksPrice = ({ availability, priceXof }: QuoteLine): boolean =>
+  availability !== 'missing' && priceXof === 0;
 
 export function asMissing({ prescribed: { name, dose }, answer: { qty } }: LineToQuote): QuoteLine {
   return { name, dose, qty, priceXof: 0, availability: 'missing' };

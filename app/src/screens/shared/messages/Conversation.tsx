@@ -18,9 +18,16 @@ function Bubble({ message: { senderId, body, sentAt } }: { message: ChatMessage 
   const when = formatDayAndTime(sentAt, useNow());
   return (
     <WithSpeaker label={when} spoken={body}>
-      <Column gap="xs" style={[styles.bubble, own ? [styles.own, { backgroundColor: strong }] : styles.other]}>
-        <Text selectable color={own ? colors.white : colors.navy}>{body}</Text>
-        <Text variant="caption" color={own ? colors.white : colors.faint}>{when}</Text>
+      <Column
+        gap="xs"
+        style={[styles.bubble, own ? [styles.own, { backgroundColor: strong }] : styles.other]}
+      >
+        <Text selectable color={own ? colors.white : colors.navy}>
+          {body}
+        </Text>
+        <Text variant="caption" color={own ? colors.white : colors.faint}>
+          {when}
+        </Text>
       </Column>
     </WithSpeaker>
   );
@@ -32,7 +39,15 @@ export function Conversation({ threadId }: { threadId: string }): ReactNode {
   const keyboardHeight = useKeyboardState(({ height }) => height);
 
   if (!messages.data?.length) {
-    return <View style={styles.content}>{messages.data ? <EmptyState art="chat" title={t('messages.start')} text={t('messages.startText')} /> : <Pending query={messages} />}</View>;
+    return (
+      <View style={styles.content}>
+        {messages.data ? (
+          <EmptyState art="chat" title={t('messages.start')} text={t('messages.startText')} />
+        ) : (
+          <Pending query={messages} />
+        )}
+      </View>
+    );
   }
   return (
     <FlatList
@@ -48,7 +63,18 @@ export function Conversation({ threadId }: { threadId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
-  bubble: { maxWidth: '86%', paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radii.button },
+  bubble: {
+    maxWidth: '86%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radii.button,
+  },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: space.xs },
-  other: { alignSelf: 'flex-start', borderBottomLeftRadius: space.xs, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.white },
+  other: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: space.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.white,
+  },
 });

@@ -10,18 +10,33 @@ import { formatAgo } from '../../../i18n/format';
 import { useAccount } from '../../../services/account';
 import { useThreads } from '../../../services/messages';
 
-function ThreadCard({ thread: { id, name, emergency, unread, lastSentAt, preview }, title }: { thread: Thread; title: string }): ReactNode {
+function ThreadCard({
+  thread: { id, name, emergency, unread, lastSentAt, preview },
+  title,
+}: {
+  thread: Thread;
+  title: string;
+}): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const now = useNow();
   return (
     <Card attention={unread > 0}>
-      <ListRow leading={<Avatar name={name} />} title={title} subtitle={formatAgo(lastSentAt ?? now, now)} onPress={() => navigator.navigate('Thread', { threadId: id })} />
-      <Detail variant="body" numberOfLines={2}>{preview}</Detail>
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={title}
+        subtitle={formatAgo(lastSentAt ?? now, now)}
+        onPress={() => navigator.navigate('Thread', { threadId: id })}
+      />
+      <Detail variant="body" numberOfLines={2}>
+        {preview}
+      </Detail>
       {(emergency || unread > 0) && (
         <Row wrap gap="sm">
           {emergency && <Pill tone="bad" icon="medkit" label={t('messages.emergency')} />}
-          {unread > 0 && <Pill tone="waiting" icon="mail-unread" label={t('messages.unread', { count: unread })} />}
+          {unread > 0 && (
+            <Pill tone="waiting" icon="mail-unread" label={t('messages.unread', { count: unread })} />
+          )}
         </Row>
       )}
     </Card>
@@ -40,12 +55,20 @@ export function ThreadsScreen(): ReactNode {
         query={threads}
         items={threads.data}
         header={isPatient ? <LockedNotice perk="messages" /> : undefined}
-        renderItem={(thread) => <ThreadCard thread={thread} title={isPatient ? doctorName(thread.name) : thread.name} />}
+        renderItem={(thread) => (
+          <ThreadCard thread={thread} title={isPatient ? doctorName(thread.name) : thread.name} />
+        )}
         empty={{
           art: 'chat',
           title: t('messages.none'),
           text: t(isPatient ? 'messages.writeFromProfile' : 'messages.patientsWriteHere'),
-          action: isPatient ? { icon: 'medkit', label: t('messages.findDoctor'), onPress: () => navigator.navigate('Doctors') } : undefined,
+          action: isPatient
+            ? {
+                icon: 'medkit',
+                label: t('messages.findDoctor'),
+                onPress: () => navigator.navigate('Doctors'),
+              }
+            : undefined,
         }}
       />
     </Screen>
