@@ -24,9 +24,9 @@ let patient: Patient, shop: Shop, courier: Person;
 let order: Order, fileRef: string;
 
 beforeAll(async () => {
-  await Promise.all([
-    site.startApi(),
+  const [worker] = await Promise.all([
     site.startWorker(),
+    site.startApi(),
     site.ops('grant', 'role', 'moussa@example.org', 'courier', '--name', 'Moussa Diarra'),
   ]);
   [patient, shop, courier] = await Promise.all([
@@ -55,6 +55,8 @@ beforeAll(async () => {
   await courier.call('POST /deliveries/:id/accept', { params });
   await courier.call('POST /deliveries/:id/collect', { params });
   await courier.call('POST /deliveries/:id/hand-over', { params, body: { code: order.handoverCode! } });
+  // A sweep would change rows between the backup and its comparison.
+  await worker.stop();
 });
 
 test('a photographed prescription is read, quoted, paid and delivered by the build', async () => {

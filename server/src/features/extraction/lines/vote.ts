@@ -14,7 +14,7 @@ export interface Vote {
   lead: number;
   unanimous: boolean;
   ranking: string[];
-  /** The looks again, each narrowed to the readings that agree with the winner if it has any. */
+  /** The looks again, each narrowed to the readings that agree with the winner where some do. */
   agreeing: Look[];
 }
 
