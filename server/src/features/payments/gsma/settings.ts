@@ -14,7 +14,7 @@ export const gsmaSettings = z.object({
   GSMA_CLIENT_ID: z.string().optional(),
   GSMA_MERCHANT_ACCOUNT: z.string({ error: 'set it to the id of the account that receives payments' }),
   GSMA_CALLBACK_BASE_URL: baseUrl("set it to this API's public address").optional(),
-  GSMA_STEP_XOF: z.coerce.number().int().min(1).max(25).default(5),
+  GSMA_STEP_XOF: z.coerce.number().int().min(1).max(25).default(1),
   GSMA_TIMEOUT_MS: z.coerce.number().int().min(1).max(60_000).default(10_000),
 });
 export type GsmaSettings = z.output<typeof gsmaSettings>;
