@@ -16,6 +16,8 @@ test('a newcomer signs up with a code, a name and a birth date', async ({ openPh
   await phone.write('Prénom et nom', 'Salimata Koné');
   await phone.touch('Continuer');
   await phone.sees('Écrivez le jour, le mois et l’année');
+  await phone.write('Date de naissance', '25032090');
+  await phone.sees('Cette date de naissance n’est pas possible');
   await phone.write('Date de naissance', '25031990');
   await phone.sees('25 mars 1990');
   await phone.capture('sign-in-welcome');

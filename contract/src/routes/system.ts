@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ErrorTable, RouteTable } from '../route';
+import { PAYMENT_METHODS } from '../rules/orders';
 import { empty } from '../schemas';
 
 export const systemRoutes = {
@@ -9,7 +10,7 @@ export const systemRoutes = {
     response: z.object({
       sms: z.boolean(),
       purchases: z.boolean(),
-      paymentMethods: z.array(z.enum(['mobile_money', 'card'])),
+      paymentMethods: z.array(z.enum(PAYMENT_METHODS)),
       emergency: z.object({ ambulance: z.string(), fireBrigade: z.string() }),
     }),
   },

@@ -1,17 +1,16 @@
-import { isPlausibleBirthDate } from '@furasira/contract/rules/time';
 import { action, type BodyOf } from '../../platform/http/endpoint';
-import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { requirePerk } from '../subscriptions/masks';
 import { requireAdult, requireRoomInFamily } from './family-head';
 import { guardianNoticeAt } from './guardianship';
+import { requirePlausibleBirthDate } from './require-birth-date';
 
 export async function createDependant(
   tx: Tx,
   ownerUserId: string,
   person: BodyOf<'POST /family'>,
 ): Promise<string> {
-  if (!isPlausibleBirthDate(person.birthDate, tx.now)) throw new Refusal('birth_date_invalid');
+  requirePlausibleBirthDate(person.birthDate, tx.now);
   await requireRoomInFamily(tx, ownerUserId);
   const { id } = await tx.db
     .insertInto('profiles')

@@ -1,12 +1,13 @@
-import { isMinorAt, isPlausibleBirthDate } from '@furasira/contract/rules/time';
+import { isMinorAt } from '@furasira/contract/rules/time';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { announceProfile } from './announce-profile';
 import { guardianNoticeAt } from './guardianship';
+import { requirePlausibleBirthDate } from './require-birth-date';
 
 /** Never into childhood: that would open an adult's record to their family, and take its lock away. */
 export async function changeBirthDate(tx: Tx, profileId: string, birthDate: string): Promise<void> {
-  if (!isPlausibleBirthDate(birthDate, tx.now)) throw new Refusal('birth_date_invalid');
+  requirePlausibleBirthDate(birthDate, tx.now);
   const profile = await tx.db
     .selectFrom('profiles')
     .select(['birthDate', 'relation', 'ownerUserId', 'linkedUserId'])

@@ -1,7 +1,7 @@
-import { isPlausibleBirthDate } from '@furasira/contract/rules/time';
 import { action } from '../../platform/http/endpoint';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { requirePlausibleBirthDate } from '../family/require-birth-date';
 import { readAccount } from './get-account';
 
 export async function createOwnProfile(
@@ -9,7 +9,7 @@ export async function createOwnProfile(
   userId: string,
   person: { name: string; birthDate: string },
 ): Promise<string> {
-  if (!isPlausibleBirthDate(person.birthDate, tx.now)) throw new Refusal('birth_date_invalid');
+  requirePlausibleBirthDate(person.birthDate, tx.now);
   const { id } = await tx.db
     .insertInto('profiles')
     .values({ ...person, ownerUserId: userId, relation: 'self' })

@@ -6,7 +6,7 @@ import { sweepEach } from '../../platform/sweep-each';
 import { thumbnailName } from './file-names';
 
 // An upload may be waiting in a draft on its uploader's phone.
-const DRAFT_LIFETIME = 7 * DAY;
+export const DRAFT_LIFETIME = 7 * DAY;
 const FILES_PER_SWEEP = 500;
 
 /** Erases, from the database and the disk, the files that `isInUse` does not keep. */

@@ -1,4 +1,4 @@
-import { DAY, shift } from '@furasira/contract/rules/time';
+import { shift } from '@furasira/contract/rules/time';
 import type { Caller } from '../../platform/caller';
 import type { Db } from '../../platform/database/connect';
 import { action, endpoint } from '../../platform/http/endpoint';
@@ -6,11 +6,10 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { judgePhoto } from '../extraction/photo-quality';
 import { requirePatient } from '../family/patient-access';
+import { DRAFT_LIFETIME } from '../media/erase-files';
 import { requireOwnFiles } from '../media/own-files';
 import { extractLines } from './extract-lines';
 import { readRequest } from './read-request';
-
-const DRAFT_LIFETIME = 7 * DAY;
 
 async function requireOwnPhotos(db: Db, caller: Caller, fileRefs: string[]): Promise<void> {
   const files = await requireOwnFiles(db, caller, fileRefs);

@@ -1,10 +1,9 @@
 import type { Relative } from '@furasira/contract/routes/family';
-import { isPlausibleBirthDate } from '@furasira/contract/rules/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, DateField, Detail, Sheet } from '../../../components';
+import { Button, Detail, Sheet } from '../../../components';
+import { BirthDateField } from '../../../components/family/BirthDateField';
 import { NameField } from '../../../components/family/NameField';
-import { useNow } from '../../../hooks/useNow';
 import { useAddDependant, useEditDependant } from '../../../services/family';
 import { RelationPicker } from './RelationPicker';
 
@@ -16,21 +15,19 @@ interface Props {
 
 function DependantForm({ dependant, onClose: onSuccess }: Props): ReactNode {
   const { t } = useTranslation();
-  const now = useNow();
   const [name, setName] = useState(dependant?.name ?? '');
   const [relation, setRelation] = useState(dependant?.relation ?? 'child');
   const [birthDate, setBirthDate] = useState<string>();
   const [submitted, setSubmitted] = useState(false);
   const add = useAddDependant();
   const edit = useEditDependant();
-  const impossibleDate = birthDate !== undefined && !isPlausibleBirthDate(birthDate, now);
 
   function save(): void {
     setSubmitted(true);
     if (!name.trim()) return;
     if (dependant)
       edit.mutate({ params: { id: dependant.profileId }, body: { name, relation } }, { onSuccess });
-    else if (birthDate && !impossibleDate) add.mutate({ body: { name, relation, birthDate } }, { onSuccess });
+    else if (birthDate) add.mutate({ body: { name, relation, birthDate } }, { onSuccess });
   }
 
   return (
@@ -38,13 +35,7 @@ function DependantForm({ dependant, onClose: onSuccess }: Props): ReactNode {
       <NameField value={name} onChange={setName} required={submitted} />
       {!dependant && (
         <>
-          <DateField
-            label={t('auth.birthDate')}
-            value={birthDate}
-            onChange={setBirthDate}
-            required={submitted}
-            error={impossibleDate && t('errors.birth_date_invalid')}
-          />
+          <BirthDateField onChange={setBirthDate} required={submitted} />
           <Detail>{t('family.dateIsFinal')}</Detail>
         </>
       )}

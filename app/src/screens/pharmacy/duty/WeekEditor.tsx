@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Column, Detail, Icon, ListRow, Row, Switch, Text } from '../../../components';
 import { useAccent } from '../../../context/preferences';
-import { useDraft } from '../../../hooks/useDraft';
+import { useEditOf } from '../../../hooks/useEditOf';
 import { formatDay } from '../../../i18n/format';
 import { useSetDuty } from '../../../services/pharmacies';
 import { colors, radii, sizes } from '../../../theme';
@@ -14,7 +14,7 @@ function ShiftSwitch({ shift, saved, now }: { shift: DutyShift; saved: boolean; 
   const { t } = useTranslation();
   const { strong } = useAccent();
   const setDuty = useSetDuty();
-  const [taken, setTaken] = useDraft(saved);
+  const [taken, setTaken] = useEditOf(saved);
   const name = t(`pharmacies.shift_${shift.part}`);
   const ink = taken ? colors.white : colors.quiet;
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, FieldError, IconButton, Row, Switch, Text } from '../../../components';
 import { PriceInput } from '../../../components/pharmacies/PriceInput';
-import { useDraft } from '../../../hooks/useDraft';
+import { useEditOf } from '../../../hooks/useEditOf';
 import { formatFrancs, joinFacts } from '../../../i18n/format';
 import { useChangeStock } from '../../../services/pharmacies';
 import { space, tones } from '../../../theme';
@@ -16,8 +16,8 @@ export function StockCard({ item, onRemove }: { item: StockItem; onRemove: () =>
   const { t } = useTranslation();
   const repricing = useChangeStock();
   const restocking = useChangeStock();
-  const [priceXof, setPrice] = useDraft<number | undefined>(item.priceXof);
-  const [available, setAvailable] = useDraft(item.available);
+  const [priceXof, setPrice] = useEditOf<number | undefined>(item.priceXof);
+  const [available, setAvailable] = useEditOf(item.available);
   const name = medicineTitle(item);
   const params = { id: item.id };
 
